@@ -1,0 +1,23 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+/** Creates the Metro configuration of the entry point in `projectRoot`. */
+function createMetroConfig(projectRoot) {
+  const config = getDefaultConfig(projectRoot);
+  config.watchFolders = [__dirname];
+
+  // With inline requires a module is evaluated on first use, not at start.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true }
+  });
+
+  return withNativeWind(config, {
+    input: path.join(__dirname, 'global.css'),
+    inlineRem: 16,
+    disableTypeScriptGeneration: true
+  });
+}
+
+module.exports = { createMetroConfig };

@@ -1,0 +1,17 @@
+const path = require('node:path');
+
+const { PALETTES } = require('./src/lib/constants/palettes');
+
+// ThemeProvider sets one CSS variable for each palette token. No other color exists.
+const colors = Object.fromEntries(
+  Object.keys(PALETTES.dark).map((token) => [token, `var(--color-${token})`])
+);
+
+module.exports = {
+  content: ['app', 'src', 'modules', 'dev/browser', 'dev/panel'].map((directory) =>
+    path.join(__dirname, directory, '**/*.tsx')
+  ),
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  theme: { colors: { ...colors, transparent: 'transparent' } }
+};
