@@ -1,0 +1,41 @@
+import { I18n } from 'i18n-js';
+import * as pluralRules from 'make-plural/cardinals';
+
+import { CATALOG_LOADERS, type TCatalog } from '@/i18n/catalogs';
+import type { TLanguage } from '@/lib/constants/languages';
+
+type TKeyPaths<TNode> = {
+  [TKey in keyof TNode & string]: TNode[TKey] extends string | { other: string }
+    ? TKey
+    : `${TKey}.${TKeyPaths<TNode[TKey]>}`;
+}[keyof TNode & string];
+
+export type TTextKey = TKeyPaths<TCatalog>;
+
+/** A `count` parameter selects the plural form. */
+export type TGetText = (key: TTextKey, parameters?: Record<string, string | number>) => string;
+
+const PLURAL_RULES: Record<TLanguage, (count: number) => string> = {
+  en: pluralRules.en,
+  de: pluralRules.de,
+  es: pluralRules.es,
+  fr: pluralRules.fr,
+  it: pluralRules.it,
+  'pt-BR': pluralRules.pt,
+  ja: pluralRules.ja,
+  ko: pluralRules.ko,
+  'zh-Hans': pluralRules.zh
+};
+
+export function createTranslator(language: TLanguage): TGetText {
+  const i18n = new I18n({ [language]: CATALOG_LOADERS[language]() }, { locale: language });
+  i18n.pluralization.register(language, (_, count) => [PLURAL_RULES[language](count), 'other']);
+
+  // The default substitutes one placeholder at a time, which also expands "%{time}" in a title.
+  i18n.interpolate = (_, message, parameters) =>
+    message.replace(/%\{(\w+)\}/g, (placeholder, name: string) =>
+      String(parameters[name] ?? placeholder)
+    );
+
+  return (key, parameters) => i18n.t(key, parameters);
+}

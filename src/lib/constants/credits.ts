@@ -1,0 +1,1 @@
+export const CREDITS_BY_LICENSE: Record<string, string[]> = {};

@@ -1,0 +1,7 @@
+/** The minimum size of anything that can be tapped, in points. */
+export const TOUCH_TARGET_SIZE = 44;
+
+/** The height of the row below the dial that holds the Add button. */
+export const FOOTER_HEIGHT = 56;
+
+export const FADE_DURATION_MS = 160;

@@ -1,0 +1,67 @@
+export const ITEM_COLORS = [
+  'red',
+  'orange',
+  'yellow',
+  'green',
+  'cyan',
+  'indigo',
+  'purple',
+  'brown'
+] as const;
+
+const DARK_PALETTE = {
+  page: '#000000',
+  sheet: '#1C1C1E',
+  field: '#2C2C2E',
+  selection: '#5A5A60',
+  track: '#17171A',
+  text: '#FFFFFF',
+  secondary: '#A1A1A8',
+  pastLabel: '#C7C7CC',
+  hairline: '#5A5A60',
+  accent: '#409CFF',
+  onFill: '#000000',
+  glow: '#FFD9A0',
+  scrim: '#00000099',
+  switchThumb: '#FFFFFF',
+  red: '#FF6961',
+  orange: '#FFB340',
+  yellow: '#FFD426',
+  green: '#30DB5B',
+  cyan: '#70D7FF',
+  indigo: '#8F8CFF',
+  purple: '#DA8FFF',
+  brown: '#B59469'
+};
+
+const LIGHT_PALETTE: TPalette = {
+  page: '#E5E5EA',
+  sheet: '#F2F2F7',
+  field: '#FFFFFF',
+  selection: '#DCDCE2',
+  track: '#F7F7FA',
+  text: '#000000',
+  secondary: '#5C5C63',
+  pastLabel: '#444449',
+  hairline: '#A5A5AC',
+  accent: '#0058D0',
+  onFill: '#FFFFFF',
+  glow: '#FFFFFF',
+  scrim: '#00000052',
+  switchThumb: '#FFFFFF',
+  red: '#C40018',
+  orange: '#B04500',
+  yellow: '#855F00',
+  green: '#1C7233',
+  cyan: '#006A9B',
+  indigo: '#3634A3',
+  purple: '#8944AB',
+  brown: '#7A6040'
+};
+
+export const PALETTES = { dark: DARK_PALETTE, light: LIGHT_PALETTE };
+
+export type TColorScheme = keyof typeof PALETTES;
+export type TPalette = typeof DARK_PALETTE;
+export type TColorToken = keyof TPalette;
+export type TItemColor = (typeof ITEM_COLORS)[number];

@@ -1,0 +1,9 @@
+export const MINUTES_PER_HOUR = 60;
+export const MINUTES_PER_DAY = 1440;
+export const DAYS_PER_WEEK = 7;
+export const MS_PER_MINUTE = 60_000;
+export const MS_PER_HOUR = MINUTES_PER_HOUR * MS_PER_MINUTE;
+export const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
+
+/** ISO weekdays: 1 is Monday and 7 is Sunday. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;

@@ -1,0 +1,8 @@
+export enum EFieldKind {
+  TITLE = 'title',
+  TIME = 'time',
+  SWITCH = 'switch',
+  COLOR = 'color',
+  WEEKDAYS = 'weekdays',
+  DAY = 'day'
+}

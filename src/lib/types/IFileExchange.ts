@@ -1,0 +1,12 @@
+export interface IPickedFile {
+  byteCount: number;
+  readText(): Promise<string>;
+}
+
+/** The system share sheet and file picker. */
+export interface IFileExchange {
+  sharePng(fileName: string, base64: string): Promise<void>;
+  shareJson(fileName: string, text: string): Promise<void>;
+  /** Resolves to null when the user cancels. */
+  pickFile(): Promise<IPickedFile | null>;
+}

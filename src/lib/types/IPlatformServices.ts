@@ -1,0 +1,34 @@
+import type { ComponentType } from 'react';
+import type { View } from 'react-native';
+
+import type { Billing } from '@/lib/types/Billing';
+import type { IClock } from '@/lib/types/IClock';
+import type { IDeviceLocale } from '@/lib/types/IDeviceLocale';
+import type { IFileExchange } from '@/lib/types/IFileExchange';
+import type { IKeyValueStore } from '@/lib/types/IKeyValueStore';
+import type { ILiveActivity } from '@/lib/types/ILiveActivity';
+import type { ITimeInputProps } from '@/lib/types/ITimeInputProps';
+import type { IWidgetPublisher } from '@/lib/types/IWidgetPublisher';
+import type { Notifier } from '@/lib/types/Notifier';
+import type { SyncStore } from '@/lib/types/SyncStore';
+import type { TUnsubscribe } from '@/lib/types/TUnsubscribe';
+
+export type TKeyCommand = 'escape' | 'left' | 'right';
+
+/** Everything that differs between a device and a browser. An entry point supplies it. */
+export interface IPlatformServices {
+  keyValueStore: IKeyValueStore;
+  clock: IClock;
+  syncStore: SyncStore;
+  notifier: Notifier;
+  billing: Billing;
+  widgets: IWidgetPublisher;
+  liveActivity: ILiveActivity;
+  files: IFileExchange;
+  getDeviceLocale(): IDeviceLocale;
+  playHapticTick(): void;
+  subscribeToKeyCommands(listener: (command: TKeyCommand) => void): TUnsubscribe;
+  /** Moves keyboard or screen reader focus into `view`. The returned function moves it back. */
+  captureFocus(view: View): TUnsubscribe;
+  TimeInput: ComponentType<ITimeInputProps>;
+}

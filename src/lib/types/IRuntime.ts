@@ -1,0 +1,11 @@
+import type { createStore } from 'jotai';
+
+import type { IDatabase } from '@/lib/types/IDatabase';
+import type { IPlatformServices } from '@/lib/types/IPlatformServices';
+
+/** One running instance of the app. All state lives here, so tests can run several side by side. */
+export interface IRuntime {
+  platform: IPlatformServices;
+  database: IDatabase;
+  store: ReturnType<typeof createStore>;
+}

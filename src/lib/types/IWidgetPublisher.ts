@@ -1,0 +1,27 @@
+import type { TDayKey } from '@/lib/types/calendar';
+import type { Item } from '@/lib/types/Item';
+import type { Settings } from '@/lib/types/Settings';
+
+export interface ISnapshotItem extends Pick<
+  Item,
+  'dayKey' | 'title' | 'startMin' | 'endMin' | 'color' | 'done'
+> {
+  startLabel: string;
+  untilLabel: string;
+}
+
+/** Everything that widgets need, in wall-clock minutes and the user's language. */
+export interface IWidgetSnapshot {
+  theme: Settings['theme'];
+  days: {
+    dayKey: TDayKey;
+    items: ISnapshotItem[];
+    nextDayItem?: { title: string; startLabel: string };
+  }[];
+  emptyLabel: string;
+  expiredLabel: string;
+}
+
+export interface IWidgetPublisher {
+  publishSnapshot(snapshot: IWidgetSnapshot): Promise<void>;
+}

@@ -1,0 +1,17 @@
+import type { TLanguage } from '@/lib/constants/languages';
+import type { TColorScheme } from '@/lib/constants/palettes';
+import type { TWeekday } from '@/lib/types/calendar';
+
+export interface Settings {
+  theme: 'system' | TColorScheme;
+  language: 'system' | TLanguage;
+  clockFormat: 'system' | '12h' | '24h';
+  firstWeekday: 'system' | TWeekday;
+  dragEnabled: boolean;
+  startEndAlerts: boolean;
+  summaryEnabled: boolean;
+  summaryMin: number;
+  liveActivity: boolean;
+  /** Epoch milliseconds. */
+  firstLaunchAt: number;
+}

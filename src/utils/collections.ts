@@ -1,0 +1,28 @@
+export function groupValues<TValue>(
+  values: Iterable<TValue>,
+  getKey: (value: TValue) => string
+): Map<string, TValue[]> {
+  const groups = new Map<string, TValue[]>();
+  for (const value of values) {
+    const key = getKey(value);
+    const group = groups.get(key);
+    if (group) group.push(value);
+    else groups.set(key, [value]);
+  }
+  return groups;
+}
+
+export function splitIntoChunks<TValue>(values: readonly TValue[], chunkSize: number): TValue[][] {
+  return Array.from({ length: Math.ceil(values.length / chunkSize) }, (_, chunkIndex) =>
+    values.slice(chunkIndex * chunkSize, (chunkIndex + 1) * chunkSize)
+  );
+}
+
+/** Adds `value` to `values`, or removes it if present. The result is sorted. */
+export function toggleValue<TValue extends string | number>(
+  values: TValue[],
+  value: TValue
+): TValue[] {
+  if (values.includes(value)) return values.filter((other) => other !== value);
+  return [...values, value].sort((first, second) => (first < second ? -1 : 1));
+}

@@ -1,0 +1,59 @@
+import { DateTime } from 'luxon';
+
+import { DAYS_PER_WEEK, MS_PER_DAY, WEEKDAYS } from '@/lib/constants/time';
+import type { TDayKey, TWeekday } from '@/lib/types/calendar';
+
+// UTC has no clock changes. A fixed locale skips luxon's system locale lookup.
+const DAY_KEY_OPTIONS = { zone: 'utc', locale: 'en-US' };
+
+function parseDayKey(dayKey: TDayKey): DateTime {
+  return DateTime.fromMillis(Date.parse(dayKey), DAY_KEY_OPTIONS);
+}
+
+/** Returns the `YYYY-MM-DD` date of `dateTime` in its own zone. */
+export function formatDayKey(dateTime: DateTime): TDayKey {
+  const dayKey = dateTime.toISODate();
+  if (dayKey === null) throw new RangeError(`dateTime is invalid: ${dateTime.invalidReason}`);
+  return dayKey;
+}
+
+/** Tells whether `value` is a `YYYY-MM-DD` date that exists. */
+export function isDayKey(value: string): boolean {
+  return /^\d{4}-\d{2}-\d{2}$/.test(value) && parseDayKey(value).toISODate() === value;
+}
+
+export function addDays(dayKey: TDayKey, dayCount: number): TDayKey {
+  return formatDayKey(
+    DateTime.fromMillis(Date.parse(dayKey) + dayCount * MS_PER_DAY, DAY_KEY_OPTIONS)
+  );
+}
+
+/** Returns a negative count when `toDayKey` is before `fromDayKey`. */
+export function countDaysBetween(fromDayKey: TDayKey, toDayKey: TDayKey): number {
+  return (Date.parse(toDayKey) - Date.parse(fromDayKey)) / MS_PER_DAY;
+}
+
+export function getLaterDayKey(first: TDayKey, second: TDayKey): TDayKey {
+  return first > second ? first : second;
+}
+
+export function listDayKeys(firstDayKey: TDayKey, dayCount: number): TDayKey[] {
+  return Array.from({ length: dayCount }, (_, dayIndex) => addDays(firstDayKey, dayIndex));
+}
+
+export function getDayOfMonth(dayKey: TDayKey): number {
+  return parseDayKey(dayKey).day;
+}
+
+export function getWeekday(dayKey: TDayKey): TWeekday {
+  return parseDayKey(dayKey).weekday as TWeekday;
+}
+
+/** Returns the seven weekdays in display order. */
+export function orderWeekdays(firstWeekday: TWeekday): TWeekday[] {
+  return [...WEEKDAYS.slice(firstWeekday - 1), ...WEEKDAYS.slice(0, firstWeekday - 1)];
+}
+
+export function getWeekStart(dayKey: TDayKey, firstWeekday: TWeekday): TDayKey {
+  return addDays(dayKey, -((getWeekday(dayKey) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK));
+}

@@ -1,0 +1,28 @@
+import { MINUTES_PER_DAY } from '@/lib/constants/time';
+import type { IPlanFormValues, TPlanFormUpdate } from '@/lib/types/forms';
+import type { IQuickEntry } from '@/utils/quickEntry/parseQuickEntry';
+
+/** Resolves the day and times: a value in `manualValues` wins, then `entry`, then `defaultValues`. */
+export function buildQuickEntryUpdate(
+  entry: IQuickEntry | null,
+  manualValues: TPlanFormUpdate,
+  defaultValues: IPlanFormValues
+): TPlanFormUpdate {
+  const startMin = manualValues.startMin ?? entry?.startMin ?? defaultValues.startMin;
+  const update = {
+    parsedTitle: entry?.title ?? null,
+    dayKey: manualValues.dayKey ?? entry?.dayKey ?? defaultValues.dayKey,
+    startMin
+  };
+
+  if (manualValues.durationMin !== undefined)
+    return { ...update, durationMin: manualValues.durationMin };
+  if (entry?.endMin !== undefined) return { ...update, endMin: entry.endMin };
+
+  // A length that the user typed may cross midnight and be split. The default one stops there.
+  const defaultDurationMin = Math.min(
+    defaultValues.endMin - defaultValues.startMin,
+    MINUTES_PER_DAY - startMin
+  );
+  return { ...update, durationMin: entry?.durationMin ?? defaultDurationMin };
+}

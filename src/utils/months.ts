@@ -1,0 +1,30 @@
+import { DateTime } from 'luxon';
+
+import { DAYS_PER_WEEK } from '@/lib/constants/time';
+import type { TDayKey, TWeekday } from '@/lib/types/calendar';
+import { splitIntoChunks } from '@/utils/collections';
+import { formatDayKey, getWeekStart, listDayKeys } from '@/utils/dayKeys';
+
+export const MAX_WEEKS_PER_MONTH = 6;
+
+export function getMonthStart(dayKey: TDayKey): TDayKey {
+  return `${dayKey.slice(0, 'YYYY-MM'.length)}-01`;
+}
+
+export function addMonths(monthStartKey: TDayKey, monthCount: number): TDayKey {
+  return formatDayKey(
+    DateTime.fromISO(monthStartKey, { zone: 'utc' }).plus({ months: monthCount })
+  );
+}
+
+/** Returns a month's weeks, with null for the days that belong to a neighboring month. */
+export function listMonthWeeks(
+  monthStartKey: TDayKey,
+  firstWeekday: TWeekday
+): (TDayKey | null)[][] {
+  const cells = listDayKeys(
+    getWeekStart(monthStartKey, firstWeekday),
+    MAX_WEEKS_PER_MONTH * DAYS_PER_WEEK
+  ).map((dayKey) => (getMonthStart(dayKey) === monthStartKey ? dayKey : null));
+  return splitIntoChunks(cells, DAYS_PER_WEEK).filter((week) => week.some(Boolean));
+}

@@ -1,0 +1,48 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+
+import { MAX_TITLE_LENGTH, MIN_TASK_DURATION_MIN } from '@/lib/constants/planLimits';
+import { MINUTES_PER_DAY } from '@/lib/constants/time';
+import type { TWeekday } from '@/lib/types/calendar';
+import type { TItemTimes } from '@/lib/types/Item';
+
+/** Each error is also the key of its message. */
+export type TValidationError =
+  | 'validation.titleRequired'
+  | 'validation.titleTooLong'
+  | 'validation.endNotAfterStart'
+  | 'validation.taskTooShort'
+  | 'validation.crossesMidnight'
+  | 'validation.weekdayRequired';
+
+/** Counts user-perceived characters, so an emoji sequence counts as one. */
+export function countCharacters(text: string): number {
+  return countGraphemes(text);
+}
+
+export function isWithinLength(text: string, maxCharacterCount: number): boolean {
+  // A string never has more characters than code units, so short text needs no segmentation.
+  return text.length <= maxCharacterCount || countCharacters(text) <= maxCharacterCount;
+}
+
+/** Trims `title` and replaces the line breaks and tabs of pasted text with spaces. */
+export function normalizeTitle(title: string): string {
+  return title.replace(/[\r\n\t]+/g, ' ').trim();
+}
+
+export function getTitleError(title: string): TValidationError | null {
+  const normalizedTitle = normalizeTitle(title);
+  if (normalizedTitle === '') return 'validation.titleRequired';
+  return isWithinLength(normalizedTitle, MAX_TITLE_LENGTH) ? null : 'validation.titleTooLong';
+}
+
+export function getTimesError({ startMin, endMin }: TItemTimes): TValidationError | null {
+  if (startMin < 0 || startMin >= MINUTES_PER_DAY) return 'validation.crossesMidnight';
+  if (endMin === null) return null;
+  if (endMin <= startMin) return 'validation.endNotAfterStart';
+  if (endMin > MINUTES_PER_DAY) return 'validation.crossesMidnight';
+  return endMin - startMin < MIN_TASK_DURATION_MIN ? 'validation.taskTooShort' : null;
+}
+
+export function getWeekdaysError(weekdays: TWeekday[]): TValidationError | null {
+  return weekdays.length === 0 ? 'validation.weekdayRequired' : null;
+}
