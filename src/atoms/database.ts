@@ -1,0 +1,38 @@
+import { type Atom, atom } from 'jotai';
+
+import { environmentAtom } from '@/atoms/environment';
+import type { IDatabase } from '@/lib/types/IDatabase';
+import type { TRecord } from '@/lib/types/records';
+import { listRecords, readBucket } from '@/storage/buckets';
+import { storedQuarantineNotice } from '@/storage/storedValues';
+
+const databaseVersionAtom = atom(0);
+
+export const invalidateQueriesAtom = atom(null, (get, set) => {
+  set(databaseVersionAtom, get(databaseVersionAtom) + 1);
+});
+
+/** Runs `query` again after each transaction. Dependents update only if its result changes. */
+export function createQueryAtom<TResult>(query: (database: IDatabase) => TResult): Atom<TResult> {
+  return atom((get) => {
+    get(databaseVersionAtom);
+    return query(get(environmentAtom).database);
+  });
+}
+
+export function createRecordsAtom(bucketKey: string): Atom<TRecord[]> {
+  const bucketAtom = createQueryAtom((database) => readBucket(database, bucketKey));
+  return atom((get) => listRecords(get(bucketAtom)));
+}
+
+export const hasFailedWritesAtom = createQueryAtom((database) => database.hasFailedWrites());
+
+export const hasQuarantineNoticeAtom = createQueryAtom(
+  (database) => storedQuarantineNotice.read(database) === true
+);
+
+/** Incremented when records change for any reason. Alerts and widgets follow it. */
+export const recordChangeCountAtom = atom(0);
+
+/** Incremented when this device has something new for the cloud. */
+export const syncRequestCountAtom = atom(0);

@@ -1,0 +1,46 @@
+import { alertingSaveCountAtom, alertStatusAtom } from '@/atoms/alerts';
+import { timeChangeCountAtom } from '@/atoms/clock';
+import { recordChangeCountAtom } from '@/atoms/database';
+import { showDayAtom } from '@/atoms/selectedDay';
+import type { IRuntime } from '@/lib/types/IRuntime';
+import type { IAlertResponse } from '@/lib/types/Notifier';
+import type { TUnsubscribe } from '@/lib/types/TUnsubscribe';
+import { refillAlerts } from '@/services/alerts/refillAlerts';
+import { findItem } from '@/services/dayItems';
+import { setItemDone } from '@/services/edits/dayActions';
+import { defineExclusiveTask } from '@/services/exclusiveTask';
+import { showNotice } from '@/services/notices';
+import { combineSubscriptions, subscribeToAtoms } from '@/services/subscriptions';
+
+/** Shows the system prompt unless the user has already answered it. */
+export const requestAlertPermission = defineExclusiveTask(async (runtime) => {
+  // A refill creates the Android channel, which must exist before the prompt.
+  await refillAlerts(runtime);
+  if (runtime.store.get(alertStatusAtom)?.permission !== 'undetermined') return;
+
+  await runtime.platform.notifier
+    .requestPermission()
+    .catch(() => showNotice(runtime, 'alerts.failed'));
+  await refillAlerts(runtime);
+});
+
+function handleAlertResponse(runtime: IRuntime, { action, payload }: IAlertResponse): void {
+  const { dayKey, itemId } = payload;
+  runtime.store.set(showDayAtom, dayKey);
+
+  const item = action === 'done' && itemId ? findItem(runtime, { dayKey, id: itemId }) : undefined;
+  if (item) setItemDone(runtime, item, true);
+}
+
+export function startAlertService(runtime: IRuntime): TUnsubscribe {
+  void refillAlerts(runtime);
+  return combineSubscriptions([
+    subscribeToAtoms(
+      runtime,
+      [recordChangeCountAtom, timeChangeCountAtom],
+      () => void refillAlerts(runtime)
+    ),
+    runtime.store.sub(alertingSaveCountAtom, () => void requestAlertPermission(runtime)),
+    runtime.platform.notifier.subscribe((response) => handleAlertResponse(runtime, response))
+  ]);
+}

@@ -1,0 +1,24 @@
+import type { IRuntime } from '@/lib/types/IRuntime';
+import { processInSlices, type TProgressListener } from '@/services/backup/progress';
+import { listAllBucketKeys, listRecords, readBucket } from '@/storage/buckets';
+import { belongsInBackup, formatBackup } from '@/utils/backup/backupFormat';
+import { readClock } from '@/utils/wallClock';
+
+/** Writes every plan and changed setting to one JSON file and opens the share sheet. */
+export async function exportBackup(
+  { database, platform }: IRuntime,
+  onProgress?: TProgressListener
+): Promise<void> {
+  const recordTexts: string[] = [];
+  await processInSlices(listAllBucketKeys(database), onProgress, (bucketKey) => {
+    for (const record of listRecords(readBucket(database, bucketKey)).filter(belongsInBackup)) {
+      recordTexts.push(JSON.stringify(record));
+    }
+  });
+
+  const { nowMs, todayKey } = readClock(platform.clock);
+  await platform.files.shareJson(
+    `halora-backup-${todayKey}.json`,
+    formatBackup(recordTexts, nowMs)
+  );
+}

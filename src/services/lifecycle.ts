@@ -1,0 +1,51 @@
+import { isReadOnlyAtom } from '@/atoms/access';
+import { isAppActiveAtom } from '@/atoms/clock';
+import type { IRuntime } from '@/lib/types/IRuntime';
+import type { TUnsubscribe } from '@/lib/types/TUnsubscribe';
+import { startAlertService } from '@/services/alerts/alertService';
+import { refillAlerts } from '@/services/alerts/refillAlerts';
+import { applyTimeChange, startClockService } from '@/services/clock';
+import { commitNoteDrafts } from '@/services/edits/noteEdits';
+import { recheckEntitlement, startEntitlementService } from '@/services/purchases';
+import { combineSubscriptions, subscribeToAtoms } from '@/services/subscriptions';
+import { runSyncCycle } from '@/services/sync/syncCycle';
+import { startSyncService } from '@/services/sync/syncService';
+import { publishWidgetSnapshot, startWidgetService, updateLiveActivity } from '@/services/widgets';
+
+// Saves note drafts on launch, on backgrounding and when a purchase restores access.
+function startNoteDraftService(runtime: IRuntime): TUnsubscribe {
+  commitNoteDrafts(runtime);
+  return subscribeToAtoms(runtime, [isAppActiveAtom, isReadOnlyAtom], () =>
+    commitNoteDrafts(runtime)
+  );
+}
+
+async function refreshAlertsAndWidgets(runtime: IRuntime): Promise<void> {
+  await Promise.all([
+    refillAlerts(runtime),
+    publishWidgetSnapshot(runtime),
+    updateLiveActivity(runtime)
+  ]);
+}
+
+/** Starts everything that runs beside the screens. */
+export function startServices(runtime: IRuntime): TUnsubscribe {
+  return combineSubscriptions(
+    [
+      startClockService,
+      startNoteDraftService,
+      startEntitlementService,
+      startAlertService,
+      startWidgetService,
+      startSyncService
+    ].map((startService) => startService(runtime))
+  );
+}
+
+/** The periodic background task. Local work comes first, since the system can stop it at any time. */
+export async function runBackgroundRefresh(runtime: IRuntime): Promise<void> {
+  applyTimeChange(runtime);
+  await refreshAlertsAndWidgets(runtime);
+  await Promise.all([runSyncCycle(runtime), recheckEntitlement(runtime)]);
+  await refreshAlertsAndWidgets(runtime);
+}

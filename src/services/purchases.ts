@@ -1,0 +1,82 @@
+import { isReadOnlyAtom, paywallRequestCountAtom } from '@/atoms/access';
+import { timeChangeCountAtom } from '@/atoms/clock';
+import type { TProduct } from '@/lib/constants/access';
+import type { IProductOffer, TPurchaseOutcome } from '@/lib/types/Billing';
+import type { IOwnership } from '@/lib/types/Entitlement';
+import type { IRuntime } from '@/lib/types/IRuntime';
+import type { TUnsubscribe } from '@/lib/types/TUnsubscribe';
+import { defineExclusiveTask } from '@/services/exclusiveTask';
+import { combineSubscriptions } from '@/services/subscriptions';
+import { storedEntitlementCheck } from '@/storage/storedValues';
+import { applyTimeout } from '@/utils/async';
+import { areValuesEqual } from '@/utils/json';
+
+const STORE_QUERY_TIMEOUT_MS = 15_000;
+
+export type TBillingOutcome =
+  TPurchaseOutcome | 'restored' | 'nothingToRestore' | 'failed' | 'unreachable';
+
+function storeOwnership({ database, platform }: IRuntime, ownership: IOwnership): void {
+  storedEntitlementCheck.write(database, { ...ownership, checkedAt: platform.clock.getNowMs() });
+}
+
+/** Asks the store what the account owns. A failed check leaves the cached answer as it is. */
+export const recheckEntitlement = defineExclusiveTask(async (runtime) => {
+  const previousCheck = storedEntitlementCheck.read(runtime.database);
+  const ownership = await applyTimeout(
+    runtime.platform.billing.entitlement(),
+    STORE_QUERY_TIMEOUT_MS
+  ).catch(() => null);
+
+  // A purchase or a restore that finished during the call is newer than this answer.
+  const isSuperseded = !areValuesEqual(
+    previousCheck,
+    storedEntitlementCheck.read(runtime.database)
+  );
+  if (ownership && !isSuperseded) storeOwnership(runtime, ownership);
+});
+
+export function loadOffers({ platform }: IRuntime): Promise<IProductOffer[]> {
+  return applyTimeout(platform.billing.products(), STORE_QUERY_TIMEOUT_MS);
+}
+
+export async function purchaseProduct(
+  runtime: IRuntime,
+  product: TProduct
+): Promise<TBillingOutcome> {
+  const outcome = await runtime.platform.billing.purchase(product).catch(() => 'failed' as const);
+  if (outcome === 'purchased') {
+    // Access starts now, even if the connection drops before the recheck.
+    storeOwnership(runtime, { product, expiresAt: null });
+    void recheckEntitlement(runtime);
+  }
+  return outcome;
+}
+
+export async function restorePurchases(runtime: IRuntime): Promise<TBillingOutcome> {
+  const ownership = await runtime.platform.billing.restore().catch(() => null);
+  if (!ownership) return 'unreachable';
+  storeOwnership(runtime, ownership);
+  return ownership.product ? 'restored' : 'nothingToRestore';
+}
+
+/** Rechecks on launch, on resume, each day and on the store's updates. */
+export function startEntitlementService(runtime: IRuntime): TUnsubscribe {
+  const { platform, store } = runtime;
+  const startRecheck = (): void => void recheckEntitlement(runtime);
+
+  function requestPaywallIfReadOnly(): void {
+    if (store.get(isReadOnlyAtom)) store.set(paywallRequestCountAtom, (count) => count + 1);
+  }
+
+  // A subscriber whose cached answer is stale sees no paywall unless the recheck also fails.
+  const launchCheck = recheckEntitlement(runtime);
+  if (storedEntitlementCheck.read(runtime.database)?.product)
+    void launchCheck.then(requestPaywallIfReadOnly);
+  else requestPaywallIfReadOnly();
+
+  return combineSubscriptions([
+    platform.billing.subscribe(startRecheck),
+    store.sub(timeChangeCountAtom, startRecheck)
+  ]);
+}

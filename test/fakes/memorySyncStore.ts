@@ -1,0 +1,97 @@
+import { SyncError } from '@/lib/errors/SyncError';
+import type { TRecord } from '@/lib/types/records';
+import type { SyncStore } from '@/lib/types/SyncStore';
+import { waitForDelay } from '@/utils/async';
+import { createEmitter } from '@/utils/emitter';
+import { compareVersions } from '@/utils/records/conflicts';
+import { getRecordKey } from '@/utils/records/recordKeys';
+
+import { createMemoryCloud, type ICloudLog } from './memoryCloud';
+
+export const SYNC_MODES = ['normal', 'slow', 'refusing', 'full', 'signedOut'] as const;
+
+const PAGE_SIZE = 200;
+const SLOW_DELAY_MS = 4000;
+
+type TSyncMode = (typeof SYNC_MODES)[number];
+
+export interface IMemorySyncStore extends SyncStore {
+  cloud: ICloudLog;
+  getMode(): TSyncMode;
+  setMode(mode: TSyncMode): void;
+  setOffline(isOffline: boolean): void;
+}
+
+/** One device's connection to `cloud`. Stores that share a cloud are devices on one account. */
+export function createMemorySyncStore(cloud: ICloudLog = createMemoryCloud()): IMemorySyncStore {
+  const changeEmitter = createEmitter();
+  const latestRecords = new Map<string, TRecord>();
+  let indexed = { generation: 0, recordCount: 0 };
+  let mode: TSyncMode = 'normal';
+  let isOffline = false;
+
+  async function openConnection(): Promise<void> {
+    if (mode === 'slow') await waitForDelay(SLOW_DELAY_MS);
+    if (mode === 'signedOut') throw new SyncError('signedOut');
+    if (isOffline) throw new SyncError('offline');
+
+    if (indexed.generation !== cloud.getGeneration()) {
+      latestRecords.clear();
+      indexed.recordCount = 0;
+    }
+    const log = cloud.readRecords();
+    log
+      .slice(indexed.recordCount)
+      .forEach((record) => latestRecords.set(getRecordKey(record), record));
+    indexed = { generation: cloud.getGeneration(), recordCount: log.length };
+  }
+
+  function getWinner(record: TRecord): TRecord {
+    const latest = latestRecords.get(getRecordKey(record));
+    return latest && (latest === record || compareVersions(latest, record) >= 0) ? latest : record;
+  }
+
+  cloud.subscribe(changeEmitter.emit);
+  return {
+    cloud,
+    subscribe: changeEmitter.subscribe,
+    getMode: () => mode,
+    setMode(nextMode) {
+      const hasAccountChanged = mode === 'signedOut' || nextMode === 'signedOut';
+      mode = nextMode;
+      if (hasAccountChanged) changeEmitter.emit();
+    },
+    setOffline(nextIsOffline) {
+      isOffline = nextIsOffline;
+      changeEmitter.emit();
+    },
+    async status() {
+      if (mode === 'signedOut') return { state: 'signedOut' };
+      return isOffline ? { state: 'offline' } : { state: 'available', accountId: cloud.accountId };
+    },
+    async pull(since) {
+      await openConnection();
+      const [generation, offset] = since?.split(':').map(Number) ?? [cloud.getGeneration(), 0];
+      if (generation !== cloud.getGeneration()) throw new SyncError('cloudErased');
+
+      const log = cloud.readRecords();
+      const records = log.slice(offset, offset + PAGE_SIZE).map(getWinner);
+      const nextOffset = offset + records.length;
+      return {
+        records: [...new Set(records)],
+        cursor: `${generation}:${nextOffset}`,
+        hasMore: nextOffset < log.length
+      };
+    },
+    async push(records) {
+      await openConnection();
+      if (mode === 'refusing') throw new SyncError('refused');
+      if (mode === 'full') throw new SyncError('quotaExceeded');
+
+      const cloudRecords = records.map(getWinner);
+      const acceptedRecords = records.filter((record, index) => cloudRecords[index] === record);
+      if (acceptedRecords.length > 0) cloud.appendRecords(acceptedRecords);
+      return { cloudRecords, errorCode: null };
+    }
+  };
+}
