@@ -1,0 +1,39 @@
+import { useAtomValue } from 'jotai';
+import type { ReactElement } from 'react';
+
+import { clockAtom } from '@/atoms/clock';
+import { ItemRow } from '@/components/day/ItemRow';
+import { SheetFrame } from '@/components/modals/SheetFrame/SheetFrame';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { useDayPlan } from '@/hooks/useDayPlan';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { useScreens } from '@/hooks/useScreens';
+import type { ERoute } from '@/lib/enums/ERoute';
+import type { Item } from '@/lib/types/Item';
+import type { IScreenProps } from '@/lib/types/routes';
+
+/** Lists items that have no ring, or that are too close together for a finger. */
+export function ItemChooserSheet({ route }: IScreenProps<ERoute.ITEM_CHOOSER>): ReactElement {
+  const { dayKey, itemIds } = route.params;
+  const { getText } = useLocalizer();
+  const { openItem, closeScreen } = useScreens();
+  const { items } = useDayPlan(dayKey);
+  const clock = useAtomValue(clockAtom);
+
+  function handleChoose(item: Item): void {
+    closeScreen();
+    openItem(item);
+  }
+
+  return (
+    <SheetFrame title={getText('dial.chooseItem')}>
+      <RowGroup>
+        {items
+          .filter(({ id }) => itemIds.includes(id))
+          .map((item) => (
+            <ItemRow key={item.id} item={item} clock={clock} onPress={handleChoose} />
+          ))}
+      </RowGroup>
+    </SheetFrame>
+  );
+}

@@ -1,0 +1,105 @@
+import { useAtomValue } from 'jotai';
+import { type ReactElement, useState } from 'react';
+
+import { routinesAtom } from '@/atoms/routines';
+import { selectedDayKeyAtom } from '@/atoms/selectedDay';
+import { DialPreview } from '@/components/Dial/DialPreview';
+import { DeleteButton } from '@/components/PlanEditor/DeleteButton';
+import { InstanceScope } from '@/components/PlanEditor/InstanceScope';
+import { PlanEditor } from '@/components/PlanEditor/PlanEditor';
+import { QuickEntryChips } from '@/components/PlanEditor/QuickEntryChips';
+import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
+import { useDraftPreview } from '@/hooks/forms/useDraftPreview';
+import { usePlanForm } from '@/hooks/forms/usePlanForm';
+import { useQuickEntry } from '@/hooks/forms/useQuickEntry';
+import { useEditAndClose } from '@/hooks/useEditAndClose';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useScreens } from '@/hooks/useScreens';
+import { EFieldKind } from '@/lib/enums/EFieldKind';
+import { ERoute } from '@/lib/enums/ERoute';
+import type { IPlanFormValues } from '@/lib/types/forms';
+import type { IScreenProps } from '@/lib/types/routes';
+import { applyItemChanges } from '@/services/edits/itemEdits';
+import { getItemFormDefaults } from '@/services/formDefaults';
+import { buildItemChanges } from '@/utils/forms/planFormChanges';
+import { itemFormSchema } from '@/utils/forms/planFormSchema';
+import { pickChangedFields } from '@/utils/json';
+
+export function ItemEditorSheet({ route }: IScreenProps<ERoute.ITEM_EDITOR>): ReactElement {
+  const { item } = route.params;
+  const runtime = useRuntime();
+  const { getText, formatDay } = useLocalizer();
+  const { openScreen, closeScreen } = useScreens();
+  const routine = useAtomValue(routinesAtom).find(({ id }) => id === item?.routineId);
+  const [defaultValues] = useState(() => getItemFormDefaults(runtime, route.params));
+  const form = usePlanForm(itemFormSchema, defaultValues);
+  const quickEntryForm = useQuickEntry(form, defaultValues);
+  const discardGuard = useDiscardGuard(form.isTitleEdited);
+  const editAndClose = useEditAndClose(discardGuard.releaseGuard);
+
+  useDraftPreview(form.values);
+
+  function handleSave(values: IPlanFormValues): void {
+    const noticeKey =
+      values.dayKey === runtime.store.get(selectedDayKeyAtom)
+        ? 'notice.saved'
+        : 'notice.savedToDay';
+    editAndClose(() =>
+      applyItemChanges(runtime, buildItemChanges(values, item), noticeKey, {
+        date: formatDay(values.dayKey, 'short')
+      })
+    );
+  }
+
+  // What was already changed here carries over to the routine editor.
+  function handleEditRoutine(): void {
+    discardGuard.releaseGuard();
+    closeScreen();
+    openScreen(ERoute.ROUTINE_EDITOR, {
+      routine,
+      draft: pickChangedFields(defaultValues, form.values)
+    });
+  }
+
+  return (
+    <PlanEditor
+      title={getText(item ? 'item.edit' : 'item.new')}
+      form={item ? form : quickEntryForm}
+      discardGuard={discardGuard}
+      shouldFocusTitle={!item}
+      titleFooter={
+        item ? (
+          routine && <InstanceScope onEditRoutine={handleEditRoutine} />
+        ) : (
+          <QuickEntryChips
+            values={form.values}
+            onKeepAsText={quickEntryForm.keepTitleAsText}
+            onPickSuggestion={quickEntryForm.applySuggestion}
+          />
+        )
+      }
+      dayField={{ kind: EFieldKind.DAY, name: 'dayKey', label: getText('item.day') }}
+      stateField={{
+        kind: EFieldKind.SWITCH,
+        name: 'done',
+        label: getText('item.done'),
+        isHidden: !item
+      }}
+      renderPreview={(size) => <DialPreview dayKey={form.values.dayKey} size={size} />}
+      onSave={handleSave}
+    >
+      {item && (
+        <DeleteButton
+          title={item.title}
+          detail={routine && getText('item.deleteInstanceDetail')}
+          onConfirm={() =>
+            editAndClose(() =>
+              applyItemChanges(runtime, [{ type: 'delete', item }], 'notice.deleted')
+            )
+          }
+        />
+      )}
+    </PlanEditor>
+  );
+}

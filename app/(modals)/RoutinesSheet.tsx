@@ -1,0 +1,55 @@
+import { useAtomValue } from 'jotai';
+import type { ReactElement } from 'react';
+
+import { routinesAtom } from '@/atoms/routines';
+import { RoundButton } from '@/components/buttons/RoundButton';
+import { SheetFrame } from '@/components/modals/SheetFrame/SheetFrame';
+import { RoutineRow } from '@/components/routines/RoutineRow';
+import { RoutineStarters } from '@/components/routines/RoutineStarters';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useScreens } from '@/hooks/useScreens';
+import { ERoute } from '@/lib/enums/ERoute';
+import type { TPlanFormUpdate } from '@/lib/types/forms';
+import { checkEditAccess } from '@/services/edits/commitEdit';
+
+export function RoutinesSheet(): ReactElement {
+  const runtime = useRuntime();
+  const { getText } = useLocalizer();
+  const { openScreen } = useScreens();
+  const routines = useAtomValue(routinesAtom);
+
+  function handleCreate(draft?: TPlanFormUpdate): void {
+    if (checkEditAccess(runtime)) openScreen(ERoute.ROUTINE_EDITOR, { draft });
+  }
+
+  const createButton = (
+    <RoundButton
+      icon="add"
+      tone="primary"
+      label={getText('common.create')}
+      onPress={handleCreate}
+    />
+  );
+  return (
+    <SheetFrame
+      title={getText('routines.title')}
+      headerAction={routines.length > 0 ? createButton : undefined}
+    >
+      {routines.length === 0 ? (
+        <RoutineStarters onCreate={handleCreate} />
+      ) : (
+        <RowGroup>
+          {routines.map((routine) => (
+            <RoutineRow
+              key={routine.id}
+              routine={routine}
+              onPress={() => openScreen(ERoute.ROUTINE_EDITOR, { routine })}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </SheetFrame>
+  );
+}

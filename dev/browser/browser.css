@@ -1,0 +1,35 @@
+/* Focusing a field in a sheet that is still sliding in must not scroll the page behind it. */
+[role='dialog'] {
+  overflow: clip;
+}
+
+[role='dialog']:focus {
+  outline: none;
+}
+
+:focus-visible {
+  outline-offset: -2px;
+}
+
+* {
+  scrollbar-color: var(--color-hairline) transparent;
+  scrollbar-width: thin;
+}
+
+/* The time input shows only while it has focus. Otherwise the app's own formatting shows. */
+.time-input {
+  position: absolute;
+  inset: 0 -8px 0 auto;
+  min-width: 100%;
+  padding: 0 8px;
+  border-radius: 8px;
+  background: var(--color-sheet);
+  color: var(--color-accent);
+  opacity: 0;
+  outline: none;
+  cursor: pointer;
+}
+
+.time-input:focus {
+  opacity: 1;
+}

@@ -1,0 +1,27 @@
+import './browser.css';
+
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
+import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
+import { FontDisplay, loadAsync } from 'expo-font';
+
+import { localizerAtom } from '@/atoms/locale';
+import { FONT_FAMILIES } from '@/lib/constants/fonts';
+import type { IRuntime } from '@/lib/types/IRuntime';
+
+/** A device build embeds these fonts. A browser loads them, and draws text in the meantime. */
+export function loadFonts(): void {
+  void loadAsync({
+    [FONT_FAMILIES.roundedHeavy]: { uri: Nunito_800ExtraBold, display: FontDisplay.SWAP },
+    [FONT_FAMILIES.roundedMedium]: { uri: Nunito_600SemiBold, display: FontDisplay.SWAP },
+    [FONT_FAMILIES.plain]: { uri: Inter_400Regular, display: FontDisplay.SWAP }
+  });
+}
+
+export function syncDocumentLanguage({ store }: IRuntime): void {
+  function updateLanguage(): void {
+    document.documentElement.lang = store.get(localizerAtom).language;
+  }
+  store.sub(localizerAtom, updateLanguage);
+  updateLanguage();
+}

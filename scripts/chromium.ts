@@ -1,0 +1,19 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import type { LaunchOptions } from '@playwright/test';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser'];
+
+function findOnPath(): string | undefined {
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
+  return directories
+    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
+    .find(existsSync);
+}
+
+/** Selects the browser at CHROMIUM_PATH, or Chromium on PATH, or else an installed Chrome. */
+export function getLaunchOptions(): LaunchOptions {
+  const executablePath = process.env.CHROMIUM_PATH ?? findOnPath();
+  return executablePath ? { executablePath } : { channel: 'chrome' };
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { Circle, Path } from 'react-native-svg';
+
+import { useTheme } from '@/hooks/useTheme';
+import { TRACK } from '@/lib/constants/dial';
+import { buildHourTicksPath } from '@/utils/dial/hourMarks';
+
+export function DialTrack(): ReactElement {
+  const { palette } = useTheme();
+  return (
+    <>
+      <Circle r={TRACK.radius} fill="none" stroke={palette.track} strokeWidth={TRACK.width} />
+      <Path
+        d={buildHourTicksPath()}
+        stroke={palette.hairline}
+        strokeWidth={1.2}
+        strokeLinecap="round"
+      />
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { useAtomValue } from 'jotai';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { todayKeyAtom } from '@/atoms/clock';
+import { DayCell } from '@/components/calendar/DayCell';
+import { AppText } from '@/components/text/AppText';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import type { TDayKey } from '@/lib/types/calendar';
+import { orderWeekdays } from '@/utils/dayKeys';
+import { listMonthWeeks } from '@/utils/months';
+
+interface IMonthGridProps {
+  /** The first day of the month. */
+  monthKey: TDayKey;
+  selectedDayKeys: TDayKey[];
+  isMultiSelect?: boolean;
+  onPressDay: (dayKey: TDayKey) => void;
+}
+
+export function MonthGrid({
+  monthKey,
+  selectedDayKeys,
+  isMultiSelect = false,
+  onPressDay
+}: IMonthGridProps): ReactElement {
+  const { firstWeekday, formatWeekday } = useLocalizer();
+  const todayKey = useAtomValue(todayKeyAtom);
+
+  return (
+    <View>
+      <View aria-hidden className="flex-row pb-2">
+        {orderWeekdays(firstWeekday).map((weekday) => (
+          <AppText
+            key={weekday}
+            variant="overline"
+            color="secondary"
+            className="flex-1 text-center"
+          >
+            {formatWeekday(weekday, 'weekdayNarrow')}
+          </AppText>
+        ))}
+      </View>
+
+      {/* Every month takes the height of six weeks, so the arrows stay under the finger. */}
+      <View className="h-[300px] justify-between">
+        {listMonthWeeks(monthKey, firstWeekday).map((week, weekIndex) => (
+          <View key={weekIndex} className="flex-row">
+            {week.map((dayKey, columnIndex) =>
+              dayKey ? (
+                <DayCell
+                  key={columnIndex}
+                  dayKey={dayKey}
+                  todayKey={todayKey}
+                  isSelected={selectedDayKeys.includes(dayKey)}
+                  isCheckbox={isMultiSelect}
+                  onPress={onPressDay}
+                />
+              ) : (
+                <View key={columnIndex} className="flex-1" />
+              )
+            )}
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}

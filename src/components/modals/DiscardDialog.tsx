@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import { Dialog } from '@/components/modals/Dialog';
+import type { IDiscardGuard } from '@/hooks/forms/useDiscardGuard';
+import { useLocalizer } from '@/hooks/useLocalizer';
+
+export function DiscardDialog({ guard }: { guard: IDiscardGuard }): ReactElement | null {
+  const { getText } = useLocalizer();
+  if (!guard.isQuestionOpen) return null;
+  return (
+    <Dialog
+      title={getText('item.discardQuestion')}
+      actions={[
+        { label: getText('common.discard'), tone: 'destructive', onPress: guard.confirmDiscard }
+      ]}
+      cancelLabel={getText('item.keepEditing')}
+      onClose={guard.cancelDiscard}
+    />
+  );
+}

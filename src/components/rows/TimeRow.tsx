@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+
+import { Row } from '@/components/rows/Row';
+import { useRuntime } from '@/hooks/useRuntime';
+import type { ITimeInputProps } from '@/lib/types/ITimeInputProps';
+
+export function TimeRow(props: ITimeInputProps): ReactElement {
+  const { TimeInput } = useRuntime().platform;
+  return (
+    <Row label={props.label}>
+      <TimeInput {...props} />
+    </Row>
+  );
+}

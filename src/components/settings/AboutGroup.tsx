@@ -1,0 +1,30 @@
+import Constants from 'expo-constants';
+import type { ReactElement } from 'react';
+
+import { Row } from '@/components/rows/Row';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { useScreens } from '@/hooks/useScreens';
+import { APP_NAME } from '@/lib/constants/brand';
+import { ERoute } from '@/lib/enums/ERoute';
+
+export function AboutGroup(): ReactElement {
+  const { getText } = useLocalizer();
+  const { openScreen } = useScreens();
+  return (
+    <RowGroup heading={getText('about.heading')}>
+      <Row
+        label={getText('about.version')}
+        value={`${APP_NAME} ${Constants.expoConfig?.version}`}
+      />
+      {(['privacy', 'terms', 'licenses'] as const).map((document) => (
+        <Row
+          key={document}
+          label={getText(`about.${document}`)}
+          icon="chevronRight"
+          onPress={() => openScreen(ERoute.DOCUMENT, { document })}
+        />
+      ))}
+    </RowGroup>
+  );
+}
