@@ -1,6 +1,20 @@
 /* Focusing a field in a sheet that is still sliding in must not scroll the page behind it. */
+#root main,
 [role='dialog'] {
   overflow: clip;
+}
+
+/* gluestack positions toasts against the window, in containers that take pointer events. */
+[data-testid='toast-layer'] {
+  contain: layout;
+}
+
+[data-testid='toast-layer'] div {
+  pointer-events: none !important;
+}
+
+[data-testid='toast-layer'] button {
+  pointer-events: auto;
 }
 
 [role='dialog']:focus {

@@ -1,17 +1,7 @@
-import type { View } from 'react-native';
-
+import type { IFocusTargets } from '@/lib/types/IPlatformServices';
 import type { TUnsubscribe } from '@/lib/types/TUnsubscribe';
 
 const TAB_STOP_SELECTOR = 'input, textarea, [tabindex="0"]:not([disabled])';
-
-let previouslyFocused: EventTarget | null = null;
-
-/** Records where focus came from, since a sheet's field can take it before the sheet is captured. */
-export function trackFocus(): void {
-  addEventListener('focusin', (event) => {
-    previouslyFocused = event.relatedTarget;
-  });
-}
 
 function wrapTabKey(sheet: HTMLElement, event: KeyboardEvent): void {
   if (event.key !== 'Tab') return;
@@ -22,19 +12,15 @@ function wrapTabKey(sheet: HTMLElement, event: KeyboardEvent): void {
   tabStops[0].focus();
 }
 
-/** Moves focus into a sheet and keeps Tab inside it. The returned function moves focus back. */
-export function captureFocus(view: View): TUnsubscribe {
-  const sheet = view as unknown as HTMLElement;
-  const isFocusInside = sheet.contains(document.activeElement);
-  const opener = (isFocusInside ? previouslyFocused : document.activeElement) as HTMLElement | null;
-
+/** Moves keyboard focus into a sheet and keeps Tab inside it. */
+export function captureFocus({ sheetRef, openerRef }: IFocusTargets): TUnsubscribe {
+  const sheet = sheetRef.current as unknown as HTMLElement;
   sheet.tabIndex = -1;
   sheet.addEventListener('keydown', (event) => wrapTabKey(sheet, event));
-  if (!isFocusInside) sheet.focus({ preventScroll: true });
+  if (!sheet.contains(document.activeElement)) sheet.focus({ preventScroll: true });
 
   return () => {
-    const hasFocus =
-      sheet.contains(document.activeElement) || document.activeElement === document.body;
-    if (hasFocus) opener?.focus({ preventScroll: true });
+    // Another sheet may have opened, and taken focus, while this one was closing.
+    if (document.activeElement === document.body) openerRef?.current?.focus();
   };
 }

@@ -14,7 +14,7 @@ import { createRecordingWidgets, type IRecordingWidgets } from '../../test/fakes
 import { browserFiles } from '../browser/browserFiles';
 import { getBrowserLocale } from '../browser/browserLocale';
 import { BrowserTimeInput } from '../browser/BrowserTimeInput';
-import { captureFocus, trackFocus } from '../browser/focusCapture';
+import { captureFocus } from '../browser/focusCapture';
 import { subscribeToKeyCommands } from '../browser/keyCommands';
 import { createBrowserCloud } from './browserCloud';
 import { createMovableClock, type IMovableClock } from './movableClock';
@@ -45,7 +45,6 @@ export function createBrowserPlatform(deviceName: string): IBrowserPlatform {
   const sharedStore = openKeyValueStore('halora-dev');
   const clock = createMovableClock(sharedStore);
   const widgets = createRecordingWidgets();
-  trackFocus();
 
   const platform: IBrowserPlatform = {
     keyValueStore: createFailableKeyValueStore(openKeyValueStore(`halora-${deviceName}`)),

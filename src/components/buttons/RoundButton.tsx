@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AppIcon, type TIconName } from '@/components/AppIcon';
-import { Touchable } from '@/components/buttons/Touchable';
+import { type ITouchableProps, Touchable } from '@/components/buttons/Touchable';
 
 const TONES = {
   plain: { className: '', iconColor: 'text' },
@@ -11,12 +11,11 @@ const TONES = {
   disabled: { className: 'bg-field', iconColor: 'hairline' }
 } as const;
 
-interface IRoundButtonProps {
+interface IRoundButtonProps extends Pick<ITouchableProps, 'ref' | 'onPress'> {
   icon: TIconName;
   label: string;
   tone?: Exclude<keyof typeof TONES, 'disabled'>;
   isDisabled?: boolean;
-  onPress: () => void;
 }
 
 export function RoundButton({
@@ -24,7 +23,7 @@ export function RoundButton({
   label,
   tone = 'plain',
   isDisabled,
-  onPress
+  ...touchableProps
 }: IRoundButtonProps): ReactElement {
   const { className, iconColor } = TONES[isDisabled ? 'disabled' : tone];
   return (
@@ -32,7 +31,7 @@ export function RoundButton({
       aria-label={label}
       disabled={isDisabled}
       className={`h-[45px] w-[45px] items-center justify-center rounded-full ${className}`}
-      onPress={onPress}
+      {...touchableProps}
     >
       <AppIcon name={icon} color={iconColor} />
     </Touchable>

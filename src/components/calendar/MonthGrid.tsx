@@ -43,7 +43,7 @@ export function MonthGrid({
       </View>
 
       {/* Every month takes the height of six weeks, so the arrows stay under the finger. */}
-      <View className="h-[300px] justify-between">
+      <View className="h-[336px] justify-between">
         {listMonthWeeks(monthKey, firstWeekday).map((week, weekIndex) => (
           <View key={weekIndex} className="flex-row">
             {week.map((dayKey, columnIndex) =>

@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, RefObject } from 'react';
 import type { View } from 'react-native';
 
 import type { Billing } from '@/lib/types/Billing';
@@ -15,6 +15,12 @@ import type { TUnsubscribe } from '@/lib/types/TUnsubscribe';
 
 export type TKeyCommand = 'escape' | 'left' | 'right';
 
+export interface IFocusTargets {
+  sheetRef: RefObject<View | null>;
+  firstControlRef: RefObject<View | null>;
+  openerRef: RefObject<View | null> | null;
+}
+
 /** Everything that differs between a device and a browser. An entry point supplies it. */
 export interface IPlatformServices {
   keyValueStore: IKeyValueStore;
@@ -28,7 +34,7 @@ export interface IPlatformServices {
   getDeviceLocale(): IDeviceLocale;
   playHapticTick(): void;
   subscribeToKeyCommands(listener: (command: TKeyCommand) => void): TUnsubscribe;
-  /** Moves keyboard or screen reader focus into `view`. The returned function moves it back. */
-  captureFocus(view: View): TUnsubscribe;
+  /** Moves keyboard or screen reader focus into a sheet. The returned function moves it back. */
+  captureFocus(targets: IFocusTargets): TUnsubscribe;
   TimeInput: ComponentType<ITimeInputProps>;
 }

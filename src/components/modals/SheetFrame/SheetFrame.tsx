@@ -1,7 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
-import { useCallback } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
+import { lastPressedControlAtom } from '@/atoms/focus';
 import { RoundButton } from '@/components/buttons/RoundButton';
 import { Scrim } from '@/components/modals/Scrim';
 import { AppText } from '@/components/text/AppText';
@@ -33,18 +33,29 @@ export function SheetFrame({
   children,
   ...sheetProps
 }: ISheetFrameProps): ReactElement {
-  const { platform } = useRuntime();
+  const { platform, store } = useRuntime();
   const { getText } = useLocalizer();
   const { isTablet } = useWindowLayout();
   const { closeScreen } = useScreens();
 
-  useKeyCommands({ escape: closeScreen });
+  const sheetRef = useRef<View>(null);
+  const firstControlRef = useRef<View>(null);
 
-  const handleMount = useCallback((view: View) => platform.captureFocus(view), [platform]);
+  useKeyCommands({ escape: closeScreen });
+  useEffect(
+    () =>
+      platform.captureFocus({
+        sheetRef,
+        firstControlRef,
+        openerRef: store.get(lastPressedControlAtom)
+      }),
+    [platform, store]
+  );
 
   const header = (
     <View className="flex-row items-center gap-1 p-4">
       <RoundButton
+        ref={firstControlRef}
         icon="close"
         label={getText('common.close')}
         tone="filled"
@@ -63,7 +74,7 @@ export function SheetFrame({
 
   return (
     <View
-      ref={handleMount}
+      ref={sheetRef}
       role="dialog"
       aria-modal
       aria-label={title}

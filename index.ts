@@ -1,0 +1,46 @@
+import { registerRootComponent } from 'expo';
+import { selectionAsync } from 'expo-haptics';
+import { createElement } from 'react';
+import { Platform } from 'react-native';
+
+import { createRuntime } from '@/services/runtime';
+import { openKeyValueStore } from '@/storage/mmkv';
+
+import { Root } from './app/Root';
+import { createDeviceSyncStore } from './modules/cloud-sync';
+import {
+  createAndroidLiveActivity,
+  createAndroidWidgets,
+  createDeviceNotifier,
+  createIosLiveActivity,
+  createIosWidgets
+} from './modules/device-alerts';
+import { registerBackgroundRefresh } from './modules/device-services/backgroundTask';
+import { deviceFiles } from './modules/device-services/deviceFiles';
+import { captureFocus } from './modules/device-services/deviceFocus';
+import { deviceClock, getDeviceLocale } from './modules/device-services/deviceLocale';
+import { DeviceTimeInput } from './modules/device-services/DeviceTimeInput';
+import { subscribeToKeyCommands } from './modules/key-commands';
+import { createDeviceBilling } from './modules/store-billing';
+
+const isIos = Platform.OS === 'ios';
+const keyValueStore = openKeyValueStore('halora');
+
+const runtime = createRuntime({
+  keyValueStore,
+  clock: deviceClock,
+  syncStore: createDeviceSyncStore(),
+  notifier: createDeviceNotifier(keyValueStore),
+  billing: createDeviceBilling(),
+  widgets: isIos ? createIosWidgets(deviceClock) : createAndroidWidgets(deviceClock, keyValueStore),
+  liveActivity: isIos ? createIosLiveActivity() : createAndroidLiveActivity(),
+  files: deviceFiles,
+  getDeviceLocale,
+  playHapticTick: () => void selectionAsync(),
+  subscribeToKeyCommands,
+  captureFocus,
+  TimeInput: DeviceTimeInput
+});
+
+registerBackgroundRefresh(runtime);
+registerRootComponent(() => createElement(Root, { runtime }));
