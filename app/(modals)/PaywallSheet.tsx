@@ -48,7 +48,7 @@ export function PaywallSheet(): ReactElement {
     );
 
   return (
-    <SheetFrame title={getText('paywall.title')} headerCenter={<BrandMark size={45} />}>
+    <SheetFrame title={getText('paywall.title')} headerCenter={<BrandMark size={36} />}>
       <View className="gap-1 px-2 pb-4">
         <AppText role="heading" variant="display" className="text-center" style={{ fontSize: 24 }}>
           {getText('paywall.title')}

@@ -1,17 +1,24 @@
+import de from '@/i18n/locales/de.json';
 import en from '@/i18n/locales/en.json';
+import es from '@/i18n/locales/es.json';
+import fr from '@/i18n/locales/fr.json';
+import it from '@/i18n/locales/it.json';
+import ja from '@/i18n/locales/ja.json';
+import ko from '@/i18n/locales/ko.json';
+import ptBR from '@/i18n/locales/pt-BR.json';
+import zhHans from '@/i18n/locales/zh-Hans.json';
 import type { TLanguage } from '@/lib/constants/languages';
 
 export type TCatalog = typeof en;
 
-// Metro inlines each import at its use, so only the active catalog is evaluated.
-export const CATALOG_LOADERS: Record<TLanguage, () => object> = {
-  en: () => en,
-  de: () => en,
-  es: () => en,
-  fr: () => en,
-  it: () => en,
-  'pt-BR': () => en,
-  ja: () => en,
-  ko: () => en,
-  'zh-Hans': () => en
+export const CATALOGS: Record<TLanguage, object> = {
+  en,
+  de,
+  es,
+  fr,
+  it,
+  'pt-BR': ptBR,
+  ja,
+  ko,
+  'zh-Hans': zhHans
 };

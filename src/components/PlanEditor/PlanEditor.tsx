@@ -42,8 +42,9 @@ export function PlanEditor(props: IPlanEditorProps): ReactElement {
     onSave,
     ...frameProps
   } = props;
-  const { getText } = useLocalizer();
+  const { getText, formatDuration } = useLocalizer();
   const isReadOnly = useAtomValue(isReadOnlyAtom);
+  const { durationMin } = form.values;
   const isReminder = form.values.kind === 'reminder';
 
   const handleSubmit = (): void => form.submitValues(onSave);
@@ -64,7 +65,13 @@ export function PlanEditor(props: IPlanEditorProps): ReactElement {
     {
       fields: [
         { kind: EFieldKind.TIME, name: 'startMin', label: getText('item.start') },
-        { kind: EFieldKind.TIME, name: 'endMin', label: getText('item.end'), isHidden: isReminder }
+        {
+          kind: EFieldKind.TIME,
+          name: 'endMin',
+          label: getText('item.end'),
+          hint: durationMin ? formatDuration(durationMin) : undefined,
+          isHidden: isReminder
+        }
       ],
       footer: !isReminder && !isReadOnly && <LengthOptions form={form} onSplit={handleSplit} />
     },

@@ -21,7 +21,7 @@ export type TPlanFormUpdate = Partial<IPlanFormValues>;
 
 export type TFieldSpec = { label: string; isHidden?: boolean } & (
   | { kind: EFieldKind.TITLE; name: 'title'; shouldAutoFocus: boolean }
-  | { kind: EFieldKind.TIME; name: 'startMin' | 'endMin' }
+  | { kind: EFieldKind.TIME; name: 'startMin' | 'endMin'; hint?: string }
   | { kind: EFieldKind.SWITCH; name: 'alerts' | 'fixed' | 'done' | 'active' }
   | { kind: EFieldKind.COLOR; name: 'color' }
   | { kind: EFieldKind.WEEKDAYS; name: 'weekdays' }

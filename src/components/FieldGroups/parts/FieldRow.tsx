@@ -46,6 +46,7 @@ export function FieldRow({ field, form, isReadOnly, onSubmit }: IFieldRowProps):
       return (
         <TimeRow
           label={label}
+          hint={field.hint}
           minuteOfDay={values[field.name] % MINUTES_PER_DAY}
           onChange={handleChange}
           onSubmit={onSubmit}

@@ -18,9 +18,6 @@ interface ILengthOptionsProps {
 export function LengthOptions({ form, onSplit }: ILengthOptionsProps): ReactElement {
   const { getText, formatDuration } = useLocalizer();
   const selectedMin = form.values.durationMin;
-  const durationsMin = [
-    ...new Set([...PRESET_DURATIONS_MIN, ...(selectedMin ? [selectedMin] : [])])
-  ].sort((first, second) => first - second);
 
   return (
     <View>
@@ -33,7 +30,7 @@ export function LengthOptions({ form, onSplit }: ILengthOptionsProps): ReactElem
         />
       )}
       <ChipRow role="radiogroup" aria-label={getText('item.duration')}>
-        {durationsMin.map((durationMin) => (
+        {PRESET_DURATIONS_MIN.map((durationMin) => (
           <Chip
             key={durationMin}
             role="radio"
