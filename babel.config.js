@@ -1,3 +1,6 @@
 module.exports = {
-  presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel']
+  presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
+
+  // Jest runs CommonJS and cannot evaluate import().
+  env: { test: { plugins: ['dynamic-import-node'] } }
 };

@@ -28,6 +28,7 @@
 * {
   scrollbar-color: var(--color-hairline) transparent;
   scrollbar-width: thin;
+  font-synthesis: none;
 }
 
 /* The time input shows only while it has focus. Otherwise the app's own formatting shows. */

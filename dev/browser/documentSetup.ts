@@ -6,15 +6,15 @@ import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
 import { FontDisplay, loadAsync } from 'expo-font';
 
 import { localizerAtom } from '@/atoms/locale';
-import { FONT_FAMILIES } from '@/lib/constants/fonts';
+import { FONTS } from '@/lib/constants/fonts';
 import type { IRuntime } from '@/lib/types/IRuntime';
 
 /** A device build embeds these fonts. A browser loads them, and draws text in the meantime. */
 export function loadFonts(): void {
   void loadAsync({
-    [FONT_FAMILIES.roundedHeavy]: { uri: Nunito_800ExtraBold, display: FontDisplay.SWAP },
-    [FONT_FAMILIES.roundedMedium]: { uri: Nunito_600SemiBold, display: FontDisplay.SWAP },
-    [FONT_FAMILIES.plain]: { uri: Inter_400Regular, display: FontDisplay.SWAP }
+    [FONTS.roundedHeavy.fontFamily]: { uri: Nunito_800ExtraBold, display: FontDisplay.SWAP },
+    [FONTS.roundedMedium.fontFamily]: { uri: Nunito_600SemiBold, display: FontDisplay.SWAP },
+    [FONTS.plain.fontFamily]: { uri: Inter_400Regular, display: FontDisplay.SWAP }
   });
 }
 

@@ -1,4 +1,6 @@
+import { formatTime24 } from '@/i18n/localizer';
 import type { IItemFields, Item } from '@/lib/types/Item';
+import type { INoteRecord } from '@/lib/types/records';
 import type { IRoutineFields } from '@/lib/types/Routine';
 
 /** Converts `HH:mm` to minutes after midnight. */
@@ -52,4 +54,13 @@ export function buildRoutineFields(overrides: Partial<IRoutineFields> = {}): IRo
     fixed: false,
     ...overrides
   };
+}
+
+export function buildNoteRecord(text: string, updatedAt: number): INoteRecord {
+  return { type: 'note', dayKey: '2027-01-07', text, updatedAt };
+}
+
+/** Formats a task as `Run 07:00-07:45` and a reminder as `Pills 08:00`. */
+export function formatItem({ title, startMin, endMin }: Item): string {
+  return `${title} ${formatTime24(startMin)}${endMin === null ? '' : `-${formatTime24(endMin)}`}`;
 }

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/text/AppText';
-import { sumNumbers } from '@/utils/numbers';
 import { estimateTextWidthEm } from '@/utils/textWidth';
 
 // In dial units.
 const DIGIT_FONT_SIZE = 42;
 const WORD_FONT_SIZE = 16;
+const MIN_WORD_FONT_SIZE = 13;
 
 interface IFigureTextProps {
   text: string;
@@ -19,15 +19,22 @@ function isNumeric(run: string): boolean {
   return /^\d/.test(run);
 }
 
-function getFontSize(run: string): number {
-  return isNumeric(run) ? DIGIT_FONT_SIZE : WORD_FONT_SIZE;
+// Digits shrink first, so that the words stay legible.
+function fitFontSizes(runs: string[], maxWidth: number): { digits: number; words: number } {
+  const digitsEm = estimateTextWidthEm(runs.filter(isNumeric).join(''));
+  const wordsEm = estimateTextWidthEm(runs.join('')) - digitsEm;
+  const shrinkFactor = Math.min(
+    1,
+    maxWidth / (digitsEm * DIGIT_FONT_SIZE + wordsEm * WORD_FONT_SIZE)
+  );
+  const words = Math.max(WORD_FONT_SIZE * shrinkFactor, MIN_WORD_FONT_SIZE);
+  return { digits: Math.min(DIGIT_FONT_SIZE, (maxWidth - wordsEm * words) / digitsEm), words };
 }
 
 /** Draws a whole translated phrase with its digits large, wherever the language puts them. */
 export function FigureText({ text, maxWidth, scale }: IFigureTextProps): ReactElement {
   const runs = text.split(/(\d[\d:]*)/).filter(Boolean);
-  const naturalWidth = sumNumbers(runs.map((run) => estimateTextWidthEm(run) * getFontSize(run)));
-  const fontScale = scale * Math.min(1, maxWidth / naturalWidth);
+  const fontSizes = fitFontSizes(runs, maxWidth);
 
   return (
     <AppText variant="message" numberOfLines={1} allowFontScaling={false}>
@@ -36,7 +43,7 @@ export function FigureText({ text, maxWidth, scale }: IFigureTextProps): ReactEl
           key={runIndex}
           variant={isNumeric(run) ? 'display' : 'message'}
           color={isNumeric(run) ? 'text' : 'secondary'}
-          style={{ fontSize: getFontSize(run) * fontScale }}
+          style={{ fontSize: (isNumeric(run) ? fontSizes.digits : fontSizes.words) * scale }}
         >
           {run}
         </AppText>

@@ -2,7 +2,7 @@ import { memo, type ReactElement, useId } from 'react';
 import { Defs, Path, Text, TextPath } from 'react-native-svg';
 
 import { useTheme } from '@/hooks/useTheme';
-import { FONT_FAMILIES } from '@/lib/constants/fonts';
+import { FONTS } from '@/lib/constants/fonts';
 import type { TItemColor } from '@/lib/constants/palettes';
 import type { TItemState, TItemTimes } from '@/lib/types/Item';
 import { layOutArcLabel } from '@/utils/dial/arcLabels';
@@ -46,7 +46,7 @@ export const ItemShape = memo(function ItemShape({
           </Defs>
           <Text
             fill={palette[getLabelColor(color, state)]}
-            fontFamily={FONT_FAMILIES.roundedHeavy}
+            {...FONTS.roundedHeavy}
             fontSize={label.fontSize}
             textAnchor="middle"
           >

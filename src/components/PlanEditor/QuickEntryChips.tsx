@@ -55,7 +55,7 @@ export function QuickEntryChips({
   return (
     <ChipRow>
       {!hasText && (
-        <AppText variant="caption" color="secondary" className="px-4 py-3">
+        <AppText variant="caption" color="secondary" className="px-4 py-1.5">
           {getText('item.titleExample')}
         </AppText>
       )}

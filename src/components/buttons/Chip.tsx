@@ -36,7 +36,7 @@ export function Chip({
     </View>
   );
 
-  const className = 'min-h-11 min-w-11 max-w-full justify-center';
+  const className = '-my-1.5 min-h-11 min-w-11 max-w-full justify-center';
   if (!onPress) return <View className={className}>{outline}</View>;
   return (
     <Touchable className={className} onPress={onPress} {...accessibilityProps}>

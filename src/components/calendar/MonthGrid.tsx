@@ -6,6 +6,7 @@ import { todayKeyAtom } from '@/atoms/clock';
 import { DayCell } from '@/components/calendar/DayCell';
 import { AppText } from '@/components/text/AppText';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { TDayKey } from '@/lib/types/calendar';
 import { orderWeekdays } from '@/utils/dayKeys';
 import { listMonthWeeks } from '@/utils/months';
@@ -25,10 +26,11 @@ export function MonthGrid({
   onPressDay
 }: IMonthGridProps): ReactElement {
   const { firstWeekday, formatWeekday } = useLocalizer();
+  const { isShort } = useWindowLayout();
   const todayKey = useAtomValue(todayKeyAtom);
 
   return (
-    <View>
+    <View className="-mx-2.5">
       <View aria-hidden className="flex-row pb-2">
         {orderWeekdays(firstWeekday).map((weekday) => (
           <AppText
@@ -42,8 +44,8 @@ export function MonthGrid({
         ))}
       </View>
 
-      {/* Every month takes the height of six weeks, so the arrows stay under the finger. */}
-      <View className="h-[336px] justify-between">
+      {/* Every month has the same height, so the arrows stay under the finger. */}
+      <View className={isShort ? 'h-[300px]' : 'h-[336px] justify-around'}>
         {listMonthWeeks(monthKey, firstWeekday).map((week, weekIndex) => (
           <View key={weekIndex} className="flex-row">
             {week.map((dayKey, columnIndex) =>

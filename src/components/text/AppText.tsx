@@ -2,29 +2,29 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
-import { FONT_FAMILIES } from '@/lib/constants/fonts';
+import { FONTS } from '@/lib/constants/fonts';
 import type { TColorToken } from '@/lib/constants/palettes';
 
-const { roundedHeavy, roundedMedium, plain } = FONT_FAMILIES;
+const { roundedHeavy, roundedMedium, plain } = FONTS;
 
 export const MAX_FONT_SCALE = 2;
 
 export const TYPOGRAPHY = {
-  display: { fontFamily: roundedHeavy, fontSize: 28 },
-  heading: { fontFamily: roundedHeavy, fontSize: 18 },
-  label: { fontFamily: roundedHeavy, fontSize: 15 },
+  display: { ...roundedHeavy, fontSize: 28 },
+  heading: { ...roundedHeavy, fontSize: 18 },
+  label: { ...roundedHeavy, fontSize: 15 },
   overline: {
-    fontFamily: roundedHeavy,
+    ...roundedHeavy,
     fontSize: 11,
     letterSpacing: 0.5,
     textTransform: 'uppercase'
   },
-  message: { fontFamily: roundedMedium, fontSize: 16, textAlign: 'center' },
-  subtitle: { fontFamily: roundedMedium, fontSize: 14 },
-  chip: { fontFamily: roundedMedium, fontSize: 12 },
-  row: { fontFamily: plain, fontSize: 16 },
-  paragraph: { fontFamily: plain, fontSize: 15, lineHeight: 22 },
-  caption: { fontFamily: plain, fontSize: 13, lineHeight: 18 }
+  message: { ...roundedMedium, fontSize: 16, textAlign: 'center' },
+  subtitle: { ...roundedMedium, fontSize: 14 },
+  chip: { ...roundedMedium, fontSize: 12 },
+  row: { ...plain, fontSize: 16 },
+  paragraph: { ...plain, fontSize: 15, lineHeight: 22 },
+  caption: { ...plain, fontSize: 13, lineHeight: 18 }
 } satisfies Record<string, TextStyle>;
 
 interface IAppTextProps extends TextProps {

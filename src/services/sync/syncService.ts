@@ -2,7 +2,7 @@ import debounce from 'lodash.debounce';
 
 import { isAppActiveAtom } from '@/atoms/clock';
 import { syncRequestCountAtom } from '@/atoms/database';
-import { syncPhaseAtom } from '@/atoms/sync';
+import { syncPhaseAtom, syncStateAtom } from '@/atoms/sync';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@/lib/constants/time';
 import type { IRuntime } from '@/lib/types/IRuntime';
 import type { TSyncPhase } from '@/lib/types/SyncState';
@@ -45,8 +45,8 @@ export function startSyncService(runtime: IRuntime): TUnsubscribe {
 
   function handleActivityChange(): void {
     clearTimeout(retryTimer);
-    if (store.get(isAppActiveAtom)) startCycle();
-    else startCycleAfterEdit.flush();
+    startCycleAfterEdit.cancel();
+    if (store.get(isAppActiveAtom) || store.get(syncStateAtom).pendingCount > 0) startCycle();
   }
 
   startCycle();

@@ -22,6 +22,8 @@ import { isTask } from '@/utils/itemTimes';
 // In dial units. A box of this size stays inside the third ring.
 const BOX = { width: 156, height: 104 };
 const MIN_FONT_SIZE = 10;
+const MIN_TWO_LINE_SCALE = 0.65;
+const MIN_DETAIL_SCALE = 0.5;
 const MAX_OVERFLOW_TITLES = 5;
 
 interface IDialCenterProps {
@@ -49,13 +51,14 @@ export function DialCenter({ dayKey, items, overflow, scale }: IDialCenterProps)
     fontSize: Math.max(units * scale, MIN_FONT_SIZE)
   });
 
+  const lineCount = overflow.length > 0 || scale < MIN_TWO_LINE_SCALE ? 1 : 2;
   const summary = (
     <>
       {item && (
         <AppText
           variant="label"
           color={item.color}
-          numberOfLines={overflow.length > 0 ? 1 : 2}
+          numberOfLines={lineCount}
           maxFontSizeMultiplier={1.15}
           className="max-w-[80%] text-center"
           style={getFontSize(15.5)}
@@ -64,13 +67,13 @@ export function DialCenter({ dayKey, items, overflow, scale }: IDialCenterProps)
         </AppText>
       )}
       {figure && <FigureText text={figure} maxWidth={BOX.width} scale={scale} />}
-      {detail && (
+      {detail && (!figure || scale >= MIN_DETAIL_SCALE) && (
         <AppText
           variant="message"
           color="secondary"
-          numberOfLines={overflow.length > 0 ? 1 : 2}
+          numberOfLines={lineCount}
           maxFontSizeMultiplier={1.15}
-          className="max-w-[90%]"
+          className="max-w-[96%]"
           style={getFontSize(items.length > 0 ? 12 : 14.5)}
         >
           {detail}

@@ -4,7 +4,11 @@ import { View } from 'react-native';
 import { Touchable } from '@/components/buttons/Touchable';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useTheme } from '@/hooks/useTheme';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { ITEM_COLORS, type TItemColor } from '@/lib/constants/palettes';
+
+// In a narrower window, eight 44-point targets need two rows.
+const MIN_SINGLE_ROW_WIDTH = 390;
 
 interface IColorFieldProps {
   label: string;
@@ -15,15 +19,16 @@ interface IColorFieldProps {
 export function ColorField({ label, selectedColor, onChange }: IColorFieldProps): ReactElement {
   const { getText } = useLocalizer();
   const { palette } = useTheme();
+  const { width } = useWindowLayout();
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row px-[3px]">
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap px-[3px]">
       {ITEM_COLORS.map((color) => (
         <Touchable
           key={color}
           role="radio"
           aria-label={getText(`colors.${color}`)}
           aria-checked={color === selectedColor}
-          className="h-[50px] flex-1 items-center justify-center"
+          className={`h-[50px] items-center justify-center ${width < MIN_SINGLE_ROW_WIDTH ? 'w-1/4' : 'flex-1'}`}
           onPress={() => onChange(color)}
         >
           <View

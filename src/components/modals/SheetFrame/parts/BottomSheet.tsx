@@ -91,7 +91,7 @@ export function BottomSheet({
             {header}
           </View>
         }
-        FooterComponent={<View style={{ height: keyboardHeight }} />}
+        FooterComponent={<View testID="keyboard-spacer" style={{ height: keyboardHeight }} />}
         onLayout={({ layout }) => setContentHeight(layout.height)}
         // Android's Back goes to the navigator, which asks before it discards typed text.
         onBackButtonPress={() => false}

@@ -1,0 +1,171 @@
+import { expect } from '@playwright/test';
+
+import { DIAL_SIZE, RINGS } from '@/lib/constants/dial';
+import { getPoint } from '@/utils/dial/polar';
+
+import { parseTime } from '../../support/builders';
+
+const LONG_PRESS_MS = 600;
+const SWIPE_STEP_COUNT = 8;
+const DRAG_STEP_MIN = 15;
+
+/** Drives the app by touch. */
+export class AppPage {
+  constructor(page) {
+    this.page = page;
+    this.dial = page.getByTestId('dial');
+    this.center = page.getByTestId('dial-center');
+  }
+
+  /** The default time is a Thursday. */
+  async openApp(query = '?data=empty', time = '2027-01-07T06:00:00Z') {
+    if (time) await this.page.clock.install({ time: new Date(time) });
+    await this.page.goto(`${process.env.E2E_BASE_URL}/${query}`);
+    await this.waitUntilReady();
+  }
+
+  async reloadApp() {
+    await this.page.reload();
+    await this.waitUntilReady();
+  }
+
+  async waitUntilReady() {
+    await this.page.waitForFunction(() => globalThis.standIns?.widgets.snapshot);
+  }
+
+  /** Calls a stand-in's method, such as `billing.setMode`. */
+  callStandIn(methodPath, argument?) {
+    return this.page.evaluate(
+      ([[name, method], value]) => globalThis.standIns[name][method](value),
+      [methodPath.split('.'), argument]
+    );
+  }
+
+  setWritesFailing(shouldFail) {
+    return this.page.evaluate(
+      (value) => (globalThis.standIns.keyValueStore.shouldFailWrites = value),
+      shouldFail
+    );
+  }
+
+  getControl(name, role = 'button') {
+    return this.page.getByRole(role, { name, exact: true }).last();
+  }
+
+  getField(label) {
+    return this.page.getByRole('dialog').getByLabel(label, { exact: true });
+  }
+
+  getText(text) {
+    return this.page.getByText(text, { exact: true }).last();
+  }
+
+  async tapControl(name, role = 'button') {
+    await this.getControl(name, role).tap();
+  }
+
+  async fillFields(valuesByLabel) {
+    for (const [label, value] of Object.entries(valuesByLabel))
+      await this.getField(label).fill(value);
+  }
+
+  async waitForSheetsToClose() {
+    await expect(this.page.locator('[role=dialog]')).toHaveCount(0);
+  }
+
+  async submitSheet(buttonName = 'Save') {
+    await this.tapControl(buttonName);
+    await this.waitForSheetsToClose();
+  }
+
+  /** Adds one item for each line, through quick entry. */
+  async addItems(...lines) {
+    for (const line of lines) {
+      await this.tapControl('Add');
+      await this.fillFields({ Title: line });
+      await this.submitSheet();
+    }
+  }
+
+  async addWeekdayRoutine(title, start) {
+    await this.tapControl('Routines');
+    await this.tapControl('Create');
+    await this.fillFields({ Title: title, Start: start });
+    for (const weekday of ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'])
+      await this.tapControl(weekday, 'checkbox');
+    await this.tapControl('Save');
+    await expect(this.getControl('Routines', 'dialog')).toBeVisible();
+    await this.submitSheet('Close');
+  }
+
+  async selectWeekday(weekday) {
+    await this.tapControl(new RegExp(`^${weekday}`), 'tab');
+  }
+
+  async expectItems(expectedNames) {
+    const readNames = () =>
+      this.dial
+        .locator('button[aria-label]')
+        .evaluateAll((buttons) => buttons.map((button) => button.ariaLabel));
+    await expect.poll(readNames).toEqual(expectedNames);
+  }
+
+  async getDialPoint(minuteOfDay, ringIndex = 0) {
+    const box = await this.dial.boundingBox();
+    const { x, y } = getPoint(minuteOfDay, (RINGS[ringIndex].radius * box.width) / DIAL_SIZE);
+    return { x: box.x + box.width / 2 + x, y: box.y + box.height / 2 + y };
+  }
+
+  async tapDial(time, ringIndex = 0) {
+    const { x, y } = await this.getDialPoint(parseTime(time), ringIndex);
+    await this.page.touchscreen.tap(x, y);
+  }
+
+  async sendTouch(type, point?) {
+    this.session ??= await this.page.context().newCDPSession(this.page);
+    await this.session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: point ? [point] : []
+    });
+  }
+
+  async swipeOver(locator, deltaX, deltaY) {
+    await locator.hover({ trial: true });
+    const box = await locator.boundingBox();
+    for (let step = 0; step <= SWIPE_STEP_COUNT; step++) {
+      const progress = step / SWIPE_STEP_COUNT;
+      await this.sendTouch(step === 0 ? 'touchStart' : 'touchMove', {
+        x: box.x + box.width / 2 + deltaX * progress,
+        y: box.y + box.height / 2 + deltaY * progress
+      });
+    }
+    await this.sendTouch('touchEnd');
+  }
+
+  /** Long-presses the dial at `time` and moves `travelMin` along the ring, without releasing. */
+  async holdAndMove(time, travelMin) {
+    await this.sendTouch('touchStart', await this.getDialPoint(parseTime(time)));
+    await this.page.waitForTimeout(LONG_PRESS_MS);
+    for (
+      let offsetMin = DRAG_STEP_MIN;
+      offsetMin <= Math.abs(travelMin);
+      offsetMin += DRAG_STEP_MIN
+    ) {
+      await this.sendTouch(
+        'touchMove',
+        await this.getDialPoint(parseTime(time) + Math.sign(travelMin) * offsetMin)
+      );
+    }
+  }
+
+  async dragDial(time, travelMin) {
+    await this.holdAndMove(time, travelMin);
+    await this.sendTouch('touchEnd');
+  }
+
+  async downloadFile(buttonName) {
+    const downloadEvent = this.page.waitForEvent('download');
+    await this.tapControl(buttonName);
+    return (await downloadEvent).path();
+  }
+}

@@ -1,0 +1,28 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+export function createTemporaryDirectory() {
+  return mkdtempSync(path.join(tmpdir(), 'halora-'));
+}
+
+export function runNodeScript(scriptPath, scriptArguments = [], cwd = process.cwd()) {
+  const env = {
+    ...process.env,
+    NODE_ENV: 'production',
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    JEST_WORKER_ID: undefined
+  };
+  return execFileSync(process.execPath, [path.resolve(scriptPath), ...scriptArguments], {
+    cwd,
+    env,
+    encoding: 'utf8',
+    stdio: 'pipe'
+  });
+}
+
+export function runExpo(expoArguments, cwd?) {
+  return runNodeScript('node_modules/expo/bin/cli', expoArguments, cwd);
+}

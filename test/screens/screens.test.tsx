@@ -1,0 +1,108 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { BackHandler, DeviceEventEmitter, Platform, StyleSheet } from 'react-native';
+
+import { Root } from '../../app/Root';
+import { DeviceTimeInput } from '../../modules/device-services/DeviceTimeInput';
+import { addItem, addRoutine, advanceDays, createTestDevice, listDay } from '../support/testDevice';
+
+const finishAnimations = () => act(() => jest.advanceTimersByTimeAsync(1000));
+
+let device;
+beforeEach(() => {
+  jest.useFakeTimers();
+  device = createTestDevice({ isPaid: false });
+  device.platform.TimeInput = DeviceTimeInput;
+  addRoutine(device);
+  addItem(device, 'Write', '10:00', '11:00');
+});
+afterEach(() => jest.useRealTimers());
+
+async function renderApp() {
+  render(<Root runtime={device} />);
+  await finishAnimations();
+  await finishAnimations();
+}
+
+async function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await finishAnimations();
+}
+
+async function typeNewTitle(text) {
+  await pressButton('Add');
+  fireEvent.changeText(screen.getByLabelText('Title'), text);
+  await finishAnimations();
+}
+
+it('renders the dial with a button for each item, in order', async () => {
+  await renderApp();
+  const labels = screen
+    .getAllByRole('button', { name: /, (past|current)$/ })
+    .map(({ props }) => props.accessibilityLabel);
+  expect(labels).toEqual(['Coffee, 08:00–08:30, past', 'Write, 10:00–11:00, current']);
+});
+
+it.each([
+  [['Calendar'], 'January 2027'],
+  [['Routines'], '08:00–08:30'],
+  [['Routines', 'Create'], 'Active'],
+  [['Settings'], 'Evening summary'],
+  [['Settings', 'Licences'], 'OFL-1.1'],
+  [['Trial: 3 days left'], '$19.99 a year'],
+  [['Add a note'], 'Day note'],
+  [[/min left/], 'Running late'],
+  [['Coffee, 08:00–08:30, past'], 'This day only']
+])('renders the screen behind %p', async (buttonNames, expectedText) => {
+  await renderApp();
+  for (const name of buttonNames) await pressButton(name);
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('saves a task that is typed in one line', async () => {
+  await renderApp();
+  await typeNewTitle('Read 9pm for 45 min');
+  await pressButton('Save');
+  expect(listDay(device)).toContain('Read 21:00-21:45');
+});
+
+it('raises a sheet by the height of the keyboard', async () => {
+  await renderApp();
+  await pressButton('Add');
+  act(() =>
+    DeviceEventEmitter.emit(Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow', {
+      endCoordinates: { height: 300 }
+    })
+  );
+  await finishAnimations();
+  expect(
+    StyleSheet.flatten(
+      screen.getByTestId('keyboard-spacer', { includeHiddenElements: true }).props.style
+    ).height
+  ).toBe(300);
+});
+
+it('asks before the Back button discards a typed title', async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderApp();
+  await typeNewTitle('Read');
+  act(() => void addEventListener.mock.calls.findLast(([, handleBack]) => handleBack()));
+  expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
+});
+
+it('shows the paywall on a launch after the trial', async () => {
+  advanceDays(device, 4);
+  await renderApp();
+  expect(screen.getByText('Keep your day in view')).toBeOnTheScreen();
+});
+
+it('returns to the dial with its data after a screen crashes', async () => {
+  const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  device.platform.TimeInput = () => {
+    throw new Error('Simulated render failure');
+  };
+  await renderApp();
+  await pressButton('Add');
+  await pressButton('Back to the dial');
+  logError.mockRestore();
+  expect(screen.getByRole('button', { name: 'Write, 10:00–11:00, current' })).toBeOnTheScreen();
+});

@@ -1,0 +1,102 @@
+import fc from 'fast-check';
+
+import { todayKeyAtom } from '@/atoms/clock';
+import { addDays, getWeekday, listDayKeys } from '@/utils/dayKeys';
+
+import {
+  addRoutine,
+  advanceDays,
+  createTestDevice,
+  deleteItem,
+  getDayPlan,
+  restartDevice,
+  TODAY,
+  updateItem,
+  updateRoutine
+} from '../../support/testDevice';
+
+const dayOffsetArbitrary = fc.integer({ min: 0, max: 30 });
+const stepArbitrary = fc.oneof(
+  fc.record({ type: fc.constant('wait'), dayCount: fc.integer({ min: 1, max: 40 }) }),
+  fc.record({ type: fc.constantFrom('editDay', 'deleteDay'), dayOffset: dayOffsetArbitrary }),
+  fc.record({
+    type: fc.constant('editRoutine'),
+    weekdays: fc.subarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1 }),
+    shouldApply: fc.boolean()
+  }),
+  fc.record({ type: fc.constant('toggleActive') })
+);
+
+/** The specification read literally: instances are stored, and "apply" rewrites them. */
+function createReferenceModel(routine) {
+  const titlesByDay = new Map();
+  const detachedDayKeys = new Set();
+  let horizonDayKey = addDays(TODAY, -1);
+
+  function fillDay(dayKey) {
+    if (detachedDayKeys.has(dayKey)) return;
+    titlesByDay.set(
+      dayKey,
+      routine.active && routine.weekdays.includes(getWeekday(dayKey)) ? [routine.title] : []
+    );
+  }
+
+  return {
+    titlesByDay,
+    extendHorizon(todayKey) {
+      while (horizonDayKey < addDays(todayKey, 30))
+        fillDay((horizonDayKey = addDays(horizonDayKey, 1)));
+    },
+    applyToUpcoming: (todayKey) => listDayKeys(todayKey, 31).forEach(fillDay),
+    detachDay(dayKey, titles) {
+      detachedDayKeys.add(dayKey);
+      titlesByDay.set(dayKey, titles);
+    }
+  };
+}
+
+it('matches a stored-instance model after random edits over random days', () => {
+  fc.assert(
+    fc.property(fc.array(stepArbitrary, { maxLength: 20, size: 'max' }), (steps) => {
+      // The instance starts at 18:00 and every step is at 10:30, so today's has never started.
+      const routine = { title: 'Walk', startMin: 1080, weekdays: [1, 2, 3, 4, 5], active: true };
+      const device = createTestDevice();
+      const routineId = addRoutine(device, routine);
+      const model = createReferenceModel(routine);
+      model.extendHorizon(TODAY);
+
+      for (const [stepIndex, step] of steps.entries()) {
+        const todayKey = device.store.get(todayKeyAtom);
+        const title = `Step ${stepIndex}`;
+        const [item] = getDayPlan(device, addDays(todayKey, step.dayOffset ?? 0)).items;
+
+        if (step.type === 'wait') {
+          advanceDays(device, step.dayCount);
+          restartDevice(device);
+          model.extendHorizon(addDays(todayKey, step.dayCount));
+        } else if (step.type === 'editRoutine' || step.type === 'toggleActive') {
+          const fields =
+            step.type === 'editRoutine'
+              ? { title, weekdays: step.weekdays }
+              : { active: !routine.active };
+          updateRoutine(device, routineId, fields, step.shouldApply ?? false);
+          Object.assign(routine, fields);
+          if (step.shouldApply || step.type === 'toggleActive') model.applyToUpcoming(todayKey);
+        } else if (item && step.type === 'editDay') {
+          updateItem(device, item, { title });
+          model.detachDay(item.dayKey, [title]);
+        } else if (item) {
+          deleteItem(device, item);
+          model.detachDay(item.dayKey, []);
+        }
+      }
+
+      const actual = [...model.titlesByDay.keys()].map((dayKey) => [
+        dayKey,
+        getDayPlan(device, dayKey).items.map(({ title }) => title)
+      ]);
+      expect(actual).toEqual([...model.titlesByDay]);
+    }),
+    { seed: 1 }
+  );
+});
