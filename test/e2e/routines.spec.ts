@@ -9,8 +9,8 @@ test('creates both halves of the sleep starter', async ({ app }) => {
   for (const weekday of ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'])
     await app.tapControl(weekday, 'checkbox');
   await app.tapControl('Split at midnight');
-  await expect(app.getControl('Sleep, 23:00–24:00, Saturday, Sunday')).toBeVisible();
-  await expect(app.getControl('Sleep, 00:00–07:00, Monday, Sunday')).toBeVisible();
+  await expect(app.getControl('Sleep 23:00–24:00 Saturday, Sunday')).toBeVisible();
+  await expect(app.getControl('Sleep 00:00–07:00 Monday, Sunday')).toBeVisible();
 });
 
 test('requires a weekday', async ({ app }) => {
@@ -26,7 +26,7 @@ test.describe('with Coffee at 08:00 on weekdays', () => {
 
   async function applyNewStart(app, start) {
     await app.tapControl('Routines');
-    await app.tapControl(/^Coffee, .*Friday$/);
+    await app.tapControl(/^Coffee .*Friday$/);
     await app.fillFields({ Start: start });
     await app.tapControl('Save');
     await app.tapControl('Apply to upcoming days');
@@ -76,10 +76,10 @@ test.describe('with Coffee at 08:00 on weekdays', () => {
 
   test('lists a paused routine as paused', async ({ app }) => {
     await app.tapControl('Routines');
-    await app.tapControl(/^Coffee, .*Friday$/);
+    await app.tapControl(/^Coffee .*Friday$/);
     await app.tapControl('Active', 'switch');
     await app.tapControl('Save');
-    await expect(app.getControl(/^Coffee, .*, paused$/)).toBeVisible();
+    await expect(app.getControl(/^Coffee .* Paused$/)).toBeVisible();
   });
 
   test('says that a distant day is beyond the horizon', async ({ app }) => {

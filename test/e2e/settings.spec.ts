@@ -21,7 +21,7 @@ test('starts the week on the chosen day', async ({ app, page }) => {
   await app.tapControl('First day of the week System');
   await app.tapControl('Saturday', 'radio');
   await app.submitSheet('Close');
-  await expect(page.getByRole('tab').first()).toHaveAccessibleName(/^Saturday,? 2 January/);
+  await expect(page.getByRole('tab').first()).toHaveAccessibleName('Sat 2');
 });
 
 test('scrolls by touch', async ({ app }) => {

@@ -24,7 +24,6 @@ export const WeekStrip = memo(function WeekStrip(): ReactElement {
           <Touchable
             key={columnIndex}
             role="tab"
-            aria-label={formatDay(dayKey, 'full')}
             aria-selected={dayKey === selectedDayKey}
             className="flex-1 items-center"
             onPress={() => selectDay(dayKey)}

@@ -23,15 +23,7 @@ export function RoutineRow({ routine, onPress }: IRoutineRowProps): ReactElement
     .join(getText('time.listSeparator'));
 
   return (
-    <Touchable
-      aria-label={getText(routine.active ? 'routines.row' : 'routines.pausedRow', {
-        title: routine.title,
-        times,
-        weekdays
-      })}
-      className="gap-2 px-4 py-3"
-      onPress={onPress}
-    >
+    <Touchable className="gap-2 px-4 py-3" onPress={onPress}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <AppText variant="row" color={routine.active ? 'text' : 'secondary'} className="shrink">
           {routine.title}
@@ -41,14 +33,16 @@ export function RoutineRow({ routine, onPress }: IRoutineRowProps): ReactElement
         </AppText>
       </View>
       <View className="flex-row flex-wrap items-center gap-1">
-        {orderWeekdays(firstWeekday).map((weekday) => (
-          <WeekdayBadge
-            key={weekday}
-            weekday={weekday}
-            size={24}
-            fillColor={routine.weekdays.includes(weekday) ? color : null}
-          />
-        ))}
+        <View role="img" aria-label={weekdays} className="flex-row gap-1">
+          {orderWeekdays(firstWeekday).map((weekday) => (
+            <WeekdayBadge
+              key={weekday}
+              weekday={weekday}
+              size={24}
+              fillColor={routine.weekdays.includes(weekday) ? color : null}
+            />
+          ))}
+        </View>
         {!routine.active && (
           <AppText variant="chip" color="secondary" className="grow text-right">
             {getText('routines.paused')}

@@ -2,6 +2,13 @@ import { MINUTES_PER_DAY } from '@/lib/constants/time';
 import type { IPlanFormValues, TPlanFormUpdate } from '@/lib/types/forms';
 import type { IQuickEntry } from '@/utils/quickEntry/parseQuickEntry';
 
+import { DEFAULT_TASK_DURATION_MIN } from '@/lib/constants/planLimits';
+
+// A slot that midnight cut short regains its full length when it moves earlier.
+function getDefaultDurationMin({ startMin, endMin }: IPlanFormValues): number {
+  return Math.max(endMin - startMin, endMin === MINUTES_PER_DAY ? DEFAULT_TASK_DURATION_MIN : 0);
+}
+
 /** Resolves the day and times: a value in `manualValues` wins, then `entry`, then `defaultValues`. */
 export function buildQuickEntryUpdate(
   entry: IQuickEntry | null,
@@ -21,7 +28,7 @@ export function buildQuickEntryUpdate(
 
   // A length that the user typed may cross midnight and be split. The default one stops there.
   const defaultDurationMin = Math.min(
-    defaultValues.endMin - defaultValues.startMin,
+    getDefaultDurationMin(defaultValues),
     MINUTES_PER_DAY - startMin
   );
   return { ...update, durationMin: entry?.durationMin ?? defaultDurationMin };

@@ -6,6 +6,7 @@ import { getPoint } from '@/utils/dial/polar';
 import { parseTime } from '../../support/builders';
 
 const LONG_PRESS_MS = 600;
+const FLING_TIMEOUT_MS = 150;
 const SWIPE_STEP_COUNT = 8;
 const DRAG_STEP_MIN = 15;
 
@@ -99,7 +100,7 @@ export class AppPage {
   }
 
   async selectWeekday(weekday) {
-    await this.tapControl(new RegExp(`^${weekday}`), 'tab');
+    await this.tapControl(new RegExp(`^${weekday.slice(0, 3)}`), 'tab');
   }
 
   async expectItems(expectedNames) {
@@ -139,6 +140,9 @@ export class AppPage {
         y: box.y + box.height / 2 + deltaY * progress
       });
     }
+
+    // Chromium ignores the tap that follows a fling, so the finger rests before it lifts.
+    await this.page.waitForTimeout(FLING_TIMEOUT_MS);
     await this.sendTouch('touchEnd');
   }
 

@@ -2,15 +2,21 @@ import { expect, test as baseTest } from '@playwright/test';
 
 import { AppPage } from './AppPage';
 
+// Modalize and gluestack always request the native animation driver, which a browser lacks.
+const NATIVE_DRIVER_WARNING = 'Animated: `useNativeDriver` is not supported';
+
 /** Every test also asserts that the console stays clean and that no request leaves the app's origin. */
 export const test = baseTest.extend({
   app: async ({ context, page }, provideFixture) => {
     const problems = [];
     context.on('weberror', (webError) => problems.push(webError.error().stack));
-    context.on(
-      'console',
-      (message) => ['error', 'warning'].includes(message.type()) && problems.push(message.text())
-    );
+    context.on('console', (message) => {
+      if (
+        ['error', 'warning'].includes(message.type()) &&
+        !message.text().startsWith(NATIVE_DRIVER_WARNING)
+      )
+        problems.push(message.text());
+    });
     await context.route(
       (url) => url.origin !== process.env.E2E_BASE_URL,
       (route) => {

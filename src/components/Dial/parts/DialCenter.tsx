@@ -23,7 +23,7 @@ import { isTask } from '@/utils/itemTimes';
 const BOX = { width: 156, height: 104 };
 const MIN_FONT_SIZE = 10;
 const MIN_TWO_LINE_SCALE = 0.65;
-const MIN_DETAIL_SCALE = 0.5;
+const MIN_DETAIL_SCALE = 0.6;
 const MAX_OVERFLOW_TITLES = 5;
 
 interface IDialCenterProps {
@@ -51,14 +51,14 @@ export function DialCenter({ dayKey, items, overflow, scale }: IDialCenterProps)
     fontSize: Math.max(units * scale, MIN_FONT_SIZE)
   });
 
-  const lineCount = overflow.length > 0 || scale < MIN_TWO_LINE_SCALE ? 1 : 2;
+  const titleLineCount = overflow.length > 0 || scale < MIN_TWO_LINE_SCALE ? 1 : 2;
   const summary = (
     <>
       {item && (
         <AppText
           variant="label"
           color={item.color}
-          numberOfLines={lineCount}
+          numberOfLines={titleLineCount}
           maxFontSizeMultiplier={1.15}
           className="max-w-[80%] text-center"
           style={getFontSize(15.5)}
@@ -71,7 +71,7 @@ export function DialCenter({ dayKey, items, overflow, scale }: IDialCenterProps)
         <AppText
           variant="message"
           color="secondary"
-          numberOfLines={lineCount}
+          numberOfLines={overflow.length > 0 ? 1 : 2}
           maxFontSizeMultiplier={1.15}
           className="max-w-[96%]"
           style={getFontSize(items.length > 0 ? 12 : 14.5)}

@@ -39,6 +39,7 @@ export function DayHeader({ dayKey, items, width }: IDayHeaderProps): ReactEleme
         <View className="min-h-14 flex-1 justify-center">
           <AppText
             role="heading"
+            aria-level={1}
             variant="display"
             numberOfLines={1}
             allowFontScaling={false}
