@@ -13,5 +13,9 @@ module.exports = {
   ),
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+
+  // React Native needs no reset, and no utility here needs variables on every element.
+  corePlugins: { preflight: false },
+  experimental: { optimizeUniversalDefaults: true },
   theme: { colors: { ...colors, transparent: 'transparent' } }
 };

@@ -4,9 +4,10 @@ import {
   useNavigationContainerRef
 } from '@react-navigation/native';
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
-import { useAtomValue } from 'jotai';
-import { type ComponentType, type ReactElement, useState } from 'react';
+import { useAtomValue, useSetAtom } from 'jotai';
+import type { ComponentType, ReactElement } from 'react';
 
+import { isSheetOpenAtom } from '@/atoms/focus';
 import { isMotionReducedAtom } from '@/atoms/motion';
 import { useNavigationRequests } from '@/hooks/useNavigationRequests';
 import { FADE_DURATION_MS } from '@/lib/constants/layout';
@@ -41,13 +42,13 @@ function DeferredSheet<TRoute extends TSheetRoute>({
   return Sheet ? <Sheet route={route} /> : null;
 }
 
-function Overlays({ isSheetOpen }: { isSheetOpen: boolean }): ReactElement | null {
+function Overlays(): ReactElement | null {
   const deferredModule = useDeferredModule();
   if (!deferredModule) return null;
   return (
     <>
       <deferredModule.ShareCapture />
-      <deferredModule.Toasts isSheetOpen={isSheetOpen} />
+      <deferredModule.Toasts />
     </>
   );
 }
@@ -55,7 +56,7 @@ function Overlays({ isSheetOpen }: { isSheetOpen: boolean }): ReactElement | nul
 export function Navigator(): ReactElement {
   const navigationRef = useNavigationContainerRef<TRouteParams>();
   const isMotionReduced = useAtomValue(isMotionReducedAtom);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const setIsSheetOpen = useSetAtom(isSheetOpenAtom);
 
   useNavigationRequests(navigationRef);
 
@@ -78,7 +79,7 @@ export function Navigator(): ReactElement {
           </Stack.Group>
         </Stack.Navigator>
       </NavigationContainer>
-      <Overlays isSheetOpen={isSheetOpen} />
+      <Overlays />
     </>
   );
 }

@@ -25,10 +25,14 @@
   outline-offset: -2px;
 }
 
-* {
+#root main,
+[role='dialog'] {
   scrollbar-color: var(--color-hairline) transparent;
-  scrollbar-width: thin;
+}
+
+body {
   font-synthesis: none;
+  -webkit-tap-highlight-color: transparent;
 }
 
 /* The time input shows only while it has focus. Otherwise the app's own formatting shows. */
@@ -37,6 +41,7 @@
   inset: 0 -8px 0 auto;
   min-width: 100%;
   padding: 0 8px;
+  border: 0;
   border-radius: 8px;
   background: var(--color-sheet);
   color: var(--color-accent);

@@ -1,7 +1,11 @@
 import type { Atom } from 'jotai';
+import debounce from 'lodash.debounce';
 
+import { isAppActiveAtom } from '@/atoms/clock';
 import type { IRuntime } from '@/lib/types/IRuntime';
 import type { TUnsubscribe } from '@/lib/types/TUnsubscribe';
+
+const AFTER_FRAME_DELAY_MS = 50;
 
 export function combineSubscriptions(subscriptions: TUnsubscribe[]): TUnsubscribe {
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
@@ -13,4 +17,22 @@ export function subscribeToAtoms(
   listener: () => void
 ): TUnsubscribe {
   return combineSubscriptions(atoms.map((atom) => store.sub(atom, listener)));
+}
+
+/** Calls `listener` once after a burst of changes, so that the screen shows an edit first. */
+export function subscribeAfterFrame(
+  runtime: IRuntime,
+  atoms: Atom<unknown>[],
+  listener: () => void
+): TUnsubscribe {
+  const debouncedListener = debounce(listener, AFTER_FRAME_DELAY_MS);
+
+  // Timers do not run in the background.
+  const handleChange = (): void =>
+    runtime.store.get(isAppActiveAtom) ? debouncedListener() : listener();
+  return combineSubscriptions([
+    subscribeToAtoms(runtime, atoms, handleChange),
+    runtime.store.sub(isAppActiveAtom, debouncedListener.flush),
+    debouncedListener.cancel
+  ]);
 }

@@ -7,7 +7,7 @@ import type { IRuntime } from '@/lib/types/IRuntime';
 import type { TUnsubscribe } from '@/lib/types/TUnsubscribe';
 import { createDayItemsReader } from '@/services/dayItems';
 import { defineExclusiveTask } from '@/services/exclusiveTask';
-import { combineSubscriptions, subscribeToAtoms } from '@/services/subscriptions';
+import { combineSubscriptions, subscribeAfterFrame } from '@/services/subscriptions';
 import { areValuesEqual } from '@/utils/json';
 import { readClock } from '@/utils/wallClock';
 import { findLiveTask } from '@/utils/widgets/liveTask';
@@ -52,7 +52,7 @@ export function startWidgetService(runtime: IRuntime): TUnsubscribe {
   startPublish();
   startUpdate();
   return combineSubscriptions([
-    subscribeToAtoms(runtime, [recordChangeCountAtom, timeChangeCountAtom], startPublish),
-    subscribeToAtoms(runtime, [recordChangeCountAtom, clockAtom], startUpdate)
+    subscribeAfterFrame(runtime, [recordChangeCountAtom, timeChangeCountAtom], startPublish),
+    subscribeAfterFrame(runtime, [recordChangeCountAtom, clockAtom], startUpdate)
   ]);
 }

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { RowGroup } from '@/components/rows/RowGroup';
 import { ErrorText } from '@/components/text/ErrorText';
 import type { IPlanForm } from '@/hooks/forms/usePlanForm';
 import type { IFieldGroup } from '@/lib/types/forms';
 
-import { FieldRow } from './parts/FieldRow';
+import { FieldRow, type TFilledField } from './parts/FieldRow';
 
 interface IFieldGroupsProps {
   form: IPlanForm;
@@ -22,6 +23,10 @@ export function FieldGroups({
   isReadOnly,
   onSubmit
 }: IFieldGroupsProps): ReactElement {
+  // With stable handlers, a keystroke renders only the rows that it changes.
+  const handleUpdate = useLatestCallback(form.updateValues);
+  const handleSubmit = useLatestCallback(onSubmit);
+
   return (
     <View className={isReadOnly ? 'pointer-events-none' : ''}>
       {groups.map(({ fields, footer }, groupIndex) => {
@@ -34,10 +39,10 @@ export function FieldGroups({
                 .map((field) => (
                   <FieldRow
                     key={field.name}
-                    field={field}
-                    form={form}
+                    {...({ ...field, value: form.values[field.name] } as TFilledField)}
                     isReadOnly={isReadOnly}
-                    onSubmit={onSubmit}
+                    onUpdate={handleUpdate}
+                    onSubmit={handleSubmit}
                   />
                 ))}
             </RowGroup>

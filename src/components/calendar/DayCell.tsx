@@ -1,20 +1,14 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { View } from 'react-native';
 
 import { Touchable } from '@/components/buttons/Touchable';
+import { DayRing } from '@/components/calendar/DayRing';
 import { AppText } from '@/components/text/AppText';
 import { useDayPlan } from '@/hooks/useDayPlan';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { useTheme } from '@/hooks/useTheme';
 import type { TDayKey } from '@/lib/types/calendar';
-import { groupValues } from '@/utils/collections';
 import { getDayTextColor } from '@/utils/dayColors';
 import { getDayOfMonth } from '@/utils/dayKeys';
-import { buildArcPath } from '@/utils/dial/paths';
-import { isTask } from '@/utils/itemTimes';
-
-const RING_RADIUS = 17.5;
 
 interface IDayCellProps {
   dayKey: TDayKey;
@@ -33,9 +27,7 @@ export const DayCell = memo(function DayCell({
   onPress
 }: IDayCellProps): ReactElement {
   const { getText, formatDay } = useLocalizer();
-  const { palette } = useTheme();
   const { items, noteText } = useDayPlan(dayKey);
-  const tasksByColor = groupValues(items.filter(isTask), (task) => palette[task.color]);
 
   return (
     <Touchable
@@ -49,25 +41,7 @@ export const DayCell = memo(function DayCell({
       onPress={() => onPress(dayKey)}
     >
       <View className="h-10 w-10 items-center justify-center">
-        {tasksByColor.size > 0 && (
-          <Svg
-            viewBox="-20 -20 40 40"
-            opacity={dayKey < todayKey ? 0.45 : 1}
-            style={StyleSheet.absoluteFill}
-          >
-            {[...tasksByColor].map(([color, tasks]) => (
-              <Path
-                key={color}
-                d={tasks
-                  .map((task) => buildArcPath(task.startMin, task.endMin, RING_RADIUS))
-                  .join('')}
-                fill="none"
-                stroke={color}
-                strokeWidth={2.5}
-              />
-            ))}
-          </Svg>
-        )}
+        {items.length > 0 && <DayRing items={items} isPast={dayKey < todayKey} />}
         {isSelected && <View className="absolute h-7 w-7 rounded-full bg-accent" />}
         <AppText
           variant="label"

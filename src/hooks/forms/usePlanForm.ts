@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import type { IPlanFormValues, TPlanFormUpdate } from '@/lib/types/forms';
-import type { TPlanFormSchema } from '@/utils/forms/planFormSchema';
+import { listInvalidFields, type TPlanFormSchema } from '@/utils/forms/planFormSchema';
 import { completeFormUpdate } from '@/utils/forms/planFormValues';
 import type { TValidationError } from '@/utils/validation';
 
@@ -21,39 +21,42 @@ export interface IPlanForm {
 }
 
 export function usePlanForm(schema: TPlanFormSchema, defaultValues: IPlanFormValues): IPlanForm {
-  const { control, formState, getValues, handleSubmit, setValue, trigger } =
-    useForm<IPlanFormValues>({
-      defaultValues,
-      criteriaMode: 'all',
-      resolver: valibotResolver(schema)
-    });
+  const { control, formState, getValues, setValue, trigger } = useForm<IPlanFormValues>({
+    defaultValues,
+    criteriaMode: 'all',
+    resolver: valibotResolver(schema)
+  });
   const values = useWatch({ control }) as IPlanFormValues;
-  const { errors, isValid, isSubmitted, touchedFields } = formState;
+  const { errors, touchedFields } = formState;
+  const invalidFields = listInvalidFields(schema, values);
 
-  useEffect(() => void trigger(), [trigger]);
+  // The sleep starter opens with its end before its start.
+  useEffect(() => {
+    if (listInvalidFields(schema, defaultValues).includes('endMin')) void trigger();
+  }, [defaultValues, schema, trigger]);
+
+  function updateValues(update: TPlanFormUpdate): void {
+    for (const [name, value] of Object.entries(completeFormUpdate(getValues(), update))) {
+      setValue(name as TFieldName, value, { shouldTouch: true });
+    }
+    if (listInvalidFields(schema, getValues()).length > 0) void trigger();
+  }
 
   return {
     values,
-    isValid,
+    isValid: invalidFields.length === 0,
     isTitleEdited: values.title.trim() !== defaultValues.title,
     getError(name) {
       // A new form is not in error merely for being empty.
-      const isUntouched =
-        (name === 'title' || name === 'weekdays') && !touchedFields[name] && !touchedFields.title;
-      return isUntouched && !isSubmitted
-        ? undefined
-        : (errors[name]?.message as TValidationError | undefined);
+      const isUntouched = name !== 'endMin' && !touchedFields[name] && !touchedFields.title;
+      if (isUntouched || !invalidFields.includes(name)) return undefined;
+      return errors[name]?.message as TValidationError | undefined;
     },
-    updateValues(update) {
-      for (const [name, value] of Object.entries(completeFormUpdate(getValues(), update))) {
-        setValue(name as TFieldName, value, { shouldTouch: true });
-      }
-      void trigger();
-    },
+    updateValues,
     submitValues(onValid, ignoredField) {
-      void handleSubmit(onValid, (fieldErrors) => {
-        if (Object.keys(fieldErrors).every((name) => name === ignoredField)) onValid(getValues());
-      })();
+      if (listInvalidFields(schema, getValues()).every((name) => name === ignoredField))
+        onValid(getValues());
+      else updateValues({ title: getValues('title') });
     }
   };
 }

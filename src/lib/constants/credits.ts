@@ -55,6 +55,7 @@ export const CREDITS_BY_LICENSE: Record<string, string[]> = {
     'react-native-worklets',
     'safe-stable-stringify',
     'unicode-segmenter',
+    'use-latest-callback',
     'valibot'
   ],
   'Unicode-DFS-2016': ['make-plural']

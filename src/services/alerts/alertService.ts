@@ -10,13 +10,14 @@ import { findItem } from '@/services/dayItems';
 import { setItemDone } from '@/services/edits/dayActions';
 import { defineExclusiveTask } from '@/services/exclusiveTask';
 import { showNotice } from '@/services/notices';
-import { combineSubscriptions, subscribeToAtoms } from '@/services/subscriptions';
+import { combineSubscriptions, subscribeAfterFrame } from '@/services/subscriptions';
 
 /** Shows the system prompt unless the user has already answered it. */
 export const requestAlertPermission = defineExclusiveTask(async (runtime) => {
   // A refill creates the Android channel, which must exist before the prompt.
-  await refillAlerts(runtime);
-  if (runtime.store.get(alertStatusAtom)?.permission !== 'undetermined') return;
+  if (runtime.store.get(alertStatusAtom) === null) await refillAlerts(runtime);
+  const permission = await runtime.platform.notifier.permission().catch(() => null);
+  if (permission !== 'undetermined') return;
 
   await runtime.platform.notifier
     .requestPermission()
@@ -35,12 +36,16 @@ function handleAlertResponse(runtime: IRuntime, { action, payload }: IAlertRespo
 export function startAlertService(runtime: IRuntime): TUnsubscribe {
   void refillAlerts(runtime);
   return combineSubscriptions([
-    subscribeToAtoms(
+    subscribeAfterFrame(
       runtime,
       [recordChangeCountAtom, timeChangeCountAtom],
       () => void refillAlerts(runtime)
     ),
-    runtime.store.sub(alertingSaveCountAtom, () => void requestAlertPermission(runtime)),
+    subscribeAfterFrame(
+      runtime,
+      [alertingSaveCountAtom],
+      () => void requestAlertPermission(runtime)
+    ),
     runtime.platform.notifier.subscribe((response) => handleAlertResponse(runtime, response))
   ]);
 }

@@ -37,3 +37,7 @@ export const routineFormSchema: TPlanFormSchema = v.pipe(
   itemFormSchema,
   checkField('weekdays', (values) => getWeekdaysError(values.weekdays))
 );
+
+export function listInvalidFields(schema: TPlanFormSchema, values: IPlanFormValues): string[] {
+  return (v.safeParse(schema, values).issues ?? []).flatMap((issue) => v.getDotPath(issue) ?? []);
+}

@@ -1,8 +1,7 @@
+import { DEFAULT_TASK_DURATION_MIN } from '@/lib/constants/planLimits';
 import { MINUTES_PER_DAY } from '@/lib/constants/time';
 import type { IPlanFormValues, TPlanFormUpdate } from '@/lib/types/forms';
 import type { IQuickEntry } from '@/utils/quickEntry/parseQuickEntry';
-
-import { DEFAULT_TASK_DURATION_MIN } from '@/lib/constants/planLimits';
 
 // A slot that midnight cut short regains its full length when it moves earlier.
 function getDefaultDurationMin({ startMin, endMin }: IPlanFormValues): number {

@@ -1,30 +1,32 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { SwitchRow } from '@/components/rows/SwitchRow';
 import { TimeRow } from '@/components/rows/TimeRow';
 import { AppTextInput } from '@/components/text/AppTextInput';
-import type { IPlanForm } from '@/hooks/forms/usePlanForm';
 import { MINUTES_PER_DAY } from '@/lib/constants/time';
 import { EFieldKind } from '@/lib/enums/EFieldKind';
-import type { IPlanFormValues, TFieldSpec } from '@/lib/types/forms';
+import type { IPlanFormValues, TFieldSpec, TPlanFormUpdate } from '@/lib/types/forms';
 
 import { ColorField } from './ColorField';
 import { DayField } from './DayField';
 import { WeekdaysField } from './WeekdaysField';
 
-interface IFieldRowProps {
-  field: TFieldSpec;
-  form: IPlanForm;
+/** A field's declaration together with its current value. */
+export type TFilledField<TSpec = TFieldSpec> = TSpec extends TFieldSpec
+  ? TSpec & { value: IPlanFormValues[TSpec['name']] }
+  : never;
+
+type TFieldRowProps = TFilledField & {
   isReadOnly: boolean;
+  onUpdate: (update: TPlanFormUpdate) => void;
   onSubmit: () => void;
-}
+};
 
-export function FieldRow({ field, form, isReadOnly, onSubmit }: IFieldRowProps): ReactElement {
-  const { label } = field;
-  const { values } = form;
+export const FieldRow = memo(function FieldRow(field: TFieldRowProps): ReactElement {
+  const { label, isReadOnly, onUpdate, onSubmit } = field;
 
-  function handleChange(value: IPlanFormValues[TFieldSpec['name']]): void {
-    form.updateValues({ [field.name]: value });
+  function handleChange(value: TFilledField['value']): void {
+    if (!isReadOnly) onUpdate({ [field.name]: value });
   }
 
   switch (field.kind) {
@@ -33,7 +35,7 @@ export function FieldRow({ field, form, isReadOnly, onSubmit }: IFieldRowProps):
         <AppTextInput
           aria-label={label}
           className="min-h-[50px]"
-          value={values.title}
+          value={field.value}
           placeholder={label}
           autoFocus={field.shouldAutoFocus && !isReadOnly}
           readOnly={isReadOnly}
@@ -47,18 +49,18 @@ export function FieldRow({ field, form, isReadOnly, onSubmit }: IFieldRowProps):
         <TimeRow
           label={label}
           hint={field.hint}
-          minuteOfDay={values[field.name] % MINUTES_PER_DAY}
+          minuteOfDay={field.value % MINUTES_PER_DAY}
           onChange={handleChange}
           onSubmit={onSubmit}
         />
       );
     case EFieldKind.SWITCH:
-      return <SwitchRow label={label} isOn={values[field.name]} onChange={handleChange} />;
+      return <SwitchRow label={label} isOn={field.value} onChange={handleChange} />;
     case EFieldKind.COLOR:
-      return <ColorField label={label} selectedColor={values.color} onChange={handleChange} />;
+      return <ColorField label={label} selectedColor={field.value} onChange={handleChange} />;
     case EFieldKind.WEEKDAYS:
-      return <WeekdaysField label={label} weekdays={values.weekdays} onChange={handleChange} />;
+      return <WeekdaysField label={label} weekdays={field.value} onChange={handleChange} />;
     case EFieldKind.DAY:
-      return <DayField label={label} dayKey={values.dayKey} onChange={handleChange} />;
+      return <DayField label={label} dayKey={field.value} onChange={handleChange} />;
   }
-}
+});
