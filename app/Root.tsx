@@ -6,7 +6,9 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { showDayAtom } from '@/atoms/selectedDay';
+import { isSheetOpenAtom } from '@/atoms/focus';
+import { selectDayAtom } from '@/atoms/selectedDay';
+import { sharedDayKeyAtom } from '@/atoms/share';
 import { CrashFallback } from '@/components/CrashFallback';
 import { SystemBars } from '@/components/SystemBars';
 import type { IRuntime } from '@/lib/types/IRuntime';
@@ -29,6 +31,11 @@ function BackgroundServices({ runtime }: IRootProps): null {
 }
 
 export function Root({ runtime, children }: IRootProps): ReactElement {
+  function handleReset(): void {
+    runtime.store.set(selectDayAtom, null);
+    runtime.store.set(isSheetOpenAtom, false);
+    runtime.store.set(sharedDayKeyAtom, null);
+  }
   return (
     <RuntimeProvider runtime={runtime}>
       <GestureHandlerRootView>
@@ -36,10 +43,7 @@ export function Root({ runtime, children }: IRootProps): ReactElement {
           <ThemeProvider>
             <SystemBars />
             <View className="flex-1 overflow-hidden bg-page">
-              <ErrorBoundary
-                FallbackComponent={CrashFallback}
-                onReset={() => runtime.store.set(showDayAtom, null)}
-              >
+              <ErrorBoundary FallbackComponent={CrashFallback} onReset={handleReset}>
                 <Navigator />
               </ErrorBoundary>
               {children}

@@ -7,6 +7,7 @@ import type { TColorToken } from '@/lib/constants/palettes';
 
 const SYMBOLS = {
   add: ['plus', 'add'],
+  back: ['arrow.uturn.backward', 'undo'],
   calendar: ['calendar', 'calendar_month'],
   check: ['checkmark', 'check'],
   chevronDown: ['chevron.down', 'keyboard_arrow_down'],

@@ -28,11 +28,14 @@ export function subscribeAfterFrame(
   const debouncedListener = debounce(listener, AFTER_FRAME_DELAY_MS);
 
   // Timers do not run in the background.
-  const handleChange = (): void =>
-    runtime.store.get(isAppActiveAtom) ? debouncedListener() : listener();
+  function handleChange(): void {
+    debouncedListener.cancel();
+    if (runtime.store.get(isAppActiveAtom)) debouncedListener();
+    else listener();
+  }
+
   return combineSubscriptions([
-    subscribeToAtoms(runtime, atoms, handleChange),
-    runtime.store.sub(isAppActiveAtom, debouncedListener.flush),
+    subscribeToAtoms(runtime, [...atoms, isAppActiveAtom], handleChange),
     debouncedListener.cancel
   ]);
 }

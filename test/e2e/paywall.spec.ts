@@ -10,7 +10,7 @@ test('keeps a draft that is open when the trial ends, through the purchase', asy
   await app.tapControl('Add');
   await app.fillFields({ Title: 'Run' });
   await page.clock.fastForward(3 * 86_400_000 + 60_000);
-  await app.tapControl('See plans');
+  await app.tapControl('Save');
   await app.tapControl('Continue');
   await app.submitSheet();
   await app.selectWeekday('Thursday');

@@ -1,5 +1,6 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { BackHandler, DeviceEventEmitter, Platform, StyleSheet } from 'react-native';
+import { BackHandler, DeviceEventEmitter, Dimensions, Platform, StyleSheet } from 'react-native';
 
 import { Root } from '../../app/Root';
 import { DeviceTimeInput } from '../../modules/device-services/DeviceTimeInput';
@@ -17,7 +18,9 @@ beforeEach(() => {
 });
 afterEach(() => jest.useRealTimers());
 
-async function renderApp() {
+async function renderApp(width = 390, height = 844) {
+  const size = { width, height, scale: 3, fontScale: 1 };
+  Dimensions.set({ window: size, screen: size });
   render(<Root runtime={device} />);
   await finishAnimations();
   await finishAnimations();
@@ -58,11 +61,28 @@ it.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-it('saves a task that is typed in one line', async () => {
-  await renderApp();
+it.each([
+  [390, 844],
+  [844, 390],
+  [820, 1180]
+])('saves a task that is typed in one line at %i×%i', async (width, height) => {
+  await renderApp(width, height);
   await typeNewTitle('Read 9pm for 45 min');
   await pressButton('Save');
   expect(listDay(device)).toContain('Read 21:00-21:45');
+});
+
+it("takes a start time from the system's picker", async () => {
+  await renderApp();
+  await typeNewTitle('Read');
+  if (Platform.OS === 'android') await pressButton('Start');
+  const picker =
+    Platform.OS === 'android'
+      ? DateTimePickerAndroid.open.mock.lastCall[0]
+      : screen.getByLabelText('Start').props;
+  await act(async () => picker.onValueChange({}, new Date('2024-01-01T21:15:00Z')));
+  await pressButton('Save');
+  expect(listDay(device)).toContain('Read 21:15-21:45');
 });
 
 it('raises a sheet by the height of the keyboard', async () => {

@@ -13,3 +13,9 @@ jest.mock('react-native-nitro-modules', () => ({}));
 
 // Modalize selects its listener API by version, and the preset reports version 1000.0.
 Platform.constants.reactNativeVersion.minor = 86;
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() }
+}));

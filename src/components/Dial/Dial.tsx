@@ -25,12 +25,14 @@ export function Dial({ dayKey, items, size }: IDialProps): ReactElement {
   const dragGesture = useDialDrag(placements, scale);
 
   return (
-    <GestureDetector gesture={dragGesture}>
-      <View testID="dial" collapsable={false} style={{ width: size, height: size }}>
-        <DialFace dayKey={dayKey} placements={placements} scale={scale} />
-        <DialTargets dayKey={dayKey} items={items} placements={placements} scale={scale} />
-        <DialCenter dayKey={dayKey} items={items} overflow={overflow} scale={scale} />
-      </View>
-    </GestureDetector>
+    <View testID="dial" style={{ width: size, height: size }}>
+      <DialFace dayKey={dayKey} placements={placements} scale={scale} />
+      <GestureDetector gesture={dragGesture}>
+        <View collapsable={false} className="absolute inset-0">
+          <DialTargets dayKey={dayKey} items={items} placements={placements} scale={scale} />
+        </View>
+      </GestureDetector>
+      <DialCenter dayKey={dayKey} items={items} overflow={overflow} scale={scale} />
+    </View>
   );
 }

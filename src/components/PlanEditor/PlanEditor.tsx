@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { isReadOnlyAtom } from '@/atoms/access';
 import { RoundButton } from '@/components/buttons/RoundButton';
@@ -43,7 +43,11 @@ export function PlanEditor(props: IPlanEditorProps): ReactElement {
     ...frameProps
   } = props;
   const { getText, formatDuration } = useLocalizer();
-  const isReadOnly = useAtomValue(isReadOnlyAtom);
+  const isAppReadOnly = useAtomValue(isReadOnlyAtom);
+  const [wasOpenedReadOnly] = useState(isAppReadOnly);
+
+  // A draft stays editable if the trial ends while it is open. Saving it opens the paywall.
+  const isReadOnly = isAppReadOnly && wasOpenedReadOnly;
   const { durationMin } = form.values;
   const isReminder = form.values.kind === 'reminder';
 

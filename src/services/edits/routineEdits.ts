@@ -67,10 +67,11 @@ function planCreate(fields: IRoutineFields, fromDayKey: TDayKey): IReversibleWri
   return [{ draft, undoDrafts: [{ ...draft, id: uuid.v4(), deleted: true }] }];
 }
 
-function planChange(runtime: IRuntime, change: TRoutineChange): IReversibleWrite[] {
-  const { todayKey } = readClock(runtime.platform.clock);
-  if (change.type === 'create') return planCreate(change.fields, todayKey);
-
+function planUpdate(
+  runtime: IRuntime,
+  change: Extract<TRoutineChange, { type: 'update' }>,
+  todayKey: TDayKey
+): IReversibleWrite[] {
   const history = runtime.store.get(routineHistoriesAtom).get(change.routineId);
   const newestRevision = history?.revisions[0];
   if (!newestRevision) return [];
@@ -96,7 +97,18 @@ function planChange(runtime: IRuntime, change: TRoutineChange): IReversibleWrite
 
 /** Adds one revision for each of `changes`, as one write with one Undo. */
 export function applyRoutineChanges(runtime: IRuntime, changes: TRoutineChange[]): EEditResult {
-  const writes = changes.flatMap((change) => planChange(runtime, change));
+  const { todayKey } = readClock(runtime.platform.clock);
+  const updates = changes
+    .filter((change) => change.type === 'update')
+    .flatMap((change) => planUpdate(runtime, change, todayKey));
+
+  // The second half of a routine that is being split starts the morning after its first half changes.
+  const firstDayKey = updates.length > 0 ? addDays(updates[0].draft.fromDayKey, 1) : todayKey;
+  const creations = changes
+    .filter((change) => change.type === 'create')
+    .flatMap((change) => planCreate(change.fields, firstDayKey));
+
+  const writes = [...updates, ...creations];
   return commitEdit(
     runtime,
     writes.map((write) => write.draft),

@@ -10,7 +10,12 @@ const buildTransaction = (product, fields = {}) => ({
 
 function createBilling(replies) {
   return createStoreKitBilling(
-    Object.fromEntries(Object.entries(replies).map(([name, reply]) => [name, async () => reply]))
+    Object.fromEntries(
+      Object.entries({ getProducts: { products: [] }, ...replies }).map(([name, reply]) => [
+        name,
+        async () => reply
+      ])
+    )
   );
 }
 
@@ -66,6 +71,14 @@ it.each(['purchased', 'pending', 'cancelled'])(
     expect(await createBilling({ purchaseProduct: { outcome } }).purchase('monthly')).toBe(outcome);
   }
 );
+
+it('does not report "owns nothing" while the store is unreachable', async () => {
+  const billing = createBilling({
+    getCurrentEntitlements: { transactions: [] },
+    getProducts: { code: 'networkError' }
+  });
+  await expect(billing.entitlement()).rejects.toThrow('networkError');
+});
 
 it('rejects an unverified purchase', async () => {
   await expect(

@@ -1,8 +1,9 @@
 import { undoLastEdit } from '@/services/edits/commitEdit';
-import { deleteRoutine } from '@/services/edits/routineEdits';
+import { applyRoutineChanges, deleteRoutine } from '@/services/edits/routineEdits';
 import { updateSettings } from '@/services/edits/settingEdits';
 import { listDayKeys } from '@/utils/dayKeys';
 
+import { buildRoutineFields } from '../../support/builders';
 import {
   addRoutine,
   advanceDays,
@@ -85,6 +86,20 @@ it('starts an unapplied change after the days already filled', () => {
     COFFEE,
     LATER_COFFEE
   ]);
+});
+
+it('starts the second half of an unapplied split after its first half', () => {
+  const secondHalf = buildRoutineFields({
+    startMin: 0,
+    durationMin: 60,
+    weekdays: [2, 3, 4, 5, 6]
+  });
+  applyRoutineChanges(device, [
+    { type: 'update', routineId, fields: { startMin: 1410 }, applyToUpcoming: false },
+    { type: 'create', fields: secondHalf }
+  ]);
+  advanceDays(device, 5);
+  expect(countInstances('2027-02-05', 5)).toEqual([1, 0, 0, 1, 2]);
 });
 
 it('keeps past instances and removes future ones, detached too, on delete', () => {

@@ -36,6 +36,7 @@ export function DayChips({ dayKey, items }: IDayChipsProps): ReactElement {
       <Chip
         label={describeRelativeDay(dayKey, todayKey, localizer)}
         color="accent"
+        icon={isToday ? undefined : 'back'}
         onPress={isToday ? undefined : () => selectDay(todayKey)}
       />
       {freeMin > 0 && (
