@@ -26,7 +26,7 @@ export function Chip({
   const { palette } = useTheme();
   const outline = (
     <View
-      className="min-h-6 flex-row items-center justify-center gap-1 rounded-2xl border px-2.5"
+      className="min-h-6 flex-row items-center justify-center gap-1 rounded-2xl border px-[9px]"
       style={{ borderColor: palette[color ?? 'hairline'] }}
     >
       <AppText variant="chip" color={color ?? 'secondary'} className="shrink">
@@ -36,7 +36,7 @@ export function Chip({
     </View>
   );
 
-  const className = '-my-1.5 min-h-11 min-w-11 max-w-full justify-center';
+  const className = '-my-1.5 min-h-11 min-w-11 max-w-full justify-center py-2.5';
   if (!onPress) return <View className={className}>{outline}</View>;
   return (
     <Touchable className={className} onPress={onPress} {...accessibilityProps}>

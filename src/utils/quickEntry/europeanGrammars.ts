@@ -18,7 +18,7 @@ export const ENGLISH: IGrammar = {
     [/@ ?(?=\d)/g, 'at ']
   ],
   timeWords: 'at|from',
-  leadingWords: 'on|by|around',
+  leadingWords: 'on|by|for|around',
   dayAfterTomorrow: '(?:the )?day after tomorrow',
   hourUnits: 'hours?|hrs?|h',
   minuteUnits: 'minutes?|mins?',

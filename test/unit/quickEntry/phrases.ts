@@ -33,6 +33,7 @@ export const PHRASES = {
     ['3pm get milk', 'get milk | 15:00'],
     ['Piano 5pm ART room', 'Piano ART room | 17:00'],
     ['Vet day after tomorrow 9am', 'Vet | 2027-01-09 | 09:00'],
+    ['Book a table for 7pm', 'Book a table | 19:00'],
     ['Swim 400m', null],
     ['Sun cream', null],
     ['Sunday roast', null],

@@ -67,7 +67,7 @@ export function DialCenter({ dayKey, items, overflow, scale }: IDialCenterProps)
         </AppText>
       )}
       {figure && <FigureText text={figure} maxWidth={BOX.width} scale={scale} />}
-      {detail && (!figure || scale >= MIN_DETAIL_SCALE) && (
+      {detail && (items.length === 0 || scale >= MIN_DETAIL_SCALE) && (
         <AppText
           variant="message"
           color="secondary"
