@@ -5,7 +5,7 @@ import type { TDayKey, TWeekday } from '@/lib/types/calendar';
 import { splitIntoChunks } from '@/utils/collections';
 import { formatDayKey, getWeekStart, listDayKeys } from '@/utils/dayKeys';
 
-export const MAX_WEEKS_PER_MONTH = 6;
+const MAX_WEEKS_PER_MONTH = 6;
 
 export function getMonthStart(dayKey: TDayKey): TDayKey {
   return `${dayKey.slice(0, 'YYYY-MM'.length)}-01`;

@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 // Drive may return fewer files than `pageSize`.
 const PAGE_SIZE = 5;
 
-export function buildResponse(status, body, headers = {}) {
+function buildResponse(status, body, headers = {}) {
   return {
     status,
     headers: new Map(Object.entries(headers)),

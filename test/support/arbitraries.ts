@@ -4,7 +4,7 @@ import { compareItems } from '@/utils/itemTimes';
 
 import { buildItem } from './builders';
 
-export const taskTimesArbitrary = fc
+const taskTimesArbitrary = fc
   .tuple(fc.integer({ min: 0, max: 1435 }), fc.integer({ min: 5, max: 300 }))
   .map(([startMin, durationMin]) => ({ startMin, endMin: Math.min(startMin + durationMin, 1440) }));
 

@@ -3,9 +3,18 @@ import * as chrono from 'chrono-node';
 import { type IGrammar, MASK, WORD_END } from '@/utils/quickEntry/grammar';
 import type { TRewriteRule } from '@/utils/quickEntry/mappedText';
 
-/** Rewrites "14h30" and "14h" as clock times where `lookbehind` matches. Others are lengths. */
-function createHourNotationRule(lookbehind: string): TRewriteRule {
-  const pattern = `${lookbehind}(?<![\\d:])(\\d{1,2}) ?h(?:eures?|oras?)?(?: ?(\\d{2})(?! ?m(?:in\\w*|n)?\\b))?(?!\\d)${WORD_END}`;
+// "8.15" at the end of a line.
+const DOTTED_TIME_RULE: TRewriteRule = [/(?<= )(\d{1,2})\.([0-5][05]) ?$/g, '$1:$2'];
+
+// Nobody plans a task of 13 hours or more as "13h".
+const AFTERNOON_HOUR = '(?=1[3-9]|2[0-3])';
+
+// Without a preposition, "1h" to "3h" are lengths.
+const NOT_SHORT_LENGTH = '(?:(?<=[àa]s? |de |-)|(?![1-3] ?h))';
+
+/** Rewrites "14h30" and "14h" as clock times where `assertion` matches. Others are lengths. */
+function createHourNotationRule(assertion: string): TRewriteRule {
+  const pattern = `(?:${assertion})(?<![\\d:])(\\d{1,2}) ?h(?:eures?|oras?)?(?: ?(\\d{2})(?! ?m(?:in\\w*|n)?\\b))?(?!\\d)${WORD_END}`;
   return [new RegExp(pattern, 'gi'), (_, hours, minutes = '00') => `${hours}:${minutes}`];
 }
 
@@ -15,6 +24,7 @@ export const ENGLISH: IGrammar = {
     [/\bhalf an hour\b/gi, '30 min'],
     [/\b(?:an|one) hour\b/gi, '1 hour'],
     [/\bhalf past (\d{1,2})/gi, '$1:30'],
+    [/\bevery [a-z]+day\b/gi, MASK],
     [/@ ?(?=\d)/g, 'at ']
   ],
   timeWords: 'at|from',
@@ -35,7 +45,9 @@ export const GERMAN: IGrammar = {
     [/\bhalb (\d{1,2})\b/gi, (_, hour) => `${Number(hour) - 1 || 12}:30`],
     [/\beine halbe stunde\b/gi, '30 min'],
     [/\beiner? stunde\b/gi, '1 h'],
-    createHourNotationRule('(?<=um |ab |bis |-)')
+    [/\b(\d{1,2}) uhr (\d{2})\b(?! ?m)/gi, '$1:$2 Uhr'],
+    DOTTED_TIME_RULE,
+    createHourNotationRule(`(?<=um |ab |bis |-)|${AFTERNOON_HOUR}`)
   ],
   timeWords: 'um|von|ab',
   leadingWords: 'am|gegen',
@@ -51,7 +63,8 @@ export const SPANISH: IGrammar = {
     [/(\d{1,2}) y media\b/gi, '$1:30'],
     [/(\d{1,2}) y cuarto\b/gi, '$1:15'],
     [/\bal? mediodía/gi, 'a las 12:00'],
-    createHourNotationRule('(?<=las? |-)'),
+    DOTTED_TIME_RULE,
+    createHourNotationRule(`(?<=las? |-)|${AFTERNOON_HOUR}`),
     [/(?<=\d) de la (?:tarde|noche)\b/gi, 'pm'],
     [/(?<=\d) de la (?:mañana|madrugada)\b/gi, 'am'],
     [/\b(?:la|esta|cada) mañana\b/gi, MASK],
@@ -71,7 +84,7 @@ export const SPANISH: IGrammar = {
 export const FRENCH: IGrammar = {
   parser: chrono.fr.casual,
   rewriteRules: [
-    createHourNotationRule('(?<!pendant |durant |dans |\\dh |[h:]\\d\\d )'),
+    createHourNotationRule(`(?<!pendant |durant |dans |\\dh |[h:]\\d\\d )${NOT_SHORT_LENGTH}`),
     [/(?<=à )midi\b/gi, '12:00'],
     [/(?<=à )minuit\b/gi, '00:00'],
     [/\bune demi-heure\b/gi, '30 min'],
@@ -109,7 +122,7 @@ export const PORTUGUESE: IGrammar = {
   parser: chrono.pt.casual,
   rewriteRules: [
     [/(?<![àa]s? )\b(\d{1,2}) horas?\b/gi, '$1 hr'],
-    createHourNotationRule('(?<!por |durante |em |daqui a |\\dh |[h:]\\d\\d )'),
+    createHourNotationRule(`(?<!por |durante |em |daqui a |\\dh |[h:]\\d\\d )${NOT_SHORT_LENGTH}`),
     [/(\d{1,2}) e meia\b/gi, '$1:30'],
     [/\b(?:ao )?meio[- ]dia\b/gi, '12:00'],
     [/(?<=\d) da (?:tarde|noite)\b/gi, 'pm'],

@@ -1,3 +1,4 @@
+import { MIN_TASK_DURATION_MIN } from '@/lib/constants/planLimits';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/lib/constants/time';
 import { type IGrammar, WORD_END, WORD_START } from '@/utils/quickEntry/grammar';
 import { getMatchRange, type ITextRange } from '@/utils/quickEntry/mappedText';
@@ -46,12 +47,14 @@ export function findLength(text: string, grammar: IGrammar): ILengthMatch | null
     Number(hours.replace(',', '.')) * MINUTES_PER_HOUR +
       Number(minutesAfterHours ?? bareMinutes ?? minutes ?? 0)
   );
-  if (durationMin === 0 || durationMin >= MINUTES_PER_DAY) return null;
+  const isRelativeStart = Boolean(relativePrefix ?? relativeSuffix);
+  if ((durationMin < MIN_TASK_DURATION_MIN && !isRelativeStart) || durationMin >= MINUTES_PER_DAY)
+    return null;
 
   const range = getMatchRange(match);
   return {
     durationMin,
-    isRelativeStart: Boolean(relativePrefix ?? relativeSuffix),
+    isRelativeStart,
     isPartOfTitle: /^ (?:(?:of|de|di) |d['’])/i.test(text.slice(range.end)),
     range
   };

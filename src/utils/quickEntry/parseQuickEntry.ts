@@ -38,6 +38,10 @@ import { getClockReading } from '@/utils/wallClock';
 // Longer input cannot give a valid title, so it is not parsed.
 const MAX_INPUT_LENGTH = 400;
 
+// "Study until 5pm" gives an end and no start.
+const UNTIL_PREFIX = /\b(?:till|until|bis|hasta|jusqu['’]|fino|até) ?$/i;
+const UNTIL_SUFFIX = /(?:まで|까지)$/;
+
 const GRAMMARS: Record<TLanguage, IGrammar> = {
   en: ENGLISH,
   de: GERMAN,
@@ -128,10 +132,15 @@ export function parseQuickEntry(
     if (!result) return;
     if (isDay(line.text, result, true)) fields.dayKey ??= getDayKey(result);
 
-    const typedText = consumeRange(getExtendedRange(line.text, result, grammar));
+    const range = getExtendedRange(line.text, result, grammar);
+    const untilMatch = UNTIL_PREFIX.exec(line.text.slice(0, range.start));
+    const typedText = consumeRange({ ...range, start: untilMatch?.index ?? range.start });
     const is24HourNotation =
       /^\D*0\d/.test(typedText) || (uses24HourClock && /\d ?[:.h]/i.test(typedText));
-    Object.assign(fields, getTimes(result, !is24HourNotation));
+    const times = getTimes(result, !is24HourNotation);
+
+    const isEndOnly = times.endMin === undefined && (untilMatch || UNTIL_SUFFIX.test(typedText));
+    Object.assign(fields, isEndOnly ? { endMin: times.startMin } : times);
   }
 
   function extractDay(): void {

@@ -12,10 +12,10 @@ const clock = getClockReading(Date.parse('2027-01-07T10:30:00Z'), 'UTC');
 function describeEntry(text, language, uses24HourClock = true) {
   const entry = parseQuickEntry(text, { language, uses24HourClock }, clock);
   if (!entry) return null;
-  const times = [entry.startMin, entry.endMin]
-    .filter((minute) => minute !== undefined)
-    .map(formatTime24)
-    .join('-');
+  const [start, end] = [entry.startMin, entry.endMin].map((minute) =>
+    minute === undefined ? '' : formatTime24(minute)
+  );
+  const times = end ? `${start}-${end}` : start;
   return [entry.title, entry.dayKey, times, entry.durationMin && `${entry.durationMin} min`]
     .filter(Boolean)
     .join(' | ');

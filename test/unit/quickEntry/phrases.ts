@@ -34,6 +34,9 @@ export const PHRASES = {
     ['Piano 5pm ART room', 'Piano ART room | 17:00'],
     ['Vet day after tomorrow 9am', 'Vet | 2027-01-09 | 09:00'],
     ['Book a table for 7pm', 'Book a table | 19:00'],
+    ['Study till 5pm', 'Study | -17:00'],
+    ['Gym every Monday 6pm', 'Gym every Monday | 18:00'],
+    ['Buy 2m cable', null],
     ['Swim 400m', null],
     ['Sun cream', null],
     ['Sunday roast', null],
@@ -55,6 +58,10 @@ export const PHRASES = {
     ['Lesen 21 Uhr für 45 Min.', 'Lesen | 21:00 | 45 min'],
     ['Lernen 1,5 Stunden', 'Lernen | 90 min'],
     ['Kino um 8 Uhr abends', 'Kino | 20:00'],
+    ['Treffen 15h', 'Treffen | 15:00'],
+    ['Sport 7 Uhr 30', 'Sport | 07:30'],
+    ['Frühstück 8.15', 'Frühstück | 08:15'],
+    ['Lernen bis 17 Uhr', 'Lernen | -17:00'],
     ['Yoga am Morgen', null],
     ['Seiten 10-12 lesen', null]
   ],
@@ -69,6 +76,8 @@ export const PHRASES = {
     ['Piscine après-demain 18h', 'Piscine | 2027-01-09 | 18:00'],
     ['Lecture 21h 45 min', 'Lecture | 21:00 | 45 min'],
     ['Vélo 10h pendant 1h30', 'Vélo | 10:00 | 90 min'],
+    ['Sieste 1h', 'Sieste | 60 min'],
+    ['Travail jusqu’à 17h', 'Travail | -17:00'],
     ['Lire pages 10-12', null],
     ['Lire pages 10 à 12', null]
   ],
@@ -97,6 +106,8 @@ export const PHRASES = {
     ['Médico pasado mañana 9:00', 'Médico | 2027-01-09 | 09:00'],
     ['Leer a las 21h durante 45 minutos', 'Leer | 21:00 | 45 min'],
     ['Siesta media hora', 'Siesta | 30 min'],
+    ['Cena 21h', 'Cena | 21:00'],
+    ['Reunión 10.30', 'Reunión | 10:30'],
     ['Correr por la mañana', null],
     ['Comprar las 3 cajas', null]
   ],
@@ -125,6 +136,7 @@ export const PHRASES = {
     ['掃除 1時間半', '掃除 | 90 min'],
     ['会議 10時15分〜11時', '会議 | 10:15-11:00'],
     ['あさって9時 病院', '病院 | 2027-01-09 | 09:00'],
+    ['17時まで勉強', '勉強 | -17:00'],
     ['10-12ページを読む', null]
   ],
   ko: [
