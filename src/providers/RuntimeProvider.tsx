@@ -14,6 +14,9 @@ interface IRuntimeProviderProps {
 
 export function RuntimeProvider({ runtime, children }: IRuntimeProviderProps): ReactElement {
   useEffect(() => {
+    // The runtime can outlive the screens, and the system can launch the app in the background.
+    runtime.store.set(isAppActiveAtom, AppState.currentState !== 'background');
+
     const subscription = AppState.addEventListener('change', (state) =>
       runtime.store.set(isAppActiveAtom, state === 'active')
     );

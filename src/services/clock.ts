@@ -47,6 +47,8 @@ export function startClockService(runtime: IRuntime): TUnsubscribe {
     scheduleTick();
     applyTimeChange(runtime);
   });
+  // A background task may have read the clock long before the screens mounted.
+  advanceClock(runtime);
   if (runtime.store.get(isAppActiveAtom)) scheduleTick();
 
   return () => {
