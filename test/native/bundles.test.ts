@@ -52,6 +52,10 @@ it.each(['ios', 'android'])(
   }
 );
 
+it.each(['ios', 'android'])('compiles the class names to styles for %s', (platform) => {
+  expect(readOutput(platform, '.js').includes('--color-page')).toBe(true);
+});
+
 describe("the exported layouts, in the widget extension's JavaScript runtime", () => {
   const TITLE = 'R&D <draft>';
   const device = createTestDevice();
