@@ -11,14 +11,19 @@ import type { TLanguage } from '@/lib/constants/languages';
 
 export type TCatalog = typeof en;
 
-export const CATALOGS: Record<TLanguage, object> = {
-  en,
-  de,
-  es,
-  fr,
-  it,
-  'pt-BR': ptBR,
-  ja,
-  ko,
-  'zh-Hans': zhHans
+// Metro inlines an import at its use, so only the catalog in use is evaluated.
+const CATALOG_LOADERS: Record<TLanguage, () => object> = {
+  en: () => en,
+  de: () => de,
+  es: () => es,
+  fr: () => fr,
+  it: () => it,
+  'pt-BR': () => ptBR,
+  ja: () => ja,
+  ko: () => ko,
+  'zh-Hans': () => zhHans
 };
+
+export function loadCatalog(language: TLanguage): object {
+  return CATALOG_LOADERS[language]();
+}

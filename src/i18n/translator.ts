@@ -1,7 +1,7 @@
 import { I18n } from 'i18n-js';
 import * as pluralRules from 'make-plural/cardinals';
 
-import { CATALOGS, type TCatalog } from '@/i18n/catalogs';
+import { loadCatalog, type TCatalog } from '@/i18n/catalogs';
 import type { TLanguage } from '@/lib/constants/languages';
 
 type TKeyPaths<TNode> = {
@@ -28,7 +28,7 @@ const PLURAL_RULES: Record<TLanguage, (count: number) => string> = {
 };
 
 export function createTranslator(language: TLanguage): TGetText {
-  const i18n = new I18n({ [language]: CATALOGS[language] }, { locale: language });
+  const i18n = new I18n({ [language]: loadCatalog(language) }, { locale: language });
   i18n.pluralization.register(language, (_, count) => [PLURAL_RULES[language](count), 'other']);
 
   // The default substitutes one placeholder at a time, which also expands "%{time}" in a title.

@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { todayKeyAtom } from '@/atoms/clock';
@@ -29,6 +29,10 @@ export function MonthGrid({
   const { isShort } = useWindowLayout();
   const todayKey = useAtomValue(todayKeyAtom);
 
+  // The sheet starts to slide in before its days are rendered.
+  const isMounted = useDeferredValue(true, false);
+  const weeks = isMounted ? listMonthWeeks(monthKey, firstWeekday) : [];
+
   return (
     <View className="-mx-2.5">
       <View aria-hidden className="flex-row pb-2">
@@ -46,7 +50,7 @@ export function MonthGrid({
 
       {/* Every month has the same height, so the arrows stay under the finger. */}
       <View className={isShort ? 'h-[300px]' : 'h-[336px] justify-around'}>
-        {listMonthWeeks(monthKey, firstWeekday).map((week, weekIndex) => (
+        {weeks.map((week, weekIndex) => (
           <View key={weekIndex} className="flex-row">
             {week.map((dayKey, columnIndex) =>
               dayKey ? (

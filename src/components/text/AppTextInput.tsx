@@ -8,7 +8,7 @@ export function AppTextInput({ className = '', ...inputProps }: TextInputProps):
   const { palette, scheme } = useTheme();
   return (
     <TextInput
-      className={`px-4 py-3.5 outline-none ${className}`}
+      className={`px-4 py-3.5 web:outline-none ${className}`}
       style={[TYPOGRAPHY.row, { color: palette.text }]}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={palette.secondary}

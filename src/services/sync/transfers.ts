@@ -1,12 +1,16 @@
 import { pulledCountAtom } from '@/atoms/sync';
 import { SyncError } from '@/lib/errors/SyncError';
 import type { IRuntime } from '@/lib/types/IRuntime';
+import type { TRecord } from '@/lib/types/records';
 import { notifyRecordChange } from '@/services/edits/changeEvents';
 import { mergeCloudRecords } from '@/services/sync/mergeCloudRecords';
 import { listPartitionBucketKeys, listRecords, readBucket } from '@/storage/buckets';
 import { listPartitionKeys } from '@/storage/partitionIndex';
 import { storedSyncCheckpoint, updateSyncCheckpoint } from '@/storage/storedValues';
 import { applyTimeout, createTimeSlicer } from '@/utils/async';
+import { splitIntoChunks } from '@/utils/collections';
+
+const RECORDS_PER_PUSH = 400;
 
 export const SYNC_CALL_TIMEOUT_MS = 120_000;
 
@@ -36,27 +40,36 @@ export async function pullRecords(runtime: IRuntime, accountId: string): Promise
   }
 }
 
-/** Uploads the unsent records, one partition per call. */
-export async function pushRecords(runtime: IRuntime): Promise<void> {
-  const { database, platform } = runtime;
-  const yieldIfDue = createTimeSlicer();
-  let partialFailure: SyncError | null = null;
-
+// Reads one partition at a time, so memory does not grow with history.
+function* iterateUnsentBatches({ database }: IRuntime): Generator<TRecord[]> {
   for (const partitionKey of listPartitionKeys(database, 'unsentCount')) {
-    // An edit that is only in memory can still be discarded, so it must not reach the cloud.
-    if (database.hasFailedWrites()) return;
-
     const entries = listPartitionBucketKeys(partitionKey).flatMap((bucketKey) =>
       readBucket(database, bucketKey)
     );
-    const records = listRecords(entries.filter((entry) => entry.syncedAt === null));
-    const result = await applyTimeout(platform.syncStore.push(records), SYNC_CALL_TIMEOUT_MS);
 
+    // An edit that is only in memory can still be discarded, so it must not reach the cloud.
+    if (database.hasFailedWrites()) return;
+    yield* splitIntoChunks(
+      listRecords(entries.filter((entry) => entry.syncedAt === null)),
+      RECORDS_PER_PUSH
+    );
+  }
+}
+
+export async function pushRecords(runtime: IRuntime): Promise<void> {
+  const yieldIfDue = createTimeSlicer();
+  let partialFailure: SyncError | null = null;
+
+  for (const records of iterateUnsentBatches(runtime)) {
+    const result = await applyTimeout(
+      runtime.platform.syncStore.push(records),
+      SYNC_CALL_TIMEOUT_MS
+    );
     if (mergeCloudRecords(runtime, result.cloudRecords)) notifyRecordChange(runtime);
     if (result.errorCode)
-      partialFailure = new SyncError(result.errorCode, `partitionKey=${partitionKey}`);
+      partialFailure = new SyncError(result.errorCode, `recordCount=${records.length}`);
 
-    // A refusal can be specific to one record. Any other failure affects every partition.
+    // A refusal can be specific to one record. Any other failure affects every batch.
     if (partialFailure && partialFailure.code !== 'refused') break;
     await yieldIfDue();
   }

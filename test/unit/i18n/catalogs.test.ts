@@ -1,4 +1,4 @@
-import { CATALOGS } from '@/i18n/catalogs';
+import { loadCatalog } from '@/i18n/catalogs';
 import { CREDITS_BY_LICENSE } from '@/lib/constants/credits';
 import { LANGUAGES } from '@/lib/constants/languages';
 import { parseQuickEntry } from '@/utils/quickEntry/parseQuickEntry';
@@ -17,14 +17,14 @@ function listSignatures(node, key = '') {
 
 describe.each(LANGUAGES)('the %s catalog', (language) => {
   it('has every key, plural form and placeholder', () => {
-    const expected = listSignatures(CATALOGS.en).filter(
+    const expected = listSignatures(loadCatalog('en')).filter(
       (signature) => !LANGUAGES_WITHOUT_SINGULAR.includes(language) || !signature.includes('.one:')
     );
-    expect(listSignatures(CATALOGS[language]).sort()).toEqual(expected.sort());
+    expect(listSignatures(loadCatalog(language)).sort()).toEqual(expected.sort());
   });
 
   it('gives an example that quick entry can parse', () => {
-    const [, example] = /[“„«「](.+)[”“»」]/.exec(CATALOGS[language].item.titleExample);
+    const [, example] = /[“„«「](.+)[”“»」]/.exec(loadCatalog(language).item.titleExample);
     expect(
       parseQuickEntry(example, { language, uses24HourClock: true }, getClockReading(0, 'UTC'))
     ).toEqual({

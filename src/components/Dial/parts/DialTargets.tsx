@@ -56,7 +56,7 @@ export const DialTargets = memo(function DialTargets({
         role={undefined}
         accessible={false}
         tabIndex={-1}
-        className="absolute inset-0 outline-none"
+        className="absolute inset-0 web:outline-none"
         onPressIn={handlePressIn}
         onPress={handlePress}
       />
