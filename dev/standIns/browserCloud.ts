@@ -17,7 +17,7 @@ function readHead(): ILogHead {
   return JSON.parse(localStorage.getItem(HEAD_KEY) ?? '{"generation":0,"batchCount":0}');
 }
 
-/** A pretend cloud account in localStorage. Every tab shares it and hears of the others' changes. */
+/** A simulated cloud account in localStorage, shared by all tabs through storage events. */
 export function createBrowserCloud(): ICloudLog {
   let cache = { generation: 0, batchCount: 0, records: [] as TRecord[] };
 

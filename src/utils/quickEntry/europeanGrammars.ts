@@ -6,7 +6,7 @@ import type { TRewriteRule } from '@/utils/quickEntry/mappedText';
 // "8.15" at the end of a line.
 const DOTTED_TIME_RULE: TRewriteRule = [/(?<= )(\d{1,2})\.([0-5][05]) ?$/g, '$1:$2'];
 
-// Nobody plans a task of 13 hours or more as "13h".
+// "13h" to "23h" are clock times even without a preposition.
 const AFTERNOON_HOUR = '(?=1[3-9]|2[0-3])';
 
 // Without a preposition, "1h" to "3h" are lengths.
