@@ -52,6 +52,16 @@ test('counts down in the center', async ({ app, page }) => {
   await expect(app.center).toHaveText('Deep work32 min leftNext: Lunch at 12:30');
 });
 
+test('treats a split task as one in the center', async ({ app, page }) => {
+  await app.openApp('?data=empty', '2027-01-07T21:40:00Z');
+  await app.tapControl('Add');
+  await app.fillFields({ Title: 'Shift 22:00-6:00' });
+  await app.submitSheet('Split at midnight');
+  await expect(app.center).toContainText('22:00–06:00');
+  await page.clock.fastForward('50:00');
+  await expect(app.center).toContainText('7 h 30 min left');
+});
+
 test('shows an empty past day without a hand', async ({ app, page }) => {
   await app.openApp();
   await app.swipeOver(app.dial, 160, 0);

@@ -3,7 +3,7 @@ import type { IClockReading, TDayKey } from '@/lib/types/calendar';
 import type { Item, TItemTimes, TReadDayItems } from '@/lib/types/Item';
 import { countMinutesUntil, findCurrentTask, findNextItem } from '@/utils/dayFocus';
 import { getDurationMin, isTask } from '@/utils/itemTimes';
-import { findFirstHalf, getRealEnd } from '@/utils/splitTasks';
+import { findFirstHalf, getRealEnd, getRealTimes } from '@/utils/splitTasks';
 
 export interface ICenterContent {
   /** The item named above the figure. */
@@ -42,7 +42,7 @@ function describeToday(
     return {
       item: nextItem,
       figure: getText('dial.startsIn', { duration }),
-      detail: formatTimes(nextItem)
+      detail: formatTimes(getRealTimes(nextItem, readDayItems))
     };
   }
   return {
