@@ -4,7 +4,7 @@ import { createElement } from 'react';
 import { createRuntime } from '@/services/runtime';
 
 import { Root } from '../app/Root';
-import { loadFonts, syncDocumentLanguage } from './browser/documentSetup';
+import { loadFonts, preventDialFlings, syncDocumentLanguage } from './browser/documentSetup';
 import { DevPanelButton } from './panel/DevPanelButton';
 import { seedData } from './sampleData/seedData';
 import { createBrowserPlatform } from './standIns/browserPlatform';
@@ -25,6 +25,7 @@ if (isFirstLaunch)
 
 Object.assign(globalThis, { standIns: platform });
 loadFonts();
+preventDialFlings();
 syncDocumentLanguage(runtime);
 registerRootComponent(() =>
   createElement(Root, { runtime }, createElement(DevPanelButton, { platform }))

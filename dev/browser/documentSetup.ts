@@ -25,3 +25,12 @@ export function syncDocumentLanguage({ store }: IRuntime): void {
   store.sub(localizerAtom, updateLanguage);
   updateLanguage();
 }
+
+/** Chromium drops the tap that follows a fling, even where nothing scrolls. This prevents the fling. */
+export function preventDialFlings(): void {
+  function handleTouchMove(event: TouchEvent): void {
+    const isInGestureArea = (event.target as Element).closest('main [style*="touch-action: none"]');
+    if (isInGestureArea && event.cancelable) event.preventDefault();
+  }
+  addEventListener('touchmove', handleTouchMove, { passive: false });
+}

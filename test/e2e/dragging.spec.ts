@@ -47,8 +47,9 @@ test('drags a reminder', async ({ app }) => {
   await app.expectItems(['Write, 11:00, upcoming']);
 });
 
-test('undoes a drag', async ({ app }) => {
-  await app.dragDial('09:30', 60);
+test('undoes a drag that is released while still moving', async ({ app }) => {
+  await app.holdAndMove('09:30', 120);
+  await app.sendTouch('touchEnd');
   await expect(app.getText('Moved')).toBeVisible();
   await app.tapControl('Undo');
   await app.expectItems(['Write, 09:00–10:00, upcoming']);

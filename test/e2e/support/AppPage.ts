@@ -141,7 +141,11 @@ export class AppPage {
       });
     }
 
-    // Chromium ignores the tap that follows a fling, so the finger rests before it lifts.
+    await this.releaseTouch();
+  }
+
+  // Chromium ignores the tap that follows a fling, so the touch pauses before it ends.
+  async releaseTouch() {
     await this.page.waitForTimeout(FLING_TIMEOUT_MS);
     await this.sendTouch('touchEnd');
   }
@@ -164,7 +168,7 @@ export class AppPage {
 
   async dragDial(time, travelMin) {
     await this.holdAndMove(time, travelMin);
-    await this.sendTouch('touchEnd');
+    await this.releaseTouch();
   }
 
   async downloadFile(buttonName) {
