@@ -7,6 +7,22 @@ const colors = Object.fromEntries(
   Object.keys(PALETTES.dark).map((token) => [token, `var(--color-${token})`])
 );
 
+// Each of these unused plugins sets styles on every element, which slows style recalculation.
+const DISABLED_PLUGINS = [
+  'backdropFilter',
+  'borderSpacing',
+  'boxShadow',
+  'contain',
+  'filter',
+  'fontVariantNumeric',
+  'gradientColorStops',
+  'preflight',
+  'ringWidth',
+  'scrollSnapType',
+  'touchAction',
+  'transform'
+];
+
 module.exports = {
   content: ['app', 'src', 'modules', 'dev/browser', 'dev/panel'].map((directory) =>
     path.join(__dirname, directory, '**/*.tsx')
@@ -14,8 +30,6 @@ module.exports = {
   presets: [require('nativewind/preset')],
   darkMode: 'class',
 
-  // React Native needs no reset, and no utility here needs variables on every element.
-  corePlugins: { preflight: false },
-  experimental: { optimizeUniversalDefaults: true },
+  corePlugins: Object.fromEntries(DISABLED_PLUGINS.map((plugin) => [plugin, false])),
   theme: { colors: { ...colors, transparent: 'transparent' } }
 };

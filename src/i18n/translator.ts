@@ -1,5 +1,5 @@
 import { I18n } from 'i18n-js';
-import * as pluralRules from 'make-plural/cardinals';
+import * as pluralRules from 'make-plural';
 
 import { loadCatalog, type TCatalog } from '@/i18n/catalogs';
 import type { TLanguage } from '@/lib/constants/languages';
