@@ -25,17 +25,30 @@ export function subscribeAfterFrame(
   atoms: Atom<unknown>[],
   listener: () => void
 ): TUnsubscribe {
-  const debouncedListener = debounce(listener, AFTER_FRAME_DELAY_MS);
+  let isPending = false;
+  const scheduleListener = debounce(runListener, AFTER_FRAME_DELAY_MS);
+
+  function runListener(): void {
+    isPending = false;
+    listener();
+  }
 
   // Timers do not run in the background.
+  function flushIfInBackground(): void {
+    if (!isPending || runtime.store.get(isAppActiveAtom)) return;
+    scheduleListener.cancel();
+    runListener();
+  }
+
   function handleChange(): void {
-    debouncedListener.cancel();
-    if (runtime.store.get(isAppActiveAtom)) debouncedListener();
-    else listener();
+    isPending = true;
+    scheduleListener();
+    flushIfInBackground();
   }
 
   return combineSubscriptions([
-    subscribeToAtoms(runtime, [...atoms, isAppActiveAtom], handleChange),
-    debouncedListener.cancel
+    subscribeToAtoms(runtime, atoms, handleChange),
+    runtime.store.sub(isAppActiveAtom, flushIfInBackground),
+    scheduleListener.cancel
   ]);
 }

@@ -1,4 +1,5 @@
 import { alertStatusAtom } from '@/atoms/alerts';
+import { isAppActiveAtom } from '@/atoms/clock';
 import { selectedDayKeyAtom } from '@/atoms/selectedDay';
 import { formatTime24 } from '@/i18n/localizer';
 import { startAlertService } from '@/services/alerts/alertService';
@@ -51,6 +52,21 @@ it('does not ask for permission before an alerting save', async () => {
   addItem(device, 'Silent', '12:00', undefined, { alerts: false });
   await finishRefills();
   expect(notifier.calls).toEqual([]);
+});
+
+it('does not ask for permission when the app is backgrounded and resumed', async () => {
+  device.store.set(isAppActiveAtom, false);
+  device.store.set(isAppActiveAtom, true);
+  await finishRefills();
+  expect(notifier.calls).toEqual([]);
+});
+
+it('refills without a timer when the app is backgrounded directly after an edit', async () => {
+  notifier.currentPermission = 'granted';
+  addItem(device, 'Pills', '12:00');
+  device.store.set(isAppActiveAtom, false);
+  await jest.advanceTimersByTimeAsync(0);
+  expect((await notifier.pending())[0].title).toBe('Pills');
 });
 
 it('asks for permission once, and reports a denial', async () => {
