@@ -51,6 +51,10 @@ export function readBucket(database: IDatabase, bucketKey: string): IStoredEntry
   return database.readValue(bucketKey, BUCKET_FORMAT) ?? EMPTY_BUCKET;
 }
 
+export function readAllEntries(database: IDatabase): IStoredEntry[] {
+  return listAllBucketKeys(database).flatMap((bucketKey) => readBucket(database, bucketKey));
+}
+
 export function listRecords(bucket: IStoredEntry[]): TRecord[] {
   return bucket.map((entry) => entry.record);
 }

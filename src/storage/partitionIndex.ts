@@ -1,6 +1,6 @@
 import type { IDatabase } from '@/lib/types/IDatabase';
 import type { IStoredEntry } from '@/lib/types/records';
-import { listAllBucketKeys, readBucket } from '@/storage/buckets';
+import { readAllEntries } from '@/storage/buckets';
 import { storedPartitionIndex } from '@/storage/storedValues';
 import { sumNumbers } from '@/utils/numbers';
 import { getPartitionKey } from '@/utils/records/recordKeys';
@@ -37,9 +37,7 @@ export function updatePartitionIndex(
 }
 
 export function rebuildPartitionIndex(database: IDatabase): void {
-  const entries = listAllBucketKeys(database).flatMap((bucketKey) =>
-    readBucket(database, bucketKey)
-  );
+  const entries = readAllEntries(database);
   database.runTransaction(() => {
     storedPartitionIndex.write(database, {});
     updatePartitionIndex(database, [], entries);

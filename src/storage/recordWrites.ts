@@ -2,8 +2,8 @@ import type { IDatabase } from '@/lib/types/IDatabase';
 import type { IStoredEntry } from '@/lib/types/records';
 import {
   getBucketKey,
-  listAllBucketKeys,
   listPartitionBucketKeys,
+  readAllEntries,
   readBucket
 } from '@/storage/buckets';
 import {
@@ -42,9 +42,7 @@ export function upsertEntries(database: IDatabase, entries: IStoredEntry[]): voi
 }
 
 export function markAllRecordsUnsent(database: IDatabase): void {
-  const entries = listAllBucketKeys(database).flatMap((bucketKey) =>
-    readBucket(database, bucketKey)
-  );
+  const entries = readAllEntries(database);
   upsertEntries(
     database,
     entries.map((entry) => ({ ...entry, syncedAt: null }))

@@ -7,6 +7,7 @@ import { PillButton } from '@/components/buttons/PillButton';
 import { Row } from '@/components/rows/Row';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { AppText } from '@/components/text/AppText';
+import { Section } from '@/components/views/Section';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { TTextKey } from '@/i18n/translator';
 import type { TTask } from '@/lib/types/Item';
@@ -51,16 +52,10 @@ export function TaskActions({
         {formatTimes(task)}
       </AppText>
       <PillButton tone="primary" label={getText('item.done')} onPress={onDone} />
-      <View className="gap-2">
-        <AppText
-          role="heading"
-          aria-level={2}
-          variant="overline"
-          color="secondary"
-          className="px-4 pt-2"
-        >
-          {getText('replan.runningLate')}
-        </AppText>
+      <Section
+        heading={getText('replan.runningLate')}
+        caption={getText(getHintKey(task, minuteOfDay))}
+      >
         <View className="flex-row flex-wrap gap-2">
           {replanOptions.map(({ label, action }) => (
             <PillButton
@@ -72,10 +67,7 @@ export function TaskActions({
             />
           ))}
         </View>
-        <AppText variant="caption" color="secondary" className="px-4">
-          {getText(getHintKey(task, minuteOfDay))}
-        </AppText>
-      </View>
+      </Section>
       <RowGroup>
         <Row
           label={getText('replan.moveToTomorrow')}

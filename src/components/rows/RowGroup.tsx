@@ -1,29 +1,12 @@
-import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
+import { Children, Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/text/AppText';
-
-interface IRowGroupProps {
-  heading?: string;
-  caption?: string;
-  children: ReactNode;
-}
+import { type ISectionProps, Section } from '@/components/views/Section';
 
 /** Rows in a rounded card, with a separator between each two. */
-export function RowGroup({ heading, caption, children }: IRowGroupProps): ReactElement {
+export function RowGroup({ heading, caption, children }: ISectionProps): ReactElement {
   return (
-    <View className="gap-2">
-      {heading && (
-        <AppText
-          role="heading"
-          aria-level={2}
-          variant="overline"
-          color="secondary"
-          className="px-4 pt-2"
-        >
-          {heading}
-        </AppText>
-      )}
+    <Section heading={heading} caption={caption}>
       <View className="overflow-hidden rounded-xl bg-field">
         {Children.toArray(children).map((row, rowIndex) => (
           <Fragment key={(row as ReactElement).key}>
@@ -32,11 +15,6 @@ export function RowGroup({ heading, caption, children }: IRowGroupProps): ReactE
           </Fragment>
         ))}
       </View>
-      {caption && (
-        <AppText variant="caption" color="secondary" className="px-4">
-          {caption}
-        </AppText>
-      )}
-    </View>
+    </Section>
   );
 }
