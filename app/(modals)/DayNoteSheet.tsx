@@ -15,7 +15,7 @@ import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import { useNoteDraft } from '@/hooks/forms/useNoteDraft';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useScreens } from '@/hooks/useScreens';
-import { MAX_NOTE_LENGTH } from '@/lib/constants/planLimits';
+import { MAX_NOTE_LENGTH } from '@/lib/constants/limits';
 import type { ERoute } from '@/lib/enums/ERoute';
 import type { IScreenProps } from '@/lib/types/routes';
 import { countCharacters } from '@/utils/validation';

@@ -1,5 +1,5 @@
 import { ITEM_COLORS } from '@/lib/constants/palettes';
-import { SNAP_STEP_MIN } from '@/lib/constants/planLimits';
+import { SNAP_STEP_MIN } from '@/lib/constants/limits';
 import { MINUTES_PER_DAY, WEEKDAYS } from '@/lib/constants/time';
 import type { TDayKey } from '@/lib/types/calendar';
 import type { IItemFields } from '@/lib/types/Item';

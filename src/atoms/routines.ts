@@ -2,7 +2,7 @@ import { atom } from 'jotai';
 
 import { todayKeyAtom } from '@/atoms/clock';
 import { createRecordsAtom } from '@/atoms/database';
-import { ROUTINE_HORIZON_DAYS } from '@/lib/constants/planLimits';
+import { ROUTINE_HORIZON_DAYS } from '@/lib/constants/limits';
 import { EDatabaseKey } from '@/lib/enums/EDatabaseKey';
 import { addDays } from '@/utils/dayKeys';
 import { buildRoutineHistories, listRoutines } from '@/utils/routines/histories';

@@ -2,7 +2,7 @@ import {
   DEFAULT_TASK_DURATION_MIN,
   MIN_TASK_DURATION_MIN,
   SNAP_STEP_MIN
-} from '@/lib/constants/planLimits';
+} from '@/lib/constants/limits';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/lib/constants/time';
 import type { IClockReading, TDayKey } from '@/lib/types/calendar';
 import type { Item } from '@/lib/types/Item';

@@ -1,6 +1,6 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
-import { MAX_TITLE_LENGTH, MIN_TASK_DURATION_MIN } from '@/lib/constants/planLimits';
+import { MAX_TITLE_LENGTH, MIN_TASK_DURATION_MIN } from '@/lib/constants/limits';
 import { MINUTES_PER_DAY } from '@/lib/constants/time';
 import type { TWeekday } from '@/lib/types/calendar';
 import type { TItemTimes } from '@/lib/types/Item';

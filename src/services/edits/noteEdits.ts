@@ -1,7 +1,7 @@
 import { isReadOnlyAtom } from '@/atoms/access';
 import { createDayPlanAtom } from '@/atoms/days';
 import { localizerAtom } from '@/atoms/locale';
-import { MAX_NOTE_LENGTH } from '@/lib/constants/planLimits';
+import { MAX_NOTE_LENGTH } from '@/lib/constants/limits';
 import type { TDayKey } from '@/lib/types/calendar';
 import type { IRuntime } from '@/lib/types/IRuntime';
 import { commitEdit, isEditAccepted } from '@/services/edits/commitEdit';

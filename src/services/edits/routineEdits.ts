@@ -2,7 +2,7 @@ import uuid from 'react-native-uuid';
 
 import { localizerAtom } from '@/atoms/locale';
 import { routineHistoriesAtom } from '@/atoms/routines';
-import { ROUTINE_HORIZON_DAYS } from '@/lib/constants/planLimits';
+import { ROUTINE_HORIZON_DAYS } from '@/lib/constants/limits';
 import { EEditResult } from '@/lib/enums/EEditResult';
 import type { TDayKey } from '@/lib/types/calendar';
 import type { IRuntime } from '@/lib/types/IRuntime';

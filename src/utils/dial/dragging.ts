@@ -1,5 +1,5 @@
 import { RINGS } from '@/lib/constants/dial';
-import { MIN_TASK_DURATION_MIN, SNAP_STEP_MIN } from '@/lib/constants/planLimits';
+import { MIN_TASK_DURATION_MIN, SNAP_STEP_MIN } from '@/lib/constants/limits';
 import { MINUTES_PER_DAY } from '@/lib/constants/time';
 import type { TItemTimes } from '@/lib/types/Item';
 import { convertLengthToMinutes, getSignedDistanceMin } from '@/utils/dial/polar';

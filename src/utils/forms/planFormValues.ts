@@ -1,5 +1,5 @@
 import { ITEM_COLORS, type TItemColor } from '@/lib/constants/palettes';
-import { DEFAULT_TASK_DURATION_MIN } from '@/lib/constants/planLimits';
+import { DEFAULT_TASK_DURATION_MIN } from '@/lib/constants/limits';
 import { MINUTES_PER_DAY } from '@/lib/constants/time';
 import type { IPlanFormValues, TPlanFormUpdate } from '@/lib/types/forms';
 import type { IItemFields, TItemTimes } from '@/lib/types/Item';

@@ -1,4 +1,4 @@
-import { DEFAULT_TASK_DURATION_MIN } from '@/lib/constants/planLimits';
+import { DEFAULT_TASK_DURATION_MIN } from '@/lib/constants/limits';
 import { MINUTES_PER_DAY } from '@/lib/constants/time';
 import type { IPlanFormValues, TPlanFormUpdate } from '@/lib/types/forms';
 import type { IQuickEntry } from '@/utils/quickEntry/parseQuickEntry';

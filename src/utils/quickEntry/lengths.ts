@@ -1,4 +1,4 @@
-import { MIN_TASK_DURATION_MIN } from '@/lib/constants/planLimits';
+import { MIN_TASK_DURATION_MIN } from '@/lib/constants/limits';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/lib/constants/time';
 import { type IGrammar, WORD_END, WORD_START } from '@/utils/quickEntry/grammar';
 import { getMatchRange, type ITextRange } from '@/utils/quickEntry/mappedText';

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { LANGUAGES } from '@/lib/constants/languages';
 import { ITEM_COLORS } from '@/lib/constants/palettes';
-import { MAX_NOTE_LENGTH } from '@/lib/constants/planLimits';
+import { MAX_NOTE_LENGTH } from '@/lib/constants/limits';
 import { MINUTES_PER_DAY, WEEKDAYS } from '@/lib/constants/time';
 import type { TRecord } from '@/lib/types/records';
 import type { Settings } from '@/lib/types/Settings';
