@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { todayKeyAtom } from '@/atoms/clock';
 import { selectDayAtom, selectedDayKeyAtom } from '@/atoms/selectedDay';
 import { PillButton } from '@/components/buttons/PillButton';
-import { CopyDayControls } from '@/components/calendar/CopyDayControls';
-import { MonthGrid } from '@/components/calendar/MonthGrid';
-import { MonthSwitcher } from '@/components/calendar/MonthSwitcher';
 import { SheetFrame } from '@/components/modals/SheetFrame/SheetFrame';
+import { CopyDayControls } from '@/components/month/CopyDayControls';
+import { MonthGrid } from '@/components/month/MonthGrid';
+import { MonthSwitcher } from '@/components/month/MonthSwitcher';
 import { SwipeArea } from '@/components/views/SwipeArea';
 import { useKeyCommands } from '@/hooks/useKeyCommands';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -16,7 +16,7 @@ import { useScreens } from '@/hooks/useScreens';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { TDayKey } from '@/lib/types/calendar';
 import { toggleValue } from '@/utils/collections';
-import { addMonths, getMonthStart } from '@/utils/months';
+import { addMonths, getMonthStart } from '@/utils/month/months';
 
 export function CalendarSheet(): ReactElement {
   const { getText } = useLocalizer();

@@ -2,10 +2,10 @@ import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 
 import { clockAtom } from '@/atoms/clock';
-import { ItemRow } from '@/components/day/ItemRow';
+import { ItemRow } from '@/components/items/ItemRow';
 import { SheetFrame } from '@/components/modals/SheetFrame/SheetFrame';
 import { RowGroup } from '@/components/rows/RowGroup';
-import { useDayPlan } from '@/hooks/useDayPlan';
+import { useDay } from '@/hooks/useDay';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useScreens } from '@/hooks/useScreens';
 import type { ERoute } from '@/lib/enums/ERoute';
@@ -17,7 +17,7 @@ export function ItemChooserSheet({ route }: IScreenProps<ERoute.ITEM_CHOOSER>): 
   const { dayKey, itemIds } = route.params;
   const { getText } = useLocalizer();
   const { openItem, closeScreen } = useScreens();
-  const { items } = useDayPlan(dayKey);
+  const { items } = useDay(dayKey);
   const clock = useAtomValue(clockAtom);
 
   function handleChoose(item: Item): void {

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
+import { DeleteButton } from '@/components/forms/DeleteButton';
+import { PlanEditor } from '@/components/forms/PlanEditor';
 import { Dialog } from '@/components/modals/Dialog';
-import { DeleteButton } from '@/components/PlanEditor/DeleteButton';
-import { PlanEditor } from '@/components/PlanEditor/PlanEditor';
-import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import { usePlanForm } from '@/hooks/forms/usePlanForm';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useEditAndClose } from '@/hooks/useEditAndClose';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -12,8 +12,8 @@ import { EFieldKind } from '@/lib/enums/EFieldKind';
 import type { ERoute } from '@/lib/enums/ERoute';
 import type { IPlanFormValues } from '@/lib/types/forms';
 import type { IScreenProps } from '@/lib/types/routes';
-import { applyRoutineChanges, deleteRoutine } from '@/services/edits/routineEdits';
-import { getRoutineFormDefaults } from '@/services/formDefaults';
+import { getRoutineFormDefaults } from '@/services/forms/formDefaults';
+import { applyRoutineChanges, deleteRoutine } from '@/services/routines/routineEdits';
 import { buildRoutineChanges, needsApplyQuestion } from '@/utils/forms/planFormChanges';
 import { routineFormSchema } from '@/utils/forms/planFormSchema';
 

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { AlertsGroup } from '@/components/alerts/AlertsGroup';
+import { PermissionBanner } from '@/components/alerts/PermissionBanner';
+import { BackupGroup } from '@/components/backup/BackupGroup';
 import { SheetFrame } from '@/components/modals/SheetFrame/SheetFrame';
+import { PurchaseGroup } from '@/components/purchases/PurchaseGroup';
 import { AboutGroup } from '@/components/settings/AboutGroup';
-import { AlertsGroup } from '@/components/settings/AlertsGroup';
-import { BackupGroup } from '@/components/settings/BackupGroup';
 import { GeneralGroup } from '@/components/settings/GeneralGroup';
-import { PermissionBanner } from '@/components/settings/PermissionBanner';
-import { PlanGroup } from '@/components/settings/PlanGroup';
-import { SyncGroup } from '@/components/settings/SyncGroup';
+import { SyncGroup } from '@/components/sync/SyncGroup';
 import { useLocalizer } from '@/hooks/useLocalizer';
 
 export function SettingsSheet(): ReactElement {
@@ -21,7 +21,7 @@ export function SettingsSheet(): ReactElement {
         <AlertsGroup />
         <SyncGroup />
         <BackupGroup />
-        <PlanGroup />
+        <PurchaseGroup />
         <AboutGroup />
       </View>
     </SheetFrame>

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { PillButton } from '@/components/buttons/PillButton';
-import { TaskActions } from '@/components/day/TaskActions';
 import { SheetFrame } from '@/components/modals/SheetFrame/SheetFrame';
+import { TaskActions } from '@/components/replanning/TaskActions';
 import { AppText } from '@/components/text/AppText';
 import { useEditAndClose } from '@/hooks/useEditAndClose';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -18,8 +18,8 @@ import {
   moveItemsToNextDay,
   planReplan,
   setItemDone
-} from '@/services/edits/dayActions';
-import type { TReplanAction } from '@/utils/replanning';
+} from '@/services/replanning/replanEdits';
+import type { TReplanAction } from '@/utils/replanning/replanDay';
 
 export function TaskActionsSheet({ route }: IScreenProps<ERoute.TASK_ACTIONS>): ReactElement {
   const { task } = route.params;

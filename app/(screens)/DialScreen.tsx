@@ -5,14 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { selectedDayKeyAtom, shiftSelectedDayAtom } from '@/atoms/selectedDay';
 import { RoundButton } from '@/components/buttons/RoundButton';
-import { DayFooter } from '@/components/day/DayFooter';
-import { DayList } from '@/components/day/DayList';
-import { DialArea } from '@/components/day/DialArea';
-import { NotePreview } from '@/components/day/NotePreview';
-import { DayHeader } from '@/components/headers/DayHeader/DayHeader';
-import { WeekStrip } from '@/components/headers/WeekStrip';
+import { DayFooter } from '@/components/home/DayFooter';
+import { DayHeader } from '@/components/home/DayHeader/DayHeader';
+import { DialArea } from '@/components/home/DialArea';
+import { WeekStrip } from '@/components/home/WeekStrip';
+import { DayList } from '@/components/items/DayList';
+import { NotePreview } from '@/components/notes/NotePreview';
 import { SwipeArea } from '@/components/views/SwipeArea';
-import { useDayPlan } from '@/hooks/useDayPlan';
+import { useDay } from '@/hooks/useDay';
 import { useKeyCommands } from '@/hooks/useKeyCommands';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useScreens } from '@/hooks/useScreens';
@@ -28,7 +28,7 @@ export function DialScreen(): ReactElement {
   const { width, isLandscape, isTablet, isShort } = useWindowLayout();
   const dayKey = useAtomValue(selectedDayKeyAtom);
   const shiftDay = useSetAtom(shiftSelectedDayAtom);
-  const { items, noteText } = useDayPlan(dayKey);
+  const { items, noteText } = useDay(dayKey);
   const [isListOpen, setIsListOpen] = useState(false);
 
   useKeyCommands({ left: () => shiftDay(-1), right: () => shiftDay(1) });

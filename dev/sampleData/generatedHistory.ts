@@ -1,12 +1,12 @@
-import { ITEM_COLORS } from '@/lib/constants/palettes';
 import { SNAP_STEP_MIN } from '@/lib/constants/limits';
+import { ITEM_COLORS } from '@/lib/constants/palettes';
 import { MINUTES_PER_DAY, WEEKDAYS } from '@/lib/constants/time';
 import type { TDayKey } from '@/lib/types/calendar';
 import type { IItemFields } from '@/lib/types/Item';
 import type { TDraft } from '@/lib/types/records';
-import { buildRevision } from '@/services/edits/routineEdits';
+import { buildRevision } from '@/services/routines/routineEdits';
 import { addDays, listDayKeys } from '@/utils/dayKeys';
-import { getDurationMin } from '@/utils/itemTimes';
+import { getDurationMin } from '@/utils/items/itemTimes';
 import { roundToStep } from '@/utils/numbers';
 import { buildOneOffItem } from '@/utils/records/itemDrafts';
 

@@ -2,9 +2,9 @@ import type { TItemColor } from '@/lib/constants/palettes';
 import { WEEKDAYS } from '@/lib/constants/time';
 import type { TDayKey } from '@/lib/types/calendar';
 import type { TDraft } from '@/lib/types/records';
-import { buildRevision } from '@/services/edits/routineEdits';
+import { buildRevision } from '@/services/routines/routineEdits';
 import { addDays } from '@/utils/dayKeys';
-import { getDurationMin } from '@/utils/itemTimes';
+import { getDurationMin } from '@/utils/items/itemTimes';
 import { buildOneOffItem } from '@/utils/records/itemDrafts';
 
 import { buildItemFields, buildRoutineFields } from '../../test/support/builders';

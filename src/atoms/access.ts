@@ -6,7 +6,7 @@ import { localizerAtom } from '@/atoms/locale';
 import { settingsAtom } from '@/atoms/settings';
 import { MINUTES_PER_HOUR, MS_PER_DAY, MS_PER_MINUTE } from '@/lib/constants/time';
 import { storedEntitlementCheck } from '@/storage/storedValues';
-import { getTrialRemainingMs, resolveEntitlement } from '@/utils/access';
+import { getTrialRemainingMs, resolveEntitlement } from '@/utils/purchases/access';
 
 export const entitlementCheckAtom = createQueryAtom(storedEntitlementCheck.read);
 

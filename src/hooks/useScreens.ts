@@ -8,7 +8,7 @@ import { ERoute } from '@/lib/enums/ERoute';
 import type { Item } from '@/lib/types/Item';
 import type { TRouteParams } from '@/lib/types/routes';
 import { checkEditAccess } from '@/services/edits/commitEdit';
-import type { ITimeSlot } from '@/utils/freeTime';
+import type { ITimeSlot } from '@/utils/replanning/freeTime';
 
 const UNGATED_ROUTES = [ERoute.PAYWALL, ERoute.DOCUMENT, ERoute.ITEM_CHOOSER];
 

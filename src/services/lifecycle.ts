@@ -5,12 +5,16 @@ import type { TUnsubscribe } from '@/lib/types/TUnsubscribe';
 import { startAlertService } from '@/services/alerts/alertService';
 import { refillAlerts } from '@/services/alerts/refillAlerts';
 import { applyTimeChange, startClockService } from '@/services/clock';
-import { commitNoteDrafts } from '@/services/edits/noteEdits';
-import { recheckEntitlement, startEntitlementService } from '@/services/purchases';
+import { commitNoteDrafts } from '@/services/notes/noteEdits';
+import { recheckEntitlement, startEntitlementService } from '@/services/purchases/purchaseService';
 import { combineSubscriptions, subscribeToAtoms } from '@/services/subscriptions';
 import { runSyncCycle } from '@/services/sync/syncCycle';
 import { startSyncService } from '@/services/sync/syncService';
-import { publishWidgetSnapshot, startWidgetService, updateLiveActivity } from '@/services/widgets';
+import {
+  publishWidgetSnapshot,
+  startWidgetService,
+  updateLiveActivity
+} from '@/services/widgets/widgetService';
 
 // Saves note drafts on launch, on backgrounding and when a purchase restores access.
 function startNoteDraftService(runtime: IRuntime): TUnsubscribe {

@@ -2,7 +2,7 @@ import type { ILocalizer } from '@/i18n/localizer';
 import type { IClockReading, TDayKey } from '@/lib/types/calendar';
 import type { Item } from '@/lib/types/Item';
 import { countDaysBetween } from '@/utils/dayKeys';
-import { getItemState } from '@/utils/itemTimes';
+import { getItemState } from '@/utils/items/itemTimes';
 import { getClockReading } from '@/utils/wallClock';
 
 /** Returns an item's screen reader name, such as `Run, 07:00–07:45, upcoming`. */

@@ -2,7 +2,7 @@ import { DAYS_PER_WEEK, MINUTES_PER_DAY } from '@/lib/constants/time';
 import type { TDayKey, TWeekday } from '@/lib/types/calendar';
 import type { Item, TItemTimes, TReadDayItems } from '@/lib/types/Item';
 import { addDays } from '@/utils/dayKeys';
-import { getEndMin, isTask } from '@/utils/itemTimes';
+import { getEndMin, isTask } from '@/utils/items/itemTimes';
 import { getTimesError } from '@/utils/validation';
 
 // Two tasks are the halves of one when they share a title and meet at midnight. The link is

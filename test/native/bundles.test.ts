@@ -4,7 +4,7 @@ import vm from 'node:vm';
 
 import { Lang, parse } from '@ast-grep/napi';
 
-import { publishWidgetSnapshot, updateLiveActivity } from '@/services/widgets';
+import { publishWidgetSnapshot, updateLiveActivity } from '@/services/widgets/widgetService';
 import { readClock } from '@/utils/wallClock';
 import { buildWidgetFrames } from '@/utils/widgets/frames';
 

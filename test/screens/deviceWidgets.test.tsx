@@ -1,7 +1,7 @@
 import { createLiveActivity, createWidget } from 'expo-widgets';
 import { registerWidgetTaskHandler, TextWidget } from 'react-native-android-widget';
 
-import { publishWidgetSnapshot, updateLiveActivity } from '@/services/widgets';
+import { publishWidgetSnapshot, updateLiveActivity } from '@/services/widgets/widgetService';
 
 import { createAndroidWidgets } from '../../modules/device-alerts/src/androidWidgets';
 import {

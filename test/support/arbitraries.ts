@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { compareItems } from '@/utils/itemTimes';
+import { compareItems } from '@/utils/items/itemTimes';
 
 import { buildItem } from './builders';
 

@@ -1,8 +1,8 @@
 import { createDayPlanAtom } from '@/atoms/days';
 import { routinesAtom } from '@/atoms/routines';
 import { applyTimeChange } from '@/services/clock';
-import { applyItemChanges } from '@/services/edits/itemEdits';
-import { applyRoutineChanges } from '@/services/edits/routineEdits';
+import { applyItemChanges } from '@/services/items/itemEdits';
+import { applyRoutineChanges } from '@/services/routines/routineEdits';
 import { createRuntime } from '@/services/runtime';
 import { runSyncCycle } from '@/services/sync/syncCycle';
 import { storedEntitlementCheck } from '@/storage/storedValues';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Dialog } from '@/components/modals/Dialog';
-import type { IDiscardGuard } from '@/hooks/forms/useDiscardGuard';
+import type { IDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useLocalizer } from '@/hooks/useLocalizer';
 
 export function DiscardDialog({ guard }: { guard: IDiscardGuard }): ReactElement | null {

@@ -7,7 +7,7 @@ import { AppText } from '@/components/text/AppText';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { Routine } from '@/lib/types/Routine';
 import { orderWeekdays } from '@/utils/dayKeys';
-import { getRoutineTimes } from '@/utils/itemTimes';
+import { getRoutineTimes } from '@/utils/items/itemTimes';
 
 interface IRoutineRowProps {
   routine: Routine;

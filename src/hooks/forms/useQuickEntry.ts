@@ -6,8 +6,8 @@ import { useRuntime } from '@/hooks/useRuntime';
 import type { IPlanFormValues, TPlanFormUpdate } from '@/lib/types/forms';
 import { completeFormUpdate } from '@/utils/forms/planFormValues';
 import { buildQuickEntryUpdate } from '@/utils/forms/quickEntryUpdate';
+import type { ITitleSuggestion } from '@/utils/items/titleSuggestions';
 import { parseQuickEntry } from '@/utils/quickEntry/parseQuickEntry';
-import type { ITitleSuggestion } from '@/utils/titleSuggestions';
 import { readClock } from '@/utils/wallClock';
 
 interface IQuickEntryForm extends IPlanForm {

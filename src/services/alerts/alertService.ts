@@ -6,10 +6,10 @@ import type { IRuntime } from '@/lib/types/IRuntime';
 import type { IAlertResponse } from '@/lib/types/Notifier';
 import type { TUnsubscribe } from '@/lib/types/TUnsubscribe';
 import { refillAlerts } from '@/services/alerts/refillAlerts';
-import { findItem } from '@/services/dayItems';
-import { setItemDone } from '@/services/edits/dayActions';
+import { findItem } from '@/services/days';
 import { defineExclusiveTask } from '@/services/exclusiveTask';
 import { showNotice } from '@/services/notices';
+import { setItemDone } from '@/services/replanning/replanEdits';
 import { combineSubscriptions, subscribeAfterFrame } from '@/services/subscriptions';
 
 /** Shows the system prompt unless the user has already answered it. */

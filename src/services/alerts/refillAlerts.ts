@@ -3,7 +3,7 @@ import { localizerAtom } from '@/atoms/locale';
 import { settingsAtom } from '@/atoms/settings';
 import type { IRuntime } from '@/lib/types/IRuntime';
 import type { IAlert, Notifier } from '@/lib/types/Notifier';
-import { createDayItemsReader } from '@/services/dayItems';
+import { createDayItemsReader } from '@/services/days';
 import { defineExclusiveTask } from '@/services/exclusiveTask';
 import { planAlerts, REFILL_ALERT_ID } from '@/utils/alerts/alertPlan';
 import { toCanonicalJson } from '@/utils/json';

@@ -10,7 +10,7 @@ import type { TDraft, TRecord } from '@/lib/types/records';
 import { notifyLocalChange } from '@/services/edits/changeEvents';
 import { findStoredEntry } from '@/storage/buckets';
 import { upsertEntries } from '@/storage/recordWrites';
-import { resolveEntitlement } from '@/utils/access';
+import { resolveEntitlement } from '@/utils/purchases/access';
 import { isRecord } from '@/utils/records/recordSchema';
 
 /** Tells whether plans can be edited at this instant. If not, it requests the paywall. */

@@ -4,7 +4,7 @@ import type { TReadDayItems } from '@/lib/types/Item';
 import type { IAlertPayload } from '@/lib/types/Notifier';
 import type { IItemEvent } from '@/utils/alerts/itemEvents';
 import { addDays } from '@/utils/dayKeys';
-import { isTask } from '@/utils/itemTimes';
+import { isTask } from '@/utils/items/itemTimes';
 import { findFirstHalf, getRealTimes } from '@/utils/splitTasks';
 
 export interface IAlertContent {

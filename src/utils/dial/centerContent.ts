@@ -1,8 +1,8 @@
 import type { ILocalizer } from '@/i18n/localizer';
 import type { IClockReading, TDayKey } from '@/lib/types/calendar';
 import type { Item, TItemTimes, TReadDayItems } from '@/lib/types/Item';
-import { countMinutesUntil, findCurrentTask, findNextItem } from '@/utils/dayFocus';
-import { getDurationMin, isTask } from '@/utils/itemTimes';
+import { countMinutesUntil, findCurrentTask, findNextItem } from '@/utils/items/dayFocus';
+import { getDurationMin, isTask } from '@/utils/items/itemTimes';
 import { findFirstHalf, getRealEnd, getRealTimes } from '@/utils/splitTasks';
 
 export interface ICenterContent {

@@ -4,7 +4,7 @@ import { MINUTES_PER_DAY } from '@/lib/constants/time';
 import type { TItemTimes } from '@/lib/types/Item';
 import { convertLengthToMinutes, getSignedDistanceMin } from '@/utils/dial/polar';
 import type { IRingPlacement } from '@/utils/dial/ringPacking';
-import { getDurationMin, getEndMin } from '@/utils/itemTimes';
+import { getDurationMin, getEndMin } from '@/utils/items/itemTimes';
 import { clampNumber, roundToStep } from '@/utils/numbers';
 
 // A resize handle covers this many dial units, and at most this share, of an arc's end.

@@ -8,7 +8,7 @@ import {
   type IPoint
 } from '@/utils/dial/polar';
 import type { IRingPlacement } from '@/utils/dial/ringPacking';
-import { getDurationMin, getEndMin } from '@/utils/itemTimes';
+import { getDurationMin, getEndMin } from '@/utils/items/itemTimes';
 
 // A finger cannot choose between shapes whose centers are closer than this, in dial units.
 const AMBIGUITY_DISTANCE = 12;

@@ -2,7 +2,7 @@ import { DOT_RADIUS, RINGS } from '@/lib/constants/dial';
 import { MINUTES_PER_DAY } from '@/lib/constants/time';
 import type { TItemTimes } from '@/lib/types/Item';
 import { convertLengthToMinutes } from '@/utils/dial/polar';
-import { getEndMin } from '@/utils/itemTimes';
+import { getEndMin } from '@/utils/items/itemTimes';
 
 interface ISpan {
   fromMin: number;

@@ -1,10 +1,10 @@
-import { ITEM_COLORS, type TItemColor } from '@/lib/constants/palettes';
 import { DEFAULT_TASK_DURATION_MIN } from '@/lib/constants/limits';
+import { ITEM_COLORS, type TItemColor } from '@/lib/constants/palettes';
 import { MINUTES_PER_DAY } from '@/lib/constants/time';
 import type { IPlanFormValues, TPlanFormUpdate } from '@/lib/types/forms';
 import type { IItemFields, TItemTimes } from '@/lib/types/Item';
 import type { IRoutineFields } from '@/lib/types/Routine';
-import { getDurationMin } from '@/utils/itemTimes';
+import { getDurationMin } from '@/utils/items/itemTimes';
 import { pickItemFields } from '@/utils/records/itemDrafts';
 import { normalizeTitle } from '@/utils/validation';
 

@@ -1,13 +1,13 @@
 import * as v from 'valibot';
 
 import { LANGUAGES } from '@/lib/constants/languages';
-import { ITEM_COLORS } from '@/lib/constants/palettes';
 import { MAX_NOTE_LENGTH } from '@/lib/constants/limits';
+import { ITEM_COLORS } from '@/lib/constants/palettes';
 import { MINUTES_PER_DAY, WEEKDAYS } from '@/lib/constants/time';
 import type { TRecord } from '@/lib/types/records';
 import type { Settings } from '@/lib/types/Settings';
 import { isDayKey } from '@/utils/dayKeys';
-import { getRoutineTimes } from '@/utils/itemTimes';
+import { getRoutineTimes } from '@/utils/items/itemTimes';
 import { getTimesError, getTitleError, getWeekdaysError, isWithinLength } from '@/utils/validation';
 
 // Ids become part of cloud record names, which allow only ASCII.

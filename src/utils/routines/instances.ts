@@ -1,7 +1,7 @@
 import type { TDayKey } from '@/lib/types/calendar';
 import type { IItemRecord, IRoutineRevision, TRecord } from '@/lib/types/records';
 import { getWeekday } from '@/utils/dayKeys';
-import { compareItems, getRoutineTimes } from '@/utils/itemTimes';
+import { compareItems, getRoutineTimes } from '@/utils/items/itemTimes';
 import {
   findRevisionInEffect,
   isDeletedOn,

@@ -3,9 +3,9 @@ import { MINUTES_PER_DAY } from '@/lib/constants/time';
 import type { IClockReading } from '@/lib/types/calendar';
 import type { TItemState, TItemTimes } from '@/lib/types/Item';
 import type { IWidgetSnapshot } from '@/lib/types/IWidgetPublisher';
-import { findCurrentTask, findNextItem } from '@/utils/dayFocus';
 import { packRings } from '@/utils/dial/ringPacking';
-import { getEndMin, getItemState } from '@/utils/itemTimes';
+import { findCurrentTask, findNextItem } from '@/utils/items/dayFocus';
+import { getEndMin, getItemState } from '@/utils/items/itemTimes';
 import { createInstantResolver, getInstantMs } from '@/utils/wallClock';
 
 const HAND_STEP_MIN = 30;

@@ -2,7 +2,7 @@ import type { ILocalizer } from '@/i18n/localizer';
 import type { IClockReading } from '@/lib/types/calendar';
 import type { ILiveTask } from '@/lib/types/ILiveActivity';
 import type { TReadDayItems } from '@/lib/types/Item';
-import { findCurrentTask } from '@/utils/dayFocus';
+import { findCurrentTask } from '@/utils/items/dayFocus';
 import { findFirstHalf, getRealEnd, getRealTimes } from '@/utils/splitTasks';
 import { getInstantMs } from '@/utils/wallClock';
 

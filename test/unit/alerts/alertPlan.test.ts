@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
 import { refillAlerts } from '@/services/alerts/refillAlerts';
-import { setItemDone } from '@/services/edits/dayActions';
-import { applyItemChanges } from '@/services/edits/itemEdits';
 import { updateSettings } from '@/services/edits/settingEdits';
+import { applyItemChanges } from '@/services/items/itemEdits';
+import { setItemDone } from '@/services/replanning/replanEdits';
 
 import { dayItemsArbitrary } from '../../support/arbitraries';
 import { addItem, createTestDevice, getItem, TODAY, TOMORROW } from '../../support/testDevice';

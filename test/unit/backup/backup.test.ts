@@ -5,7 +5,7 @@ import { settingsAtom } from '@/atoms/settings';
 import { refillAlerts } from '@/services/alerts/refillAlerts';
 import { exportBackup } from '@/services/backup/exportBackup';
 import { applyRestore, planRestore } from '@/services/backup/restoreBackup';
-import { deleteRoutine } from '@/services/edits/routineEdits';
+import { deleteRoutine } from '@/services/routines/routineEdits';
 
 import {
   addItem,

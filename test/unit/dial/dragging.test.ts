@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { advanceDrag, beginDrag, getDraggedTimes } from '@/utils/dial/dragging';
-import { getDurationMin, getEndMin } from '@/utils/itemTimes';
+import { getDurationMin, getEndMin } from '@/utils/items/itemTimes';
 import { getTimesError } from '@/utils/validation';
 
 import { timesArbitrary } from '../../support/arbitraries';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { packRings } from '@/utils/dial/ringPacking';
-import { isTask } from '@/utils/itemTimes';
+import { isTask } from '@/utils/items/itemTimes';
 
 import { dayItemsArbitrary } from '../../support/arbitraries';
 import { buildItem } from '../../support/builders';

@@ -1,6 +1,6 @@
 import { undoLastEdit } from '@/services/edits/commitEdit';
-import { applyRoutineChanges, deleteRoutine } from '@/services/edits/routineEdits';
 import { updateSettings } from '@/services/edits/settingEdits';
+import { applyRoutineChanges, deleteRoutine } from '@/services/routines/routineEdits';
 import { listDayKeys } from '@/utils/dayKeys';
 
 import { buildRoutineFields } from '../../support/builders';

@@ -1,6 +1,6 @@
 import { settingsAtom } from '@/atoms/settings';
-import { deleteRoutine } from '@/services/edits/routineEdits';
 import { updateSettings } from '@/services/edits/settingEdits';
+import { deleteRoutine } from '@/services/routines/routineEdits';
 
 import { createMemoryCloud } from '../../fakes/memoryCloud';
 import {

@@ -1,8 +1,8 @@
 import { clockAtom } from '@/atoms/clock';
 import { routinesAtom } from '@/atoms/routines';
-import { readDayItems } from '@/services/dayItems';
+import { readDayItems } from '@/services/days';
 import { commitEdit, undoLastEdit } from '@/services/edits/commitEdit';
-import { deleteRoutine } from '@/services/edits/routineEdits';
+import { deleteRoutine } from '@/services/routines/routineEdits';
 import { findStoredEntry } from '@/storage/buckets';
 import { addDays } from '@/utils/dayKeys';
 

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { MS_PER_DAY } from '@/lib/constants/time';
 import { SyncError } from '@/lib/errors/SyncError';
 import { applyTimeChange } from '@/services/clock';
-import { readDayItems } from '@/services/dayItems';
+import { readDayItems } from '@/services/days';
 import { listAllBucketKeys, listRecords, readBucket } from '@/storage/buckets';
 import { countUnsentRecords } from '@/storage/partitionIndex';
 import { addDays } from '@/utils/dayKeys';
