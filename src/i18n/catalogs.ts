@@ -1,18 +1,19 @@
-import de from '@/i18n/locales/de.json';
-import en from '@/i18n/locales/en.json';
-import es from '@/i18n/locales/es.json';
-import fr from '@/i18n/locales/fr.json';
-import it from '@/i18n/locales/it.json';
-import ja from '@/i18n/locales/ja.json';
-import ko from '@/i18n/locales/ko.json';
-import ptBR from '@/i18n/locales/pt-BR.json';
-import zhHans from '@/i18n/locales/zh-Hans.json';
+import * as de from '@/i18n/locales/de';
+import * as en from '@/i18n/locales/en';
+import * as es from '@/i18n/locales/es';
+import * as fr from '@/i18n/locales/fr';
+import * as it from '@/i18n/locales/it';
+import * as ja from '@/i18n/locales/ja';
+import * as ko from '@/i18n/locales/ko';
+import * as ptBR from '@/i18n/locales/pt-BR';
+import * as zhHans from '@/i18n/locales/zh-Hans';
 import type { TLanguage } from '@/lib/constants/languages';
 
-export type TCatalog = typeof en;
+/** One file of a catalog. Each top-level key belongs to exactly one file. */
+export type TCatalogFile = (typeof en)[keyof typeof en];
 
 // Metro inlines an import at its use, so only the catalog in use is evaluated.
-const CATALOG_LOADERS: Record<TLanguage, () => object> = {
+const FILE_LOADERS: Record<TLanguage, () => object> = {
   en: () => en,
   de: () => de,
   es: () => es,
@@ -25,5 +26,5 @@ const CATALOG_LOADERS: Record<TLanguage, () => object> = {
 };
 
 export function loadCatalog(language: TLanguage): object {
-  return CATALOG_LOADERS[language]();
+  return Object.assign({}, ...Object.values(FILE_LOADERS[language]()));
 }

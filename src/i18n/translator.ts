@@ -1,16 +1,18 @@
 import { I18n } from 'i18n-js';
 import * as pluralRules from 'make-plural';
 
-import { loadCatalog, type TCatalog } from '@/i18n/catalogs';
+import { loadCatalog, type TCatalogFile } from '@/i18n/catalogs';
 import type { TLanguage } from '@/lib/constants/languages';
 
-type TKeyPaths<TNode> = {
-  [TKey in keyof TNode & string]: TNode[TKey] extends string | { other: string }
-    ? TKey
-    : `${TKey}.${TKeyPaths<TNode[TKey]>}`;
-}[keyof TNode & string];
+type TKeyPaths<TNode> = TNode extends object
+  ? {
+      [TKey in keyof TNode & string]: TNode[TKey] extends string | { other: string }
+        ? TKey
+        : `${TKey}.${TKeyPaths<TNode[TKey]>}`;
+    }[keyof TNode & string]
+  : never;
 
-export type TTextKey = TKeyPaths<TCatalog>;
+export type TTextKey = TKeyPaths<TCatalogFile>;
 
 /** A `count` parameter selects the plural form. */
 export type TGetText = (key: TTextKey, parameters?: Record<string, string | number>) => string;

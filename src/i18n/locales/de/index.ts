@@ -1,0 +1,11 @@
+export { default as alerts } from './alerts.json';
+export { default as common } from './common.json';
+export { default as deviceCalendar } from './deviceCalendar.json';
+export { default as dial } from './dial.json';
+export { default as home } from './home.json';
+export { default as items } from './items.json';
+export { default as purchases } from './purchases.json';
+export { default as replanning } from './replanning.json';
+export { default as routines } from './routines.json';
+export { default as sheets } from './sheets.json';
+export { default as sync } from './sync.json';
