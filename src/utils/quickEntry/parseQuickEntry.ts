@@ -1,9 +1,9 @@
 import type { ParsedResult } from 'chrono-node';
 
-import type { ILocalePreferences } from '@/i18n/localePreferences';
 import type { TLanguage } from '@/lib/constants/languages';
 import { MS_PER_MINUTE } from '@/lib/constants/time';
 import type { IClockReading, TDayKey } from '@/lib/types/calendar';
+import type { IQuickEntry, IQuickEntryOptions } from '@/lib/types/quickEntry';
 import { addDays } from '@/utils/dayKeys';
 import { CHINESE, JAPANESE, KOREAN } from '@/utils/quickEntry/asianGrammars';
 import {
@@ -61,14 +61,7 @@ const KEYBOARD_RULES: TRewriteRule[] = [
   [/\s+/g, ' ']
 ];
 
-/** What a line of text specifies. A field that it does not mention is absent. */
-export interface IQuickEntry {
-  title: string;
-  dayKey?: TDayKey;
-  startMin?: number;
-  endMin?: number;
-  durationMin?: number;
-}
+export type { IQuickEntry };
 
 // The wall clock is passed as a UTC instant, so the engine's cached zone has no effect.
 function runParser(text: string, grammar: IGrammar, clock: IClockReading): ParsedResult[] {
@@ -79,7 +72,7 @@ function runParser(text: string, grammar: IGrammar, clock: IClockReading): Parse
 /** Extracts a day, times and a length from `input`. Returns null if it has none, or no title. */
 export function parseQuickEntry(
   input: string,
-  { language, uses24HourClock }: Pick<ILocalePreferences, 'language' | 'uses24HourClock'>,
+  { language, uses24HourClock }: IQuickEntryOptions,
   clock: IClockReading
 ): IQuickEntry | null {
   if (input.length > MAX_INPUT_LENGTH) return null;
