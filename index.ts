@@ -4,6 +4,7 @@ import { createElement } from 'react';
 import { Platform } from 'react-native';
 
 import { createRuntime } from '@/services/runtime';
+import { createErrorLog } from '@/storage/errorLog';
 import { openKeyValueStore } from '@/storage/mmkv';
 
 import { Root } from './app/Root';
@@ -29,6 +30,7 @@ const keyValueStore = openKeyValueStore('halora');
 const runtime = createRuntime({
   keyValueStore,
   clock: deviceClock,
+  logger: createErrorLog(openKeyValueStore('halora-log'), deviceClock),
   syncStore: createDeviceSyncStore(),
   notifier: createDeviceNotifier(keyValueStore),
   billing: createDeviceBilling(),

@@ -18,7 +18,7 @@ import { useScreens } from '@/hooks/useScreens';
 import { MAX_NOTE_LENGTH } from '@/lib/constants/limits';
 import type { ERoute } from '@/lib/enums/ERoute';
 import type { IScreenProps } from '@/lib/types/routes';
-import { countCharacters } from '@/utils/validation';
+import { countCharacters, isWithinLength } from '@/utils/validation';
 
 const COUNTER_THRESHOLD = MAX_NOTE_LENGTH - 40;
 
@@ -26,10 +26,12 @@ export function DayNoteSheet({ route }: IScreenProps<ERoute.DAY_NOTE>): ReactEle
   const { getText } = useLocalizer();
   const { closeScreen } = useScreens();
   const isReadOnly = useAtomValue(isReadOnlyAtom);
-  const { text, changeText, saveText, discardText } = useNoteDraft(route.params.dayKey);
+  const { text, lengthLimit, changeText, saveText, discardText } = useNoteDraft(
+    route.params.dayKey
+  );
 
   const characterCount = countCharacters(text.trim());
-  const isTooLong = characterCount > MAX_NOTE_LENGTH;
+  const isTooLong = !isWithinLength(text.trim(), lengthLimit);
   const discardGuard = useDiscardGuard(isTooLong, discardText);
 
   const saveButton = (

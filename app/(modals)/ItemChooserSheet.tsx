@@ -9,7 +9,7 @@ import { useDay } from '@/hooks/useDay';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useScreens } from '@/hooks/useScreens';
 import type { ERoute } from '@/lib/enums/ERoute';
-import type { Item } from '@/lib/types/Item';
+import type { IOccurrence } from '@/lib/types/occurrences';
 import type { IScreenProps } from '@/lib/types/routes';
 
 /** Lists items that have no ring, or that are too close together for a finger. */
@@ -17,10 +17,10 @@ export function ItemChooserSheet({ route }: IScreenProps<ERoute.ITEM_CHOOSER>): 
   const { dayKey, itemIds } = route.params;
   const { getText } = useLocalizer();
   const { openItem, closeScreen } = useScreens();
-  const { items } = useDay(dayKey);
+  const items = useDay(dayKey);
   const clock = useAtomValue(clockAtom);
 
-  function handleChoose(item: Item): void {
+  function handleChoose(item: IOccurrence): void {
     closeScreen();
     openItem(item);
   }

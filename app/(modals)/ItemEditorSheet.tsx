@@ -20,15 +20,18 @@ import { EFieldKind } from '@/lib/enums/EFieldKind';
 import { ERoute } from '@/lib/enums/ERoute';
 import type { IPlanFormValues } from '@/lib/types/forms';
 import type { IScreenProps } from '@/lib/types/routes';
+import { findItem } from '@/services/days';
 import { getItemFormDefaults } from '@/services/forms/formDefaults';
 import { applyItemChanges } from '@/services/items/itemEdits';
 import { buildItemChanges } from '@/utils/forms/planFormChanges';
 import { itemFormSchema } from '@/utils/forms/planFormSchema';
+import { convertToRoutineFields } from '@/utils/forms/planFormValues';
 import { pickChangedFields } from '@/utils/json';
 
 export function ItemEditorSheet({ route }: IScreenProps<ERoute.ITEM_EDITOR>): ReactElement {
-  const { item } = route.params;
+  const { itemId } = route.params;
   const runtime = useRuntime();
+  const [item] = useState(() => (itemId ? findItem(runtime, itemId) : undefined));
   const { getText, formatDay } = useLocalizer();
   const { openScreen, closeScreen } = useScreens();
   const routine = useAtomValue(routinesAtom).find(({ id }) => id === item?.routineId);
@@ -57,8 +60,11 @@ export function ItemEditorSheet({ route }: IScreenProps<ERoute.ITEM_EDITOR>): Re
     discardGuard.releaseGuard();
     closeScreen();
     openScreen(ERoute.ROUTINE_EDITOR, {
-      routine,
-      draft: pickChangedFields(defaultValues, form.values)
+      routineId: routine?.id,
+      draft: pickChangedFields(
+        convertToRoutineFields(defaultValues),
+        convertToRoutineFields(form.values)
+      )
     });
   }
 
@@ -95,7 +101,7 @@ export function ItemEditorSheet({ route }: IScreenProps<ERoute.ITEM_EDITOR>): Re
           detail={routine && getText('item.deleteInstanceDetail')}
           onConfirm={() =>
             editAndClose(() =>
-              applyItemChanges(runtime, [{ type: 'delete', item }], 'notice.deleted')
+              applyItemChanges(runtime, [{ type: 'delete', itemId: item.id }], 'notice.deleted')
             )
           }
         />

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { routinesAtom } from '@/atoms/routines';
 import { DeleteButton } from '@/components/forms/DeleteButton';
 import { PlanEditor } from '@/components/forms/PlanEditor';
 import { Dialog } from '@/components/modals/Dialog';
@@ -18,8 +19,11 @@ import { buildRoutineChanges, needsApplyQuestion } from '@/utils/forms/planFormC
 import { routineFormSchema } from '@/utils/forms/planFormSchema';
 
 export function RoutineEditorSheet({ route }: IScreenProps<ERoute.ROUTINE_EDITOR>): ReactElement {
-  const { routine, draft } = route.params;
+  const { routineId, draft } = route.params;
   const runtime = useRuntime();
+  const [routine] = useState(() =>
+    runtime.store.get(routinesAtom).find(({ id }) => id === routineId)
+  );
   const { getText } = useLocalizer();
   const [defaultValues] = useState(() => getRoutineFormDefaults(runtime, route.params));
   const [isApplyQuestionOpen, setIsApplyQuestionOpen] = useState(false);

@@ -11,8 +11,8 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useScreens } from '@/hooks/useScreens';
 import { ERoute } from '@/lib/enums/ERoute';
-import type { TPlanFormUpdate } from '@/lib/types/forms';
-import { checkEditAccess } from '@/services/edits/commitEdit';
+import type { IRoutineFields } from '@/lib/types/Routine';
+import { hasEditAccess, requestPaywall } from '@/services/purchases/editAccess';
 
 export function RoutinesSheet(): ReactElement {
   const runtime = useRuntime();
@@ -20,8 +20,9 @@ export function RoutinesSheet(): ReactElement {
   const { openScreen } = useScreens();
   const routines = useAtomValue(routinesAtom);
 
-  function handleCreate(draft?: TPlanFormUpdate): void {
-    if (checkEditAccess(runtime)) openScreen(ERoute.ROUTINE_EDITOR, { draft });
+  function handleCreate(draft?: Partial<IRoutineFields>): void {
+    if (hasEditAccess(runtime)) openScreen(ERoute.ROUTINE_EDITOR, { draft });
+    else requestPaywall(runtime);
   }
 
   const createButton = (
@@ -45,7 +46,7 @@ export function RoutinesSheet(): ReactElement {
             <RoutineRow
               key={routine.id}
               routine={routine}
-              onPress={() => openScreen(ERoute.ROUTINE_EDITOR, { routine })}
+              onPress={() => openScreen(ERoute.ROUTINE_EDITOR, { routineId: routine.id })}
             />
           ))}
         </RowGroup>

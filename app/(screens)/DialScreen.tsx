@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { getNoteAtom } from '@/atoms/days';
 import { selectedDayKeyAtom, shiftSelectedDayAtom } from '@/atoms/selectedDay';
 import { RoundButton } from '@/components/buttons/RoundButton';
 import { DayFooter } from '@/components/home/DayFooter';
@@ -28,7 +29,8 @@ export function DialScreen(): ReactElement {
   const { width, isLandscape, isTablet, isShort } = useWindowLayout();
   const dayKey = useAtomValue(selectedDayKeyAtom);
   const shiftDay = useSetAtom(shiftSelectedDayAtom);
-  const { items, noteText } = useDay(dayKey);
+  const items = useDay(dayKey).filter((item) => !item.isPreview);
+  const noteText = useAtomValue(getNoteAtom(dayKey)).text;
   const [isListOpen, setIsListOpen] = useState(false);
 
   useKeyCommands({ left: () => shiftDay(-1), right: () => shiftDay(1) });

@@ -15,7 +15,14 @@ export const browserFiles: IFileExchange = {
       input.oncancel = () => resolve(null);
       input.onchange = () => {
         const file = input.files?.[0];
-        resolve(file ? { byteCount: file.size, readText: () => file.text() } : null);
+        resolve(
+          file
+            ? {
+                byteCount: file.size,
+                readBytes: async () => new Uint8Array(await file.arrayBuffer())
+              }
+            : null
+        );
       };
       input.click();
     })

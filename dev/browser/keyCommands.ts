@@ -1,4 +1,4 @@
-import type { TKeyCommand } from '@/lib/types/IPlatformServices';
+import type { TKeyCommand } from '@/lib/types/keyCommands';
 import type { TUnsubscribe } from '@/lib/types/TUnsubscribe';
 
 export function subscribeToKeyCommands(listener: (command: TKeyCommand) => void): TUnsubscribe {

@@ -2,16 +2,14 @@ import { SNAP_STEP_MIN } from '@/lib/constants/limits';
 import { ITEM_COLORS } from '@/lib/constants/palettes';
 import { MINUTES_PER_DAY, WEEKDAYS } from '@/lib/constants/time';
 import type { TDayKey } from '@/lib/types/calendar';
-import type { IItemFields } from '@/lib/types/Item';
-import type { TDraft } from '@/lib/types/records';
-import { buildRevision } from '@/services/routines/routineEdits';
+import type { IItemDetails, IItemTimes } from '@/lib/types/Item';
+import type { TRecordEdit } from '@/lib/types/records';
 import { addDays, listDayKeys } from '@/utils/dayKeys';
-import { getDurationMin } from '@/utils/items/itemTimes';
 import { roundToStep } from '@/utils/numbers';
-import { buildOneOffItem } from '@/utils/records/itemDrafts';
 
-import { buildRoutineFields } from '../../test/support/builders';
+import { buildRepeat, buildRoutineFields } from '../../test/support/builders';
 import { createSeededRandom, type ISeededRandom } from '../../test/support/seededRandom';
+import { buildSampleItem, buildSampleRoutine } from './sampleEdits';
 
 const TITLES = [
   'Email',
@@ -37,7 +35,10 @@ export interface IHistorySize {
   routineCount: number;
 }
 
-function generateFields(random: ISeededRandom, dayFraction: number): IItemFields {
+function generateFields(
+  random: ISeededRandom,
+  dayFraction: number
+): IItemDetails & { times: IItemTimes } {
   const startMin = roundToStep(
     FIRST_START_MIN + dayFraction * (LAST_START_MIN - FIRST_START_MIN),
     SNAP_STEP_MIN
@@ -45,13 +46,11 @@ function generateFields(random: ISeededRandom, dayFraction: number): IItemFields
   const isReminder = random.getChance(0.1);
   return {
     title: random.pickValue(TITLES),
-    kind: isReminder ? 'reminder' : 'task',
-    startMin,
-    endMin: isReminder ? null : startMin + random.pickValue(DURATIONS_MIN),
+    times: { startMin, endMin: isReminder ? null : startMin + random.pickValue(DURATIONS_MIN) },
     alerts: true,
+    earlyAlertMin: 0,
     color: random.pickValue(ITEM_COLORS),
-    fixed: false,
-    done: false
+    fixed: false
   };
 }
 
@@ -59,34 +58,28 @@ function generateFields(random: ISeededRandom, dayFraction: number): IItemFields
 export function generateHistory(
   todayKey: TDayKey,
   { dayCount, itemsPerDay, routineCount }: IHistorySize
-): TDraft[] {
+): TRecordEdit[] {
   const dayKeys = listDayKeys(addDays(todayKey, FUTURE_DAY_COUNT + 1 - dayCount), dayCount);
 
   // Seeded by day, so a given day is the same in a short history and a long one.
   const items = dayKeys.flatMap((dayKey) => {
     const random = createSeededRandom(Date.parse(dayKey) / 1000);
-    return Array.from({ length: itemsPerDay }, (_, itemIndex) =>
-      buildOneOffItem(
-        `generated-${dayKey}-${itemIndex}`,
-        dayKey,
-        generateFields(random, itemIndex / itemsPerDay)
-      )
-    );
+    return Array.from({ length: itemsPerDay }, (_, itemIndex) => {
+      const { times, ...details } = generateFields(random, itemIndex / itemsPerDay);
+      return buildSampleItem(`generated-${dayKey}-${itemIndex}`, {
+        ...details,
+        when: { dayKey, ...times }
+      });
+    });
   });
 
   const routines = Array.from({ length: routineCount }, (_, routineIndex) => {
-    const item = generateFields(createSeededRandom(routineIndex), routineIndex / routineCount);
-    const { title, kind, startMin, color } = item;
-    const weekdays = [WEEKDAYS[routineIndex % WEEKDAYS.length]];
-    const fields = buildRoutineFields({
-      title,
-      kind,
-      startMin,
-      color,
-      weekdays,
-      durationMin: getDurationMin(item) || null
-    });
-    return buildRevision(`generated-routine-${routineIndex}`, fields, dayKeys[0]);
+    const fields = generateFields(createSeededRandom(routineIndex), routineIndex / routineCount);
+    const repeat = buildRepeat([WEEKDAYS[routineIndex % WEEKDAYS.length]], dayKeys[0]);
+    return buildSampleRoutine(
+      `generated-routine-${routineIndex}`,
+      buildRoutineFields({ ...fields, repeat })
+    );
   });
   return [...routines, ...items];
 }

@@ -1,21 +1,23 @@
 import type { TItemColor } from '@/lib/constants/palettes';
 import { WEEKDAYS } from '@/lib/constants/time';
 import type { TDayKey } from '@/lib/types/calendar';
-import type { TDraft } from '@/lib/types/records';
-import { buildRevision } from '@/services/routines/routineEdits';
+import type { TRecordEdit } from '@/lib/types/records';
 import { addDays } from '@/utils/dayKeys';
-import { getDurationMin } from '@/utils/items/itemTimes';
-import { buildOneOffItem } from '@/utils/records/itemDrafts';
 
-import { buildItemFields, buildRoutineFields } from '../../test/support/builders';
+import {
+  buildItemFields,
+  buildRepeat,
+  buildRoutineFields,
+  buildTimes
+} from '../../test/support/builders';
+import { buildSampleItem, buildSampleRoutine } from './sampleEdits';
 
 type TSample = [title: string, color: TItemColor, start: string, end?: string];
 
 const DAILY_ROUTINES: TSample[] = [
-  ['Sleep', 'indigo', '00:00', '06:30'],
   ['Vitamins', 'yellow', '08:00'],
   ['Lunch', 'green', '12:30', '14:00'],
-  ['Sleep', 'indigo', '22:30', '24:00']
+  ['Sleep', 'indigo', '22:30', '06:30']
 ];
 
 // From three days ago to three days ahead.
@@ -58,25 +60,20 @@ const DAYS: TSample[][] = [
   ]
 ];
 
-export function buildSampleWeek(todayKey: TDayKey): TDraft[] {
+export function buildSampleWeek(todayKey: TDayKey): TRecordEdit[] {
   const firstDayKey = addDays(todayKey, -3);
+  const repeat = buildRepeat(WEEKDAYS, firstDayKey);
 
-  const routines = DAILY_ROUTINES.map(([title, color, start, end], routineIndex) => {
-    const item = buildItemFields(title, start, end);
-    const fields = buildRoutineFields({
-      title,
-      color,
-      kind: item.kind,
-      startMin: item.startMin,
-      durationMin: getDurationMin(item) || null,
-      weekdays: [...WEEKDAYS]
-    });
-    return buildRevision(`sample-routine-${routineIndex}`, fields, firstDayKey);
-  });
+  const routines = DAILY_ROUTINES.map(([title, color, start, end], routineIndex) =>
+    buildSampleRoutine(
+      `sample-routine-${routineIndex}`,
+      buildRoutineFields({ title, color, times: buildTimes(start, end), repeat })
+    )
+  );
   const items = DAYS.flatMap((samples, dayIndex) =>
     samples.map(([title, color, start, end], itemIndex) =>
-      buildOneOffItem(`sample-${dayIndex}-${itemIndex}`, addDays(firstDayKey, dayIndex), {
-        ...buildItemFields(title, start, end),
+      buildSampleItem(`sample-${dayIndex}-${itemIndex}`, {
+        ...buildItemFields(title, start, end, addDays(firstDayKey, dayIndex)),
         color
       })
     )
@@ -84,6 +81,6 @@ export function buildSampleWeek(todayKey: TDayKey): TDraft[] {
   return [
     ...routines,
     ...items,
-    { type: 'note', dayKey: todayKey, text: 'Bring the blue folder to the workshop' }
+    { type: 'note', id: todayKey, fields: { sample: 'Bring the blue folder to the workshop' } }
   ];
 }

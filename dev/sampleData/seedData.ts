@@ -1,29 +1,30 @@
 import { todayKeyAtom } from '@/atoms/clock';
 import type { TDayKey } from '@/lib/types/calendar';
 import type { IRuntime } from '@/lib/types/IRuntime';
-import type { TDraft } from '@/lib/types/records';
+import type { TRecordEdit } from '@/lib/types/records';
 import { commitEdit } from '@/services/edits/commitEdit';
 
 import { generateHistory } from './generatedHistory';
 import { buildSampleWeek } from './sampleWeek';
 
 /** The values of the `data` query parameter. */
-export const DATA_SETS: Record<string, (todayKey: TDayKey, routineCount: number) => TDraft[]> = {
-  sample: buildSampleWeek,
-  empty: () => [],
-  week: (todayKey, routineCount) =>
-    generateHistory(todayKey, { dayCount: 7, itemsPerDay: 10, routineCount }),
-  crowded: (todayKey, routineCount) =>
-    generateHistory(todayKey, { dayCount: 7, itemsPerDay: 200, routineCount }),
-  year: (todayKey, routineCount) =>
-    generateHistory(todayKey, { dayCount: 365, itemsPerDay: 10, routineCount })
-};
+export const DATA_SETS: Record<string, (todayKey: TDayKey, routineCount: number) => TRecordEdit[]> =
+  {
+    sample: buildSampleWeek,
+    empty: () => [],
+    week: (todayKey, routineCount) =>
+      generateHistory(todayKey, { dayCount: 7, itemsPerDay: 10, routineCount }),
+    crowded: (todayKey, routineCount) =>
+      generateHistory(todayKey, { dayCount: 7, itemsPerDay: 200, routineCount }),
+    year: (todayKey, routineCount) =>
+      generateHistory(todayKey, { dayCount: 365, itemsPerDay: 10, routineCount })
+  };
 
 export function seedData(runtime: IRuntime, dataSetName: string, routineCount: number): void {
-  const buildDrafts = DATA_SETS[dataSetName];
-  if (!buildDrafts)
+  const buildEdits = DATA_SETS[dataSetName];
+  if (!buildEdits)
     throw new Error(
       `Unknown data set "${dataSetName}". Expected one of: ${Object.keys(DATA_SETS).join(', ')}`
     );
-  commitEdit(runtime, buildDrafts(runtime.store.get(todayKeyAtom), routineCount));
+  commitEdit(runtime, buildEdits(runtime.store.get(todayKeyAtom), routineCount));
 }

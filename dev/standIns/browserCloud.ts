@@ -1,5 +1,3 @@
-import type { TRecord } from '@/lib/types/records';
-
 import type { ICloudLog } from '../../test/fakes/memoryCloud';
 
 const HEAD_KEY = 'halora-cloud/head';
@@ -19,7 +17,7 @@ function readHead(): ILogHead {
 
 /** A simulated cloud account in localStorage, shared by all tabs through storage events. */
 export function createBrowserCloud(): ICloudLog {
-  let cache = { generation: 0, batchCount: 0, records: [] as TRecord[] };
+  let cache = { generation: 0, batchCount: 0, records: [] as unknown[] };
 
   return {
     accountId: 'dev-account',

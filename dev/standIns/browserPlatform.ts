@@ -1,4 +1,5 @@
 import type { IPlatformServices } from '@/lib/types/IPlatformServices';
+import { createErrorLog } from '@/storage/errorLog';
 import { openKeyValueStore } from '@/storage/mmkv';
 
 import {
@@ -49,6 +50,7 @@ export function createBrowserPlatform(deviceName: string): IBrowserPlatform {
   const platform: IBrowserPlatform = {
     keyValueStore: createFailableKeyValueStore(openKeyValueStore(`halora-${deviceName}`)),
     clock,
+    logger: createErrorLog(openKeyValueStore(`halora-log-${deviceName}`), clock),
     syncStore: createBrowserSyncStore(),
     notifier: createRecordingNotifier(clock),
     billing: createStandInBilling(clock, sharedStore),

@@ -14,6 +14,6 @@ export function registerBackgroundRefresh(runtime: IRuntime): void {
     return BackgroundTaskResult.Success;
   });
   registerTaskAsync(TASK_NAME, { minimumInterval: 4 * MINUTES_PER_HOUR }).catch((error: unknown) =>
-    console.warn('registerTaskAsync failed', error)
+    runtime.platform.logger.logError('registerTaskAsync', error)
   );
 }

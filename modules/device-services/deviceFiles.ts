@@ -27,6 +27,6 @@ export const deviceFiles: IFileExchange = {
     const { assets } = await getDocumentAsync();
     if (!assets) return null;
     const file = new File(assets[0].uri);
-    return { byteCount: file.size, readText: () => file.text() };
+    return { byteCount: file.size, readBytes: () => file.bytes() };
   }
 };

@@ -5,17 +5,21 @@ import { createQueryAtom } from '@/atoms/database';
 import { localizerAtom } from '@/atoms/locale';
 import { settingsAtom } from '@/atoms/settings';
 import { MINUTES_PER_HOUR, MS_PER_DAY, MS_PER_MINUTE } from '@/lib/constants/time';
-import { storedEntitlementCheck } from '@/storage/storedValues';
+import { storedEntitlementCheck, storedTrialRestart } from '@/storage/storedValues';
 import { getTrialRemainingMs, resolveEntitlement } from '@/utils/purchases/access';
+import { resolveTrialStart } from '@/utils/purchases/trialStart';
 
 export const entitlementCheckAtom = createQueryAtom(storedEntitlementCheck.read);
 
+const trialRestartAtom = createQueryAtom(storedTrialRestart.read);
+
+/** In epoch milliseconds. */
+export const trialStartAtom = atom((get) =>
+  resolveTrialStart(get(settingsAtom).firstLaunchAt, get(trialRestartAtom), get(clockAtom).nowMs)
+);
+
 export const entitlementAtom = atom((get) =>
-  resolveEntitlement(
-    get(clockAtom).nowMs,
-    get(settingsAtom).firstLaunchAt,
-    get(entitlementCheckAtom)
-  )
+  resolveEntitlement(get(clockAtom).nowMs, get(trialStartAtom), get(entitlementCheckAtom))
 );
 
 export const isReadOnlyAtom = atom((get) => get(entitlementAtom).status === 'expired');
@@ -27,13 +31,10 @@ export const accessLabelAtom = atom((get) => {
   if (status === 'active' && product) return getText(`paywall.${product}`);
   if (status === 'expired') return getText('paywall.expired');
 
-  const remainingMs = getTrialRemainingMs(get(clockAtom).nowMs, get(settingsAtom).firstLaunchAt);
+  const remainingMs = getTrialRemainingMs(get(clockAtom).nowMs, get(trialStartAtom));
   if (remainingMs >= MS_PER_DAY)
     return getText('paywall.trialDays', { count: Math.round(remainingMs / MS_PER_DAY) });
   const remainingMin = Math.ceil(remainingMs / MS_PER_MINUTE);
   const wholeHoursMin = remainingMin - (remainingMin % MINUTES_PER_HOUR);
   return getText('paywall.trialTime', { duration: formatDuration(wholeHoursMin || remainingMin) });
 });
-
-/** Incremented when an edit is blocked, and on launch when read-only. */
-export const paywallRequestCountAtom = atom(0);

@@ -3,7 +3,8 @@ import { atom } from 'jotai';
 import type { TAlertPermission } from '@/lib/types/Notifier';
 
 interface IAlertStatus {
-  permission: TAlertPermission;
+  /** Null when it could not be read. */
+  permission: TAlertPermission | null;
   /** When the last scheduled alert fires, in epoch milliseconds. */
   scheduledUntilMs: number | null;
   hasFailed: boolean;
@@ -11,6 +12,3 @@ interface IAlertStatus {
 
 /** The outcome of the last refill. Null before the first one. */
 export const alertStatusAtom = atom<IAlertStatus | null>(null);
-
-/** Incremented when the user saves something with alerts on. The first asks for permission. */
-export const alertingSaveCountAtom = atom(0);

@@ -10,6 +10,3 @@ export const clockAtom = atomWithRefresh((get) => readClock(get(environmentAtom)
 export const todayKeyAtom = atom((get) => get(clockAtom).todayKey);
 
 export const isAppActiveAtom = atom(true);
-
-/** Incremented on resume and on a new day, zone or clock setting. */
-export const timeChangeCountAtom = atom(0);

@@ -4,7 +4,7 @@ import { environmentAtom } from '@/atoms/environment';
 import type { IDatabase } from '@/lib/types/IDatabase';
 import type { TRecord } from '@/lib/types/records';
 import { listRecords, readBucket } from '@/storage/buckets';
-import { storedQuarantineNotice } from '@/storage/storedValues';
+import { storedNewerRecords } from '@/storage/storedValues';
 
 const databaseVersionAtom = atom(0);
 
@@ -27,12 +27,7 @@ export function createRecordsAtom(bucketKey: string): Atom<TRecord[]> {
 
 export const hasFailedWritesAtom = createQueryAtom((database) => database.hasFailedWrites());
 
-export const hasQuarantineNoticeAtom = createQueryAtom(
-  (database) => storedQuarantineNotice.read(database) === true
+/** True while storage or the cloud holds data that only a later release can read. */
+export const isUpdateNeededAtom = createQueryAtom(
+  (database) => database.isFormatNewer || storedNewerRecords.read(database) !== undefined
 );
-
-/** Incremented when records change for any reason. Alerts and widgets follow it. */
-export const recordChangeCountAtom = atom(0);
-
-/** Incremented when this device has something new for the cloud. */
-export const syncRequestCountAtom = atom(0);

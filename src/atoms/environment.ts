@@ -2,7 +2,7 @@ import { atom } from 'jotai';
 
 import type { IRuntime } from '@/lib/types/IRuntime';
 
-type TEnvironment = Omit<IRuntime, 'store'>;
+type TEnvironment = Pick<IRuntime, 'platform' | 'database'>;
 
 const environmentSlotAtom = atom<TEnvironment | null>(null);
 

@@ -1,11 +1,11 @@
 import { atom } from 'jotai';
 
-import type { TDraft } from '@/lib/types/records';
+import type { IRecordChange } from '@/lib/types/records';
 
 export interface INotice {
   text: string;
-  /** The edit that reverses the one being reported. */
-  undoDrafts?: TDraft[];
+  /** What the reported edit did. Undo reverses it. */
+  changes?: IRecordChange[];
 }
 
 /** The toast that closes by itself. Set a new object to show one. */

@@ -4,16 +4,31 @@ import { todayKeyAtom } from '@/atoms/clock';
 import { createRecordsAtom } from '@/atoms/database';
 import { ROUTINE_HORIZON_DAYS } from '@/lib/constants/limits';
 import { EDatabaseKey } from '@/lib/enums/EDatabaseKey';
+import type { IDaysOff } from '@/lib/types/Routine';
 import { addDays } from '@/utils/dayKeys';
+import { isLiveRecord } from '@/utils/records/recordTypes';
 import { buildRoutineHistories, listRoutines } from '@/utils/routines/histories';
+import type { IRoutineSchedule } from '@/utils/routines/instances';
 
 const routineRecordsAtom = createRecordsAtom(EDatabaseKey.ROUTINES);
+const daysOffRecordsAtom = createRecordsAtom(EDatabaseKey.DAYS_OFF);
 
-export const routineHistoriesAtom = atom((get) =>
-  buildRoutineHistories(get(routineRecordsAtom).filter((record) => record.type === 'routine'))
+export const routineHistoriesAtom = atom((get) => buildRoutineHistories(get(routineRecordsAtom)));
+
+export const routinesAtom = atom((get) =>
+  listRoutines(get(routineHistoriesAtom), get(todayKeyAtom))
 );
 
-export const routinesAtom = atom((get) => listRoutines(get(routineHistoriesAtom)));
+export const daysOffAtom = atom((get): IDaysOff[] =>
+  get(daysOffRecordsAtom)
+    .filter((record) => isLiveRecord(record, 'daysOff'))
+    .map(({ id, fields }) => ({ ...fields, id }))
+);
+
+export const routineScheduleAtom = atom((get): IRoutineSchedule => ({
+  histories: get(routineHistoriesAtom),
+  daysOff: get(daysOffAtom)
+}));
 
 /** The last day that routines fill. It follows the clock, so it is never stored. */
 export const horizonDayKeyAtom = atom((get) => addDays(get(todayKeyAtom), ROUTINE_HORIZON_DAYS));

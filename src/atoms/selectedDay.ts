@@ -17,12 +17,3 @@ export const selectDayAtom = atom(null, (get, set, dayKey: TDayKey | null) => {
 export const shiftSelectedDayAtom = atom(null, (get, set, dayCount: number) => {
   set(selectDayAtom, addDays(get(selectedDayKeyAtom), dayCount));
 });
-
-/** Incremented to ask the navigator to close every sheet. */
-export const dialRequestCountAtom = atom(0);
-
-/** Selects a day and brings the dial to the front. */
-export const showDayAtom = atom(null, (get, set, dayKey: TDayKey | null) => {
-  set(selectDayAtom, dayKey);
-  set(dialRequestCountAtom, get(dialRequestCountAtom) + 1);
-});

@@ -13,8 +13,7 @@ const checkpointAtom = createQueryAtom(storedSyncCheckpoint.read);
 const pendingCountAtom = createQueryAtom((database) => {
   const firstLaunch = findStoredEntry(database, {
     type: 'setting',
-    id: FIRST_LAUNCH_SETTING,
-    value: 0
+    id: FIRST_LAUNCH_SETTING
   });
   return countUnsentRecords(database) - (firstLaunch?.syncedAt === null ? 1 : 0);
 });

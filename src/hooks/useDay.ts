@@ -1,9 +1,9 @@
 import { useAtomValue } from 'jotai';
-import { useMemo } from 'react';
 
-import { createDayPlanAtom, type IDayPlan } from '@/atoms/days';
+import { getDayAtom } from '@/atoms/days';
 import type { TDayKey } from '@/lib/types/calendar';
+import type { IOccurrence } from '@/lib/types/occurrences';
 
-export function useDay(dayKey: TDayKey): IDayPlan {
-  return useAtomValue(useMemo(() => createDayPlanAtom(dayKey), [dayKey]));
+export function useDay(dayKey: TDayKey): IOccurrence[] {
+  return useAtomValue(getDayAtom(dayKey));
 }

@@ -6,8 +6,9 @@ import { selectedDayKeyAtom } from '@/atoms/selectedDay';
 import { useRuntime } from '@/hooks/useRuntime';
 import { ERoute } from '@/lib/enums/ERoute';
 import type { Item } from '@/lib/types/Item';
+import type { IOccurrence } from '@/lib/types/occurrences';
 import type { TRouteParams } from '@/lib/types/routes';
-import { checkEditAccess } from '@/services/edits/commitEdit';
+import { hasEditAccess, requestPaywall } from '@/services/purchases/editAccess';
 import type { ITimeSlot } from '@/utils/replanning/freeTime';
 
 const UNGATED_ROUTES = [ERoute.PAYWALL, ERoute.DOCUMENT, ERoute.ITEM_CHOOSER];
@@ -15,7 +16,8 @@ const UNGATED_ROUTES = [ERoute.PAYWALL, ERoute.DOCUMENT, ERoute.ITEM_CHOOSER];
 interface IScreens {
   /** When the app is read-only, the paywall opens on top and closes to the screen. */
   openScreen<TRoute extends ERoute>(route: TRoute, params?: TRouteParams[TRoute]): void;
-  openItem(item: Item): void;
+  /** Opens an item's editor, a preview's routine, or the details of a calendar event. */
+  openItem(item: Item | IOccurrence): void;
   openNewItem(slot?: ITimeSlot): void;
   closeScreen(): void;
 }
@@ -28,15 +30,21 @@ export function useScreens(): IScreens {
     const openScreen: IScreens['openScreen'] = (route, params) => {
       runtime.store.set(noticeAtom, null);
       navigation.dispatch(CommonActions.navigate(route, params));
-      if (!UNGATED_ROUTES.includes(route)) checkEditAccess(runtime);
+      if (!UNGATED_ROUTES.includes(route) && !hasEditAccess(runtime)) requestPaywall(runtime);
     };
 
     return {
       openScreen,
-      openItem: (item) => openScreen(ERoute.ITEM_EDITOR, { dayKey: item.dayKey, item }),
+      openItem(item) {
+        const { id, routineId, when } = item;
+        if (!('source' in item) || item.isEditable)
+          openScreen(ERoute.ITEM_EDITOR, { dayKey: when.dayKey, itemId: id });
+        else if (routineId) openScreen(ERoute.ROUTINE_EDITOR, { routineId });
+        else openScreen(ERoute.EVENT, { dayKey: item.dayKey, eventId: id });
+      },
       openNewItem(slot) {
-        if (checkEditAccess(runtime))
-          openScreen(ERoute.ITEM_EDITOR, { dayKey: runtime.store.get(selectedDayKeyAtom), slot });
+        if (!hasEditAccess(runtime)) return requestPaywall(runtime);
+        openScreen(ERoute.ITEM_EDITOR, { dayKey: runtime.store.get(selectedDayKeyAtom), slot });
       },
       closeScreen() {
         if (navigation.isFocused()) navigation.goBack();

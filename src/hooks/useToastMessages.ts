@@ -1,16 +1,14 @@
 import { useAtom, useAtomValue } from 'jotai';
 
-import { hasFailedWritesAtom, hasQuarantineNoticeAtom } from '@/atoms/database';
+import { hasFailedWritesAtom } from '@/atoms/database';
 import { noticeAtom } from '@/atoms/notice';
+import { quarantineNoticeAtom } from '@/atoms/quarantine';
 import { isSyncFailureVisibleAtom } from '@/atoms/sync';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRuntime } from '@/hooks/useRuntime';
 import { undoLastEdit } from '@/services/edits/commitEdit';
-import {
-  discardFailedWrites,
-  dismissQuarantineNotice,
-  retryFailedWrites
-} from '@/services/edits/failedWrites';
+import { discardFailedWrites, retryFailedWrites } from '@/services/edits/failedWrites';
+import { dismissQuarantineNotice } from '@/services/quarantine';
 import { runSyncCycle } from '@/services/sync/syncCycle';
 
 export interface IToastMessage {
@@ -26,7 +24,7 @@ export function useToastMessages(): IToastMessage[] {
   const { getText } = useLocalizer();
   const notice = useAtomValue(noticeAtom);
   const hasFailedWrites = useAtomValue(hasFailedWritesAtom);
-  const hasQuarantineNotice = useAtomValue(hasQuarantineNoticeAtom);
+  const quarantineNotice = useAtomValue(quarantineNoticeAtom);
   const [isSyncFailureVisible, setIsSyncFailureVisible] = useAtom(isSyncFailureVisibleAtom);
 
   if (hasFailedWrites) {
@@ -45,12 +43,12 @@ export function useToastMessages(): IToastMessage[] {
   }
 
   const messages: IToastMessage[] = [];
-  if (hasQuarantineNotice) {
+  if (quarantineNotice) {
     const action = {
       label: getText('common.dismiss'),
       onPress: () => dismissQuarantineNotice(runtime)
     };
-    messages.push({ id: 'quarantine', text: getText('notice.quarantined'), action });
+    messages.push({ id: 'quarantine', text: quarantineNotice, action });
   }
   if (isSyncFailureVisible) {
     const action = {
@@ -65,7 +63,7 @@ export function useToastMessages(): IToastMessage[] {
     });
   }
   if (notice) {
-    const action = notice.undoDrafts && {
+    const action = notice.changes && {
       label: getText('common.undo'),
       onPress: () => undoLastEdit(runtime)
     };

@@ -1,8 +1,8 @@
 import type { ILocalePreferences } from '@/i18n/localePreferences';
 import { createTranslator, type TGetText } from '@/i18n/translator';
-import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '@/lib/constants/time';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR, MS_PER_MINUTE } from '@/lib/constants/time';
 import type { TDayKey, TWeekday } from '@/lib/types/calendar';
-import type { TItemTimes } from '@/lib/types/Item';
+import type { IItemTimes } from '@/lib/types/Item';
 
 const DATE_FORMATS = {
   weekday: { weekday: 'long' },
@@ -21,10 +21,10 @@ type TDateFormat = keyof typeof DATE_FORMATS;
 /** Text, date and time formatting for one set of locale preferences. */
 export interface ILocalizer extends ILocalePreferences {
   getText: TGetText;
-  /** `07:05` or `7:05 AM`. Minute 1440 is `24:00` or `12:00 AM`. */
+  /** `07:05` or `7:05 AM`. Minute 1440 is `24:00` or `12:00 AM`, and later ones wrap. */
   formatTime(minuteOfDay: number): string;
   /** `07:00–07:45` for a task and `08:00` for a reminder. */
-  formatTimes(times: TItemTimes): string;
+  formatTimes(times: IItemTimes): string;
   /** `45 min`, `2 h` or `4 h 15 min`. */
   formatDuration(durationMin: number): string;
   /** Joins the titles of `items` into a list. */
@@ -49,10 +49,12 @@ export function createLocalizer(preferences: ILocalePreferences): ILocalizer {
 
   function formatTime(minuteOfDay: number): string {
     if (!preferences.uses24HourClock) return formatUtc(minuteOfDay * MS_PER_MINUTE, 'time12');
-    return formatTime24(minuteOfDay);
+    return formatTime24(
+      minuteOfDay > MINUTES_PER_DAY ? minuteOfDay - MINUTES_PER_DAY : minuteOfDay
+    );
   }
 
-  function formatTimes({ startMin, endMin }: TItemTimes): string {
+  function formatTimes({ startMin, endMin }: IItemTimes): string {
     if (endMin === null) return formatTime(startMin);
     return getText('time.range', { start: formatTime(startMin), end: formatTime(endMin) });
   }

@@ -1,9 +1,10 @@
-import { clockAtom, isAppActiveAtom, timeChangeCountAtom } from '@/atoms/clock';
+import { clockAtom, isAppActiveAtom } from '@/atoms/clock';
 import { deviceLocaleAtom } from '@/atoms/locale';
 import { selectDayAtom, selectedDayKeyAtom } from '@/atoms/selectedDay';
 import { MS_PER_MINUTE } from '@/lib/constants/time';
 import type { IRuntime } from '@/lib/types/IRuntime';
 import type { TUnsubscribe } from '@/lib/types/TUnsubscribe';
+import { correctClockErrors } from '@/services/clockCorrection';
 
 // A longer interval between two ticks means that the device's clock was set.
 const MAX_TICK_INTERVAL_MS = 2 * MS_PER_MINUTE;
@@ -14,7 +15,8 @@ export function applyTimeChange(runtime: IRuntime): void {
   runtime.store.set(deviceLocaleAtom);
   // A browsed day that has become today follows the clock from here on.
   runtime.store.set(selectDayAtom, runtime.store.get(selectedDayKeyAtom));
-  runtime.store.set(timeChangeCountAtom, (count) => count + 1);
+  correctClockErrors(runtime);
+  runtime.events.timeChanged.emit();
 }
 
 function advanceClock(runtime: IRuntime): void {
@@ -27,6 +29,7 @@ function advanceClock(runtime: IRuntime): void {
   if (wasClockSet || current.todayKey !== previous.todayKey || current.zone !== previous.zone) {
     applyTimeChange(runtime);
   }
+  runtime.events.minuteChanged.emit();
 }
 
 /** Ticks at each minute boundary while the app is active. No timer runs in the background. */

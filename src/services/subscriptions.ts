@@ -2,6 +2,7 @@ import type { Atom } from 'jotai';
 import debounce from 'lodash.debounce';
 
 import { isAppActiveAtom } from '@/atoms/clock';
+import type { IAppEvents } from '@/lib/types/events';
 import type { IRuntime } from '@/lib/types/IRuntime';
 import type { TUnsubscribe } from '@/lib/types/TUnsubscribe';
 
@@ -22,7 +23,7 @@ export function subscribeToAtoms(
 /** Calls `listener` once after a burst of changes, so that the screen shows an edit first. */
 export function subscribeAfterFrame(
   runtime: IRuntime,
-  atoms: Atom<unknown>[],
+  eventNames: (keyof IAppEvents)[],
   listener: () => void
 ): TUnsubscribe {
   let isPending = false;
@@ -47,7 +48,7 @@ export function subscribeAfterFrame(
   }
 
   return combineSubscriptions([
-    subscribeToAtoms(runtime, atoms, handleChange),
+    ...eventNames.map((eventName) => runtime.events[eventName].subscribe(handleChange)),
     runtime.store.sub(isAppActiveAtom, flushIfInBackground),
     scheduleListener.cancel
   ]);

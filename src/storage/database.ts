@@ -1,28 +1,35 @@
+import { FORMAT_VERSION } from '@/lib/constants/format';
 import { EDatabaseKey } from '@/lib/enums/EDatabaseKey';
 import type { IDatabase, IValueFormat } from '@/lib/types/IDatabase';
 import type { IKeyValueStore } from '@/lib/types/IKeyValueStore';
+import type { ILogger } from '@/lib/types/ILogger';
 import { createWriteBuffer, type TWriteBatch } from '@/storage/writeBuffer';
 import { createEmitter } from '@/utils/emitter';
 import { parseJson } from '@/utils/json';
 
-const MAX_CACHED_VALUES = 128;
+const MAX_CACHED_VALUES = 1024;
 
 function serializeValue(value: unknown): string | null {
   return value === undefined ? null : JSON.stringify(value);
 }
 
-/** `onQuarantine` is called, after the current task, for each value found to be unreadable. */
-export function createDatabase(keyValueStore: IKeyValueStore, onQuarantine: () => void): IDatabase {
-  const buffer = createWriteBuffer(keyValueStore);
+/** `onQuarantine` is called, after the current task, with each key found to be unreadable. */
+export function createDatabase(
+  keyValueStore: IKeyValueStore,
+  logger: ILogger,
+  onQuarantine: (key: string) => void
+): IDatabase {
+  const buffer = createWriteBuffer(keyValueStore, logger);
   const changeEmitter = createEmitter();
+  const isFormatNewer = Number(buffer.readText(EDatabaseKey.FORMAT_VERSION)) > FORMAT_VERSION;
 
-  // Least recently used first. An unchanged value keeps its identity, so atoms can skip work.
+  // Oldest first. An unchanged value keeps its identity, so atoms can skip work.
   const cachedValues = new Map<string, unknown>();
   let stagedValues: Map<string, unknown> | null = null;
+  let hasUnsavedUserWrites = false;
 
   function cacheValue(key: string, value: unknown): void {
-    cachedValues.delete(key);
-    if (value !== undefined) cachedValues.set(key, value);
+    cachedValues.set(key, value);
     if (cachedValues.size <= MAX_CACHED_VALUES) return;
     const [oldestKey] = cachedValues.keys();
     cachedValues.delete(oldestKey);
@@ -32,41 +39,43 @@ export function createDatabase(keyValueStore: IKeyValueStore, onQuarantine: () =
     return buffer.listKeys().filter((key) => key.startsWith(prefix));
   }
 
+  function flushWrites(): void {
+    if (!isFormatNewer) buffer.flushWrites();
+    hasUnsavedUserWrites &&= !isFormatNewer && buffer.hasUnsavedWrites();
+  }
+
   function quarantineText(key: string, text: string, recoveredValue: unknown): void {
     const prefix = `${EDatabaseKey.QUARANTINE_PREFIX}${key}/`;
     buffer.addBatch(
       new Map([
         [`${prefix}${listKeys(prefix).length}`, text],
-        [EDatabaseKey.QUARANTINE_NOTICE, serializeValue(true)],
         [key, serializeValue(recoveredValue)]
       ])
     );
-    buffer.flushWrites();
 
-    // Reads happen during rendering, where listeners must not run.
-    queueMicrotask(onQuarantine);
+    // Reads happen during rendering, where listeners must not run. The listener's write flushes this one.
+    queueMicrotask(() => onQuarantine(key));
   }
 
   function loadValue<TValue>(key: string, format: IValueFormat<TValue>): TValue | undefined {
     const text = buffer.readText(key);
     if (text === undefined) return undefined;
-    const json = parseJson(text);
-    if (format.isValid(json)) return json;
+    const value = format.parseValue(parseJson(text));
+    if (value !== undefined) return value;
 
-    const recoveredValue = format.recoverValue?.(json);
-    quarantineText(key, text, recoveredValue);
+    const recoveredValue = format.recoverValue?.(text);
+    if (!isFormatNewer) quarantineText(key, text, recoveredValue);
     return recoveredValue;
   }
 
   function readValue<TValue>(key: string, format: IValueFormat<TValue>): TValue | undefined {
     if (stagedValues?.has(key)) return stagedValues.get(key) as TValue | undefined;
-    const value = (cachedValues.get(key) as TValue | undefined) ?? loadValue(key, format);
-    cacheValue(key, value);
-    return value;
+    if (!cachedValues.has(key)) cacheValue(key, loadValue(key, format));
+    return cachedValues.get(key) as TValue | undefined;
   }
 
   function flushAndNotify(): void {
-    buffer.flushWrites();
+    flushWrites();
     changeEmitter.emit();
   }
 
@@ -92,14 +101,21 @@ export function createDatabase(keyValueStore: IKeyValueStore, onQuarantine: () =
   }
 
   return {
+    isFormatNewer,
     readValue,
     writeValue: (key, value) => runTransaction(() => stagedValues?.set(key, value)),
     listKeys,
     runTransaction,
-    hasFailedWrites: buffer.hasUnsavedWrites,
+    runUserTransaction: (action) =>
+      runTransaction(() => {
+        action();
+        if (stagedValues?.size) hasUnsavedUserWrites = true;
+      }),
+    hasFailedWrites: () => hasUnsavedUserWrites && buffer.hasUnsavedWrites(),
     retryFailedWrites: flushAndNotify,
     discardFailedWrites() {
       buffer.discardUnsavedWrites();
+      hasUnsavedUserWrites = false;
       cachedValues.clear();
       changeEmitter.emit();
     },

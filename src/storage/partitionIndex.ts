@@ -1,9 +1,9 @@
 import type { IDatabase } from '@/lib/types/IDatabase';
 import type { IStoredEntry } from '@/lib/types/records';
-import { readAllEntries } from '@/storage/buckets';
 import { storedPartitionIndex } from '@/storage/storedValues';
+import { getRoutineId } from '@/utils/items/itemIds';
 import { sumNumbers } from '@/utils/numbers';
-import { getPartitionKey } from '@/utils/records/recordKeys';
+import { getPartitionKey } from '@/utils/records/recordTypes';
 
 // Counts unsent records and prunable tombstones by partition, so sync reads no other history.
 
@@ -12,7 +12,12 @@ export function isPrunableTombstone(
   entry: IStoredEntry
 ): entry is IStoredEntry & { syncedAt: number } {
   const { record, syncedAt } = entry;
-  return record.type === 'item' && record.deleted && record.routineId === null && syncedAt !== null;
+  return (
+    record.type === 'item' &&
+    record.deleted &&
+    getRoutineId(record.id) === null &&
+    syncedAt !== null
+  );
 }
 
 export function updatePartitionIndex(
@@ -36,15 +41,7 @@ export function updatePartitionIndex(
   storedPartitionIndex.write(database, index);
 }
 
-export function rebuildPartitionIndex(database: IDatabase): void {
-  const entries = readAllEntries(database);
-  database.runTransaction(() => {
-    storedPartitionIndex.write(database, {});
-    updatePartitionIndex(database, [], entries);
-  });
-}
-
-/** Lists settings, routines, then months from the newest, so the most relevant data syncs first. */
+/** Lists the undated types, then months from the newest, so the most relevant data syncs first. */
 export function listPartitionKeys(
   database: IDatabase,
   counter: 'unsentCount' | 'tombstoneCount'

@@ -1,8 +1,10 @@
+import { EDatabaseKey } from '@/lib/enums/EDatabaseKey';
 import type { IDatabase } from '@/lib/types/IDatabase';
-import type { IStoredEntry } from '@/lib/types/records';
+import type { IStoredEntry, TRecord } from '@/lib/types/records';
 import {
-  getBucketKey,
+  findStoredEntry,
   listPartitionBucketKeys,
+  listRecords,
   readAllEntries,
   readBucket
 } from '@/storage/buckets';
@@ -11,55 +13,84 @@ import {
   listPartitionKeys,
   updatePartitionIndex
 } from '@/storage/partitionIndex';
+import { updatePointers } from '@/storage/pointers';
+import { storedPartitionIndex } from '@/storage/storedValues';
 import { groupValues } from '@/utils/collections';
-import { getRecordKey } from '@/utils/records/recordKeys';
+import { getBucketKey, getRecordKey } from '@/utils/records/recordTypes';
 
-function writeBuckets(database: IDatabase, bucketsByKey: Map<string, IStoredEntry[]>): void {
-  if (bucketsByKey.size === 0) return;
-  const previousEntries = [...bucketsByKey.keys()].flatMap((bucketKey) =>
-    readBucket(database, bucketKey)
-  );
+function writeBucket(database: IDatabase, bucketKey: string, bucket: IStoredEntry[]): void {
+  database.writeValue(bucketKey, bucket.length > 0 ? bucket : undefined);
+}
+
+function updateIndexes(
+  database: IDatabase,
+  removedEntries: IStoredEntry[],
+  addedEntries: IStoredEntry[]
+): void {
+  updatePartitionIndex(database, removedEntries, addedEntries);
+  updatePointers(database, listRecords(removedEntries), listRecords(addedEntries));
+}
+
+/** Stores `entries`, whose record keys are distinct, in one transaction with their indexes. */
+export function upsertEntries(database: IDatabase, entries: IStoredEntry[]): void {
+  if (entries.length === 0) return;
+  const replacedEntries = entries.flatMap(({ record }) => findStoredEntry(database, record) ?? []);
 
   database.runTransaction(() => {
-    updatePartitionIndex(database, previousEntries, [...bucketsByKey.values()].flat());
-    for (const [bucketKey, bucket] of bucketsByKey) {
-      database.writeValue(bucketKey, bucket.length > 0 ? bucket : undefined);
+    updateIndexes(database, replacedEntries, entries);
+    for (const [bucketKey, newEntries] of groupValues(entries, ({ record }) =>
+      getBucketKey(record)
+    )) {
+      const allEntries = [...readBucket(database, bucketKey), ...newEntries];
+      const entriesByRecordKey = new Map(
+        allEntries.map((entry) => [getRecordKey(entry.record), entry])
+      );
+      writeBucket(database, bucketKey, [...entriesByRecordKey.values()]);
     }
   });
 }
 
-/** Stores `entries` in one transaction. Each replaces the entry with the same record key. */
-export function upsertEntries(database: IDatabase, entries: IStoredEntry[]): void {
-  const bucketsByKey = groupValues(entries, (entry) => getBucketKey(entry.record));
-  for (const [bucketKey, newEntries] of bucketsByKey) {
-    const allEntries = [...readBucket(database, bucketKey), ...newEntries];
-    const entriesByRecordKey = new Map(
-      allEntries.map((entry) => [getRecordKey(entry.record), entry])
-    );
-    bucketsByKey.set(bucketKey, [...entriesByRecordKey.values()]);
-  }
-  writeBuckets(database, bucketsByKey);
-}
-
-export function markAllRecordsUnsent(database: IDatabase): void {
-  const entries = readAllEntries(database);
+export function storeUnsentRecords(database: IDatabase, records: TRecord[]): void {
   upsertEntries(
     database,
-    entries.map((entry) => ({ ...entry, syncedAt: null }))
+    records.map((record) => ({ record, syncedAt: null }))
   );
 }
 
-/** Removes the one-off tombstones that the cloud confirmed at or before `cutoffMs`. */
+export function markAllRecordsUnsent(database: IDatabase): void {
+  storeUnsentRecords(database, listRecords(readAllEntries(database)));
+}
+
+/** Derives the partition index and the pointers again from every bucket. */
+export function rebuildIndexes(database: IDatabase): void {
+  const entries = readAllEntries(database);
+  database.runTransaction(() => {
+    storedPartitionIndex.write(database, {});
+    database.writeValue(EDatabaseKey.UNTIMED, undefined);
+    updateIndexes(database, [], entries);
+  });
+}
+
+/** Removes the one-off tombstones that were stamped, and confirmed by the cloud, by `cutoffMs`. */
 export function pruneTombstones(database: IDatabase, cutoffMs: number): void {
-  const bucketsByKey = new Map<string, IStoredEntry[]>();
-  for (const bucketKey of listPartitionKeys(database, 'tombstoneCount').flatMap(
-    listPartitionBucketKeys
-  )) {
-    const bucket = readBucket(database, bucketKey);
-    const keptEntries = bucket.filter(
-      (entry) => !isPrunableTombstone(entry) || entry.syncedAt > cutoffMs
+  function isExpired(entry: IStoredEntry): boolean {
+    return (
+      isPrunableTombstone(entry) && Math.max(entry.syncedAt, entry.record.updatedAt) <= cutoffMs
     );
-    if (keptEntries.length < bucket.length) bucketsByKey.set(bucketKey, keptEntries);
   }
-  writeBuckets(database, bucketsByKey);
+
+  database.runTransaction(() => {
+    for (const bucketKey of listPartitionKeys(database, 'tombstoneCount').flatMap(
+      listPartitionBucketKeys
+    )) {
+      const bucket = readBucket(database, bucketKey);
+      if (!bucket.some(isExpired)) continue;
+      updateIndexes(database, bucket.filter(isExpired), []);
+      writeBucket(
+        database,
+        bucketKey,
+        bucket.filter((entry) => !isExpired(entry))
+      );
+    }
+  });
 }

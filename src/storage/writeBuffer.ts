@@ -1,7 +1,9 @@
 import * as v from 'valibot';
 
 import { EDatabaseKey } from '@/lib/enums/EDatabaseKey';
+import { AppError } from '@/lib/errors/AppError';
 import type { IKeyValueStore } from '@/lib/types/IKeyValueStore';
+import type { ILogger } from '@/lib/types/ILogger';
 import { parseJson } from '@/utils/json';
 
 /** Text by key. Null removes the key. */
@@ -23,7 +25,7 @@ const journalSchema = v.array(v.tuple([v.string(), v.nullable(v.string())]));
  * Makes batches of writes atomic. A batch with several keys is first stored whole in the journal,
  * which is replayed after a crash.
  */
-export function createWriteBuffer(keyValueStore: IKeyValueStore): IWriteBuffer {
+export function createWriteBuffer(keyValueStore: IKeyValueStore, logger: ILogger): IWriteBuffer {
   const journal = parseJson(keyValueStore.getString(EDatabaseKey.JOURNAL) ?? '[]');
   let journaledBatch: TWriteBatch = new Map(v.is(journalSchema, journal) ? journal : []);
   let unsavedBatch: TWriteBatch = new Map();
@@ -32,7 +34,7 @@ export function createWriteBuffer(keyValueStore: IKeyValueStore): IWriteBuffer {
     if (text !== null) {
       keyValueStore.set(key, text);
     } else if (!keyValueStore.remove(key) && keyValueStore.getString(key) !== undefined) {
-      throw new Error(`Failed to remove key "${key}"`);
+      throw new AppError(`Failed to remove key "${key}"`);
     }
   }
 
@@ -67,8 +69,9 @@ export function createWriteBuffer(keyValueStore: IKeyValueStore): IWriteBuffer {
         applyJournal();
         saveBatch();
         applyJournal();
-      } catch {
+      } catch (error) {
         // The batch is still buffered, and hasUnsavedWrites reports it if it is not durable.
+        logger.logError('flushWrites', error);
       }
     },
     hasUnsavedWrites: () => unsavedBatch.size > 0,

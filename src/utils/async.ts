@@ -1,3 +1,5 @@
+import { TimeoutError } from '@/lib/errors/TimeoutError';
+
 const TIME_SLICE_MS = 8;
 
 export function waitForDelay(delayMs: number): Promise<void> {
@@ -23,10 +25,7 @@ export function applyTimeout<TResult>(
   timeoutMs: number
 ): Promise<TResult> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error(`Call exceeded timeoutMs=${timeoutMs}`)),
-      timeoutMs
-    );
+    const timer = setTimeout(() => reject(new TimeoutError(timeoutMs)), timeoutMs);
     promise.finally(() => clearTimeout(timer)).then(resolve, reject);
   });
 }

@@ -26,3 +26,12 @@ export function toggleValue<TValue extends string | number>(
   if (values.includes(value)) return values.filter((other) => other !== value);
   return [...values, value].sort((first, second) => (first < second ? -1 : 1));
 }
+
+export function pickFields<TSource, TName extends keyof TSource>(
+  source: TSource,
+  names: readonly TName[]
+): Pick<TSource, TName> {
+  const fields = {} as Pick<TSource, TName>;
+  for (const name of names) fields[name] = source[name];
+  return fields;
+}

@@ -6,7 +6,7 @@ import type { TDayKey, TWeekday } from '@/lib/types/calendar';
 // UTC has no clock changes. A fixed locale skips luxon's system locale lookup.
 const DAY_KEY_OPTIONS = { zone: 'utc', locale: 'en-US' };
 
-function parseDayKey(dayKey: TDayKey): DateTime {
+export function parseDayKey(dayKey: TDayKey): DateTime {
   return DateTime.fromMillis(Date.parse(dayKey), DAY_KEY_OPTIONS);
 }
 
@@ -22,15 +22,21 @@ export function isDayKey(value: string): boolean {
   return /^\d{4}-\d{2}-\d{2}$/.test(value) && parseDayKey(value).toISODate() === value;
 }
 
+export function getUtcDayKey(epochMs: number): TDayKey {
+  return formatDayKey(DateTime.fromMillis(epochMs, DAY_KEY_OPTIONS));
+}
+
 export function addDays(dayKey: TDayKey, dayCount: number): TDayKey {
-  return formatDayKey(
-    DateTime.fromMillis(Date.parse(dayKey) + dayCount * MS_PER_DAY, DAY_KEY_OPTIONS)
-  );
+  return getUtcDayKey(Date.parse(dayKey) + dayCount * MS_PER_DAY);
 }
 
 /** Returns a negative count when `toDayKey` is before `fromDayKey`. */
 export function countDaysBetween(fromDayKey: TDayKey, toDayKey: TDayKey): number {
   return (Date.parse(toDayKey) - Date.parse(fromDayKey)) / MS_PER_DAY;
+}
+
+export function compareDayKeys(first: TDayKey, second: TDayKey): number {
+  return Number(first > second) - Number(first < second);
 }
 
 export function getLaterDayKey(first: TDayKey, second: TDayKey): TDayKey {

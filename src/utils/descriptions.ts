@@ -1,19 +1,19 @@
 import type { ILocalizer } from '@/i18n/localizer';
 import type { IClockReading, TDayKey } from '@/lib/types/calendar';
-import type { Item } from '@/lib/types/Item';
+import type { IOccurrence } from '@/lib/types/occurrences';
 import { countDaysBetween } from '@/utils/dayKeys';
 import { getItemState } from '@/utils/items/itemTimes';
 import { getClockReading } from '@/utils/wallClock';
 
 /** Returns an item's screen reader name, such as `Run, 07:00–07:45, upcoming`. */
 export function describeItem(
-  item: Item,
+  item: IOccurrence,
   clock: IClockReading,
   { getText, formatTimes }: ILocalizer
 ): string {
   return getText(`dial.${item.done ? 'done' : getItemState(item, clock)}`, {
     title: item.title,
-    times: formatTimes(item)
+    times: formatTimes(item.when)
   });
 }
 

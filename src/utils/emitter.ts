@@ -1,9 +1,4 @@
-import type { TUnsubscribe } from '@/lib/types/TUnsubscribe';
-
-interface IEmitter<TEvent> {
-  subscribe(listener: (event: TEvent) => void): TUnsubscribe;
-  emit(event: TEvent): void;
-}
+import type { IEmitter } from '@/lib/types/events';
 
 export function createEmitter<TEvent = void>(): IEmitter<TEvent> {
   const listeners = new Set<(event: TEvent) => void>();

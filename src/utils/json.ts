@@ -15,7 +15,7 @@ export function toCanonicalJson(value: unknown): string {
 }
 
 export function areValuesEqual(first: unknown, second: unknown): boolean {
-  return toCanonicalJson(first) === toCanonicalJson(second);
+  return first === second || toCanonicalJson(first) === toCanonicalJson(second);
 }
 
 /** Returns the fields of `next` whose values differ from those in `previous`. */

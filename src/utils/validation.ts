@@ -3,7 +3,10 @@ import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { MAX_TITLE_LENGTH, MIN_TASK_DURATION_MIN } from '@/lib/constants/limits';
 import { MINUTES_PER_DAY } from '@/lib/constants/time';
 import type { TWeekday } from '@/lib/types/calendar';
-import type { TItemTimes } from '@/lib/types/Item';
+import type { IItemTimes } from '@/lib/types/Item';
+
+// The longest emoji sequence has 15 code units. Combining marks could make one character of any size.
+const MAX_CODE_UNITS_PER_CHARACTER = 32;
 
 /** Each error is also the key of its message. */
 export type TValidationError =
@@ -11,7 +14,7 @@ export type TValidationError =
   | 'validation.titleTooLong'
   | 'validation.endNotAfterStart'
   | 'validation.taskTooShort'
-  | 'validation.crossesMidnight'
+  | 'validation.taskTooLong'
   | 'validation.weekdayRequired';
 
 /** Counts user-perceived characters, so an emoji sequence counts as one. */
@@ -20,6 +23,8 @@ export function countCharacters(text: string): number {
 }
 
 export function isWithinLength(text: string, maxCharacterCount: number): boolean {
+  if (text.length > maxCharacterCount * MAX_CODE_UNITS_PER_CHARACTER) return false;
+
   // A string never has more characters than code units, so short text needs no segmentation.
   return text.length <= maxCharacterCount || countCharacters(text) <= maxCharacterCount;
 }
@@ -35,11 +40,10 @@ export function getTitleError(title: string): TValidationError | null {
   return isWithinLength(normalizedTitle, MAX_TITLE_LENGTH) ? null : 'validation.titleTooLong';
 }
 
-export function getTimesError({ startMin, endMin }: TItemTimes): TValidationError | null {
-  if (startMin < 0 || startMin >= MINUTES_PER_DAY) return 'validation.crossesMidnight';
+export function getTimesError({ startMin, endMin }: IItemTimes): TValidationError | null {
   if (endMin === null) return null;
   if (endMin <= startMin) return 'validation.endNotAfterStart';
-  if (endMin > MINUTES_PER_DAY) return 'validation.crossesMidnight';
+  if (endMin - startMin > MINUTES_PER_DAY) return 'validation.taskTooLong';
   return endMin - startMin < MIN_TASK_DURATION_MIN ? 'validation.taskTooShort' : null;
 }
 

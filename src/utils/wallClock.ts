@@ -10,7 +10,8 @@ function getMinuteOfDay(dateTime: DateTime): number {
 }
 
 function resolveNearClockChange(dayKey: TDayKey, minuteOfDay: number, zone: string): number {
-  if (minuteOfDay === MINUTES_PER_DAY) return resolveNearClockChange(addDays(dayKey, 1), 0, zone);
+  if (minuteOfDay >= MINUTES_PER_DAY)
+    return resolveNearClockChange(addDays(dayKey, 1), minuteOfDay - MINUTES_PER_DAY, zone);
 
   const [year, month, day] = dayKey.split('-').map(Number);
   const hour = Math.floor(minuteOfDay / MINUTES_PER_HOUR);

@@ -1,4 +1,3 @@
-import type { TRecord } from '@/lib/types/records';
 import type { TUnsubscribe } from '@/lib/types/TUnsubscribe';
 import { createEmitter } from '@/utils/emitter';
 
@@ -7,8 +6,8 @@ export interface ICloudLog {
   accountId: string;
   /** Changes when the log is erased, which invalidates every cursor. */
   getGeneration(): number;
-  readRecords(): TRecord[];
-  appendRecords(records: TRecord[]): void;
+  readRecords(): unknown[];
+  appendRecords(records: unknown[]): void;
   eraseRecords(): void;
   subscribe(listener: () => void): TUnsubscribe;
 }
@@ -16,7 +15,7 @@ export interface ICloudLog {
 export function createMemoryCloud(accountId = 'account-1'): ICloudLog {
   const changeEmitter = createEmitter();
   let generation = 0;
-  let records: TRecord[] = [];
+  let records: unknown[] = [];
 
   return {
     accountId,

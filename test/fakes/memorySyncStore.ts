@@ -1,10 +1,9 @@
 import { SyncError } from '@/lib/errors/SyncError';
-import type { TRecord } from '@/lib/types/records';
 import type { SyncStore } from '@/lib/types/SyncStore';
 import { waitForDelay } from '@/utils/async';
 import { createEmitter } from '@/utils/emitter';
-import { compareVersions } from '@/utils/records/conflicts';
-import { getRecordKey } from '@/utils/records/recordKeys';
+import { isRecord, parseRecord } from '@/utils/records/parseRecord';
+import { getCloudValueKey, mergeIntoCloudCopy } from '@/utils/sync/cloudCopies';
 
 import { createMemoryCloud, type ICloudLog } from './memoryCloud';
 
@@ -25,7 +24,7 @@ export interface IMemorySyncStore extends SyncStore {
 /** One device's connection to `cloud`. Stores that share a cloud are devices on one account. */
 export function createMemorySyncStore(cloud: ICloudLog = createMemoryCloud()): IMemorySyncStore {
   const changeEmitter = createEmitter();
-  const latestRecords = new Map<string, TRecord>();
+  const latestRecords = new Map<string | undefined, unknown>();
   let indexed = { generation: 0, recordCount: 0 };
   let mode: TSyncMode = 'normal';
   let isOffline = false;
@@ -40,15 +39,21 @@ export function createMemorySyncStore(cloud: ICloudLog = createMemoryCloud()): I
       indexed.recordCount = 0;
     }
     const log = cloud.readRecords();
-    log
-      .slice(indexed.recordCount)
-      .forEach((record) => latestRecords.set(getRecordKey(record), record));
+    log.slice(indexed.recordCount).forEach(indexValue);
     indexed = { generation: cloud.getGeneration(), recordCount: log.length };
   }
 
-  function getWinner(record: TRecord): TRecord {
-    const latest = latestRecords.get(getRecordKey(record));
-    return latest && (latest === record || compareVersions(latest, record) >= 0) ? latest : record;
+  // Two connections can append versions of one record without seeing each other's.
+  function indexValue(value: unknown): void {
+    const recordKey = getCloudValueKey(value);
+    if (recordKey === undefined) return;
+    const latest = latestRecords.get(recordKey);
+    const record = isRecord(latest) ? parseRecord(value) : undefined;
+    latestRecords.set(recordKey, record ? (mergeIntoCloudCopy(latest, record) ?? latest) : value);
+  }
+
+  function findLatest(value: unknown): unknown {
+    return latestRecords.get(getCloudValueKey(value));
   }
 
   cloud.subscribe(changeEmitter.emit);
@@ -75,7 +80,9 @@ export function createMemorySyncStore(cloud: ICloudLog = createMemoryCloud()): I
       if (generation !== cloud.getGeneration()) throw new SyncError('cloudErased');
 
       const log = cloud.readRecords();
-      const records = log.slice(offset, offset + PAGE_SIZE).map(getWinner);
+      const records = log
+        .slice(offset, offset + PAGE_SIZE)
+        .map((value) => findLatest(value) ?? value);
       const nextOffset = offset + records.length;
       return {
         records: [...new Set(records)],
@@ -88,8 +95,11 @@ export function createMemorySyncStore(cloud: ICloudLog = createMemoryCloud()): I
       if (mode === 'refusing') throw new SyncError('refused');
       if (mode === 'full') throw new SyncError('quotaExceeded');
 
-      const cloudRecords = records.map(getWinner);
-      const acceptedRecords = records.filter((record, index) => cloudRecords[index] === record);
+      const replacements = records.map((record) => mergeIntoCloudCopy(findLatest(record), record));
+      const cloudRecords = records.map(
+        (record, index) => replacements[index] ?? findLatest(record)
+      );
+      const acceptedRecords = replacements.filter((record) => record !== null);
       if (acceptedRecords.length > 0) cloud.appendRecords(acceptedRecords);
       return { cloudRecords, errorCode: null };
     }

@@ -8,6 +8,7 @@ import {
   createIosLiveActivity,
   createIosWidgets
 } from '../../modules/device-alerts/src/iosWidgets';
+import { buildWhen } from '../support/builders';
 import {
   addItem,
   createTestDevice,
@@ -108,7 +109,7 @@ describe('the iOS live activity', () => {
 
   it('is updated in place after an edit', async () => {
     await updateLiveActivity(device);
-    updateItem(device, getItem(device, 'Write'), { endMin: 690 });
+    updateItem(device, getItem(device, 'Write'), { when: buildWhen('10:00', '11:30') });
     await updateLiveActivity(device);
     expect(activity.update).toHaveBeenCalledWith(expect.anything(), new Date(`${TODAY}T11:30:00Z`));
   });

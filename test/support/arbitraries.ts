@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { compareItems } from '@/utils/items/itemTimes';
+import { compareOccurrences } from '@/utils/items/itemTimes';
 
 import { buildItem } from './builders';
 
@@ -28,10 +28,9 @@ export const dayItemsArbitrary = fc
     entries
       .map(([times, fixed], index) =>
         buildItem(`item-${index}`, '00:00', undefined, {
-          ...times,
-          fixed,
-          kind: times.endMin === null ? 'reminder' : 'task'
+          when: { dayKey: '2027-01-07', ...times },
+          fixed
         })
       )
-      .sort(compareItems)
+      .sort(compareOccurrences)
   );

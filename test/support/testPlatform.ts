@@ -1,3 +1,5 @@
+import { createErrorLog } from '@/storage/errorLog';
+
 import { createStandInBilling } from '../../dev/standIns/standInBilling';
 import { createFailableKeyValueStore } from '../fakes/failableKeyValueStore';
 import { createManualClock } from '../fakes/manualClock';
@@ -22,6 +24,7 @@ export function createTestPlatform({
 
   return {
     clock,
+    logger: createErrorLog(createMemoryKeyValueStore(), clock),
     keyValueStore: createFailableKeyValueStore(createMemoryKeyValueStore()),
     syncStore: createMemorySyncStore(cloud),
     notifier: createRecordingNotifier(clock),

@@ -6,7 +6,13 @@ import { RowGroup } from '@/components/rows/RowGroup';
 import { useBackup } from '@/hooks/backup/useBackup';
 import { useLocalizer } from '@/hooks/useLocalizer';
 
-const COUNTED_KINDS = ['items', 'routines', 'notes', 'settings'] as const;
+const COUNT_ROWS = [
+  ['item', 'backup.items'],
+  ['routine', 'backup.routines'],
+  ['daysOff', 'backup.daysOff'],
+  ['note', 'backup.notes'],
+  ['setting', 'backup.settings']
+] as const;
 
 export function BackupGroup(): ReactElement {
   const { getText } = useLocalizer();
@@ -60,11 +66,11 @@ export function BackupGroup(): ReactElement {
           onClose={closePreview}
         >
           <RowGroup>
-            {COUNTED_KINDS.map((kind) => (
+            {COUNT_ROWS.map(([recordType, textKey]) => (
               <Row
-                key={kind}
-                label={getText(`backup.${kind}`)}
-                value={String(preview.counts[kind])}
+                key={recordType}
+                label={getText(textKey)}
+                value={String(preview.counts[recordType])}
               />
             ))}
           </RowGroup>

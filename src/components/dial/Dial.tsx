@@ -5,7 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useDialDrag } from '@/hooks/dial/useDialDrag';
 import { DIAL_SIZE } from '@/lib/constants/dial';
 import type { TDayKey } from '@/lib/types/calendar';
-import type { Item } from '@/lib/types/Item';
+import type { IOccurrence } from '@/lib/types/occurrences';
 import { packRings } from '@/utils/dial/ringPacking';
 
 import { DialCenter } from './parts/DialCenter';
@@ -14,7 +14,7 @@ import { DialTargets } from './parts/DialTargets';
 
 interface IDialProps {
   dayKey: TDayKey;
-  items: Item[];
+  items: IOccurrence[];
   /** The side of the square, in points. */
   size: number;
 }

@@ -15,7 +15,7 @@ interface IDialPreviewProps {
 
 /** A dial without controls. It keeps a draft's ghost arc in view above the item editor. */
 export function DialPreview({ dayKey, size }: IDialPreviewProps): ReactElement {
-  const { items } = useDay(dayKey);
+  const items = useDay(dayKey);
   const { placements } = useMemo(() => packRings(items), [items]);
   return (
     <View style={{ width: size, height: size }}>

@@ -4,11 +4,11 @@ import { Defs, Path, Text, TextPath } from 'react-native-svg';
 import { useTheme } from '@/hooks/useTheme';
 import { FONTS } from '@/lib/constants/fonts';
 import type { TItemColor } from '@/lib/constants/palettes';
-import type { TItemState, TItemTimes } from '@/lib/types/Item';
+import type { IItemTimes, TItemState } from '@/lib/types/Item';
 import { layOutArcLabel } from '@/utils/dial/arcLabels';
 import { buildShape, getLabelColor } from '@/utils/dial/shapeStyles';
 
-interface IItemShapeProps extends TItemTimes {
+interface IItemShapeProps extends IItemTimes {
   title?: string;
   color: TItemColor;
   ringIndex: number;

@@ -8,7 +8,7 @@ import { ChipRow } from '@/components/views/ChipRow';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { IPlanFormValues } from '@/lib/types/forms';
-import { listRecentTitles } from '@/services/days';
+import { listRecentTitles } from '@/services/forms/recentTitles';
 import { getFormTimes } from '@/utils/forms/planFormValues';
 import { type ITitleSuggestion, matchTitles } from '@/utils/items/titleSuggestions';
 

@@ -9,13 +9,13 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { TOUCH_TARGET_SIZE } from '@/lib/constants/layout';
 import type { TDayKey } from '@/lib/types/calendar';
-import type { Item } from '@/lib/types/Item';
+import type { IOccurrence } from '@/lib/types/occurrences';
 
 const DIAL_MARGIN = 4;
 
 interface IDialAreaProps {
   dayKey: TDayKey;
-  items: Item[];
+  items: IOccurrence[];
   /** One row below the dial. */
   caption?: ReactNode;
 }

@@ -7,19 +7,19 @@ import { ItemRow } from '@/components/items/ItemRow';
 import { AppText, MAX_FONT_SCALE } from '@/components/text/AppText';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useScreens } from '@/hooks/useScreens';
-import type { Item } from '@/lib/types/Item';
+import type { IOccurrence } from '@/lib/types/occurrences';
 import { getItemState } from '@/utils/items/itemTimes';
 import { clampNumber } from '@/utils/numbers';
 
 const BASE_ROW_HEIGHT = 52;
 
 /** A day's items in order. It opens scrolled to now, so give it a `key` for each day. */
-export function DayList({ items }: { items: Item[] }): ReactElement {
+export function DayList({ items }: { items: IOccurrence[] }): ReactElement {
   const { fontScale } = useWindowDimensions();
   const { getText } = useLocalizer();
   const { openItem } = useScreens();
   const clock = useAtomValue(clockAtom);
-  const listRef = useRef<FlatList<Item>>(null);
+  const listRef = useRef<FlatList<IOccurrence>>(null);
   const rowHeight = BASE_ROW_HEIGHT * clampNumber(fontScale, 1, MAX_FONT_SCALE);
 
   // The last past item stays in view for context.

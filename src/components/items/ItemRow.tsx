@@ -8,15 +8,15 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useTheme } from '@/hooks/useTheme';
 import type { IClockReading } from '@/lib/types/calendar';
-import type { Item } from '@/lib/types/Item';
-import { setItemDone } from '@/services/replanning/replanEdits';
+import type { IOccurrence } from '@/lib/types/occurrences';
+import { setItemDone } from '@/services/items/itemEdits';
 import { describeItem } from '@/utils/descriptions';
 import { getItemState } from '@/utils/items/itemTimes';
 
 interface IItemRowProps {
-  item: Item;
+  item: IOccurrence;
   clock: IClockReading;
-  onPress: (item: Item) => void;
+  onPress: (item: IOccurrence) => void;
 }
 
 export const ItemRow = memo(function ItemRow({
@@ -63,7 +63,7 @@ export const ItemRow = memo(function ItemRow({
           color={isPast ? 'secondary' : item.color}
           className="max-w-[65%] text-right"
         >
-          {localizer.formatTimes(item)}
+          {localizer.formatTimes(item.when)}
         </AppText>
       </Touchable>
     </View>

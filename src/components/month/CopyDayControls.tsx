@@ -8,7 +8,7 @@ import { useEditAndClose } from '@/hooks/useEditAndClose';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { TDayKey } from '@/lib/types/calendar';
-import { copyDay } from '@/services/replanning/replanEdits';
+import { copyDay } from '@/services/month/copyDay';
 
 interface ICopyDayControlsProps {
   sourceDayKey: TDayKey;
@@ -24,7 +24,7 @@ export function CopyDayControls({
 }: ICopyDayControlsProps): ReactElement | null {
   const runtime = useRuntime();
   const { getText, formatDay } = useLocalizer();
-  const { items } = useDay(sourceDayKey);
+  const items = useDay(sourceDayKey);
   const editAndClose = useEditAndClose();
   const date = formatDay(sourceDayKey, 'dayMonth');
 

@@ -1,6 +1,8 @@
+import { useAtomValue } from 'jotai';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { getNoteAtom } from '@/atoms/days';
 import { Touchable } from '@/components/buttons/Touchable';
 import { DayRing } from '@/components/month/DayRing';
 import { AppText } from '@/components/text/AppText';
@@ -27,7 +29,8 @@ export const DayCell = memo(function DayCell({
   onPress
 }: IDayCellProps): ReactElement {
   const { getText, formatDay } = useLocalizer();
-  const { items, noteText } = useDay(dayKey);
+  const items = useDay(dayKey).filter((item) => !item.isPreview);
+  const noteText = useAtomValue(getNoteAtom(dayKey)).text;
 
   return (
     <Touchable

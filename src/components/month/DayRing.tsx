@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '@/hooks/useTheme';
-import type { Item } from '@/lib/types/Item';
+import type { IOccurrence } from '@/lib/types/occurrences';
 import { groupValues } from '@/utils/collections';
 import { buildArcPath } from '@/utils/dial/paths';
 import { isTask } from '@/utils/items/itemTimes';
@@ -11,7 +11,7 @@ import { isTask } from '@/utils/items/itemTimes';
 const RING_RADIUS = 17.5;
 
 interface IDayRingProps {
-  items: Item[];
+  items: IOccurrence[];
   isPast: boolean;
 }
 

@@ -10,7 +10,7 @@ import { AppText } from '@/components/text/AppText';
 import { Section } from '@/components/views/Section';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { TTextKey } from '@/i18n/translator';
-import type { TTask } from '@/lib/types/Item';
+import type { TTask } from '@/lib/types/occurrences';
 import { canReplan, type TReplanAction } from '@/utils/replanning/replanDay';
 
 const DELAYS_MIN = [5, 15, 30];

@@ -7,7 +7,6 @@ import { AppText } from '@/components/text/AppText';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { Routine } from '@/lib/types/Routine';
 import { orderWeekdays } from '@/utils/dayKeys';
-import { getRoutineTimes } from '@/utils/items/itemTimes';
 
 interface IRoutineRowProps {
   routine: Routine;
@@ -17,8 +16,9 @@ interface IRoutineRowProps {
 export function RoutineRow({ routine, onPress }: IRoutineRowProps): ReactElement {
   const { getText, firstWeekday, formatTimes, formatWeekday } = useLocalizer();
   const color = routine.active ? routine.color : 'secondary';
-  const times = formatTimes(getRoutineTimes(routine));
-  const weekdays = routine.weekdays
+  const times = formatTimes(routine.times);
+  const repeatWeekdays = routine.repeat.type === 'weekly' ? routine.repeat.weekdays : [];
+  const weekdays = repeatWeekdays
     .map((weekday) => formatWeekday(weekday, 'weekday'))
     .join(getText('time.listSeparator'));
 
@@ -39,7 +39,7 @@ export function RoutineRow({ routine, onPress }: IRoutineRowProps): ReactElement
               key={weekday}
               weekday={weekday}
               size={24}
-              fillColor={routine.weekdays.includes(weekday) ? color : null}
+              fillColor={repeatWeekdays.includes(weekday) ? color : null}
             />
           ))}
         </View>

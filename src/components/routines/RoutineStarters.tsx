@@ -1,16 +1,19 @@
+import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { todayKeyAtom } from '@/atoms/clock';
 import { Chip } from '@/components/buttons/Chip';
 import { PillButton } from '@/components/buttons/PillButton';
 import { AppText } from '@/components/text/AppText';
 import { ChipRow } from '@/components/views/ChipRow';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { MINUTES_PER_HOUR, WEEKDAYS } from '@/lib/constants/time';
-import type { TPlanFormUpdate } from '@/lib/types/forms';
+import type { IRoutineFields } from '@/lib/types/Routine';
+import { buildWeeklyRepeat } from '@/utils/routines/repeats';
 
 const STARTERS = [
-  { titleKey: 'routines.sleep', startHour: 23, endHour: 7, color: 'indigo' },
+  { titleKey: 'routines.sleep', startHour: 23, endHour: 31, color: 'indigo' },
   { titleKey: 'routines.lunch', startHour: 12.5, endHour: 13.5, color: 'green' },
   { titleKey: 'routines.walk', startHour: 17.5, endHour: 18, color: 'cyan' }
 ] as const;
@@ -19,9 +22,10 @@ const STARTERS = [
 export function RoutineStarters({
   onCreate
 }: {
-  onCreate: (draft?: TPlanFormUpdate) => void;
+  onCreate: (draft?: Partial<IRoutineFields>) => void;
 }): ReactElement {
-  const { getText } = useLocalizer();
+  const { getText, firstWeekday } = useLocalizer();
+  const todayKey = useAtomValue(todayKeyAtom);
 
   function handlePickStarter({
     titleKey,
@@ -31,9 +35,8 @@ export function RoutineStarters({
   }: (typeof STARTERS)[number]): void {
     onCreate({
       title: getText(titleKey),
-      startMin: startHour * MINUTES_PER_HOUR,
-      endMin: endHour * MINUTES_PER_HOUR,
-      weekdays: [...WEEKDAYS],
+      times: { startMin: startHour * MINUTES_PER_HOUR, endMin: endHour * MINUTES_PER_HOUR },
+      repeat: buildWeeklyRepeat(WEEKDAYS, todayKey, firstWeekday),
       color
     });
   }

@@ -4,15 +4,18 @@ import type { ReactElement } from 'react';
 import { Row } from '@/components/rows/Row';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { useRuntime } from '@/hooks/useRuntime';
 import { useScreens } from '@/hooks/useScreens';
 import { APP_NAME } from '@/lib/constants/brand';
 import { ERoute } from '@/lib/enums/ERoute';
+import { exportErrorLog } from '@/services/errorReports';
 
 export function AboutGroup(): ReactElement {
+  const runtime = useRuntime();
   const { getText } = useLocalizer();
   const { openScreen } = useScreens();
   return (
-    <RowGroup heading={getText('about.heading')}>
+    <RowGroup heading={getText('about.heading')} caption={getText('about.logHint')}>
       <Row
         label={getText('about.version')}
         value={`${APP_NAME} ${Constants.expoConfig?.version}`}
@@ -25,6 +28,11 @@ export function AboutGroup(): ReactElement {
           onPress={() => openScreen(ERoute.DOCUMENT, { document })}
         />
       ))}
+      <Row
+        label={getText('about.exportLog')}
+        labelColor="accent"
+        onPress={() => void exportErrorLog(runtime)}
+      />
     </RowGroup>
   );
 }

@@ -3,24 +3,25 @@ import { useState } from 'react';
 import { useRuntime } from '@/hooks/useRuntime';
 import { exportBackup } from '@/services/backup/exportBackup';
 import type { TProgressListener } from '@/services/backup/progress';
+import type { IRestoreRefusal } from '@/services/backup/readBackup';
 import {
   applyRestore,
-  type IRestorePlan,
-  type IRestoreRefusal,
-  planRestore
+  type IRestorePreview,
+  previewRestore
 } from '@/services/backup/restoreBackup';
-import { checkEditAccess } from '@/services/edits/commitEdit';
+import { createErrorHandler } from '@/services/errorReports';
 import { showNotice } from '@/services/notices';
+import { hasEditAccess, requestPaywall } from '@/services/purchases/editAccess';
 
 type TOperation = 'export' | 'restore';
 
 interface IBackupControls {
   runningOperation: TOperation | null;
   percent: number;
-  preview: IRestorePlan | IRestoreRefusal | null;
+  preview: IRestorePreview | IRestoreRefusal | null;
   startExport(): void;
   chooseFile(): void;
-  confirmRestore(plan: IRestorePlan): void;
+  confirmRestore(preview: IRestorePreview): void;
   closePreview(): void;
 }
 
@@ -36,11 +37,10 @@ export function useBackup(): IBackupControls {
   ): Promise<void> {
     setPercent(0);
     setRunningOperation(operation);
-    try {
-      await task((fraction) => setPercent(Math.floor(fraction * 100)));
-    } catch {
-      showNotice(runtime, operation === 'export' ? 'backup.exportFailed' : 'backup.unreadable');
-    }
+    const noticeKey = operation === 'export' ? 'backup.exportFailed' : 'backup.unreadable';
+    await task((fraction) => setPercent(Math.floor(fraction * 100))).catch(
+      createErrorHandler(runtime, `${operation}Backup`, noticeKey)
+    );
     setRunningOperation(null);
   }
 
@@ -51,16 +51,18 @@ export function useBackup(): IBackupControls {
     startExport: () => runOperation('export', (onProgress) => exportBackup(runtime, onProgress)),
     chooseFile: () =>
       runOperation('restore', async (onProgress) => {
-        const file = checkEditAccess(runtime) && (await runtime.platform.files.pickFile());
+        if (!hasEditAccess(runtime)) return requestPaywall(runtime);
+        const file = await runtime.platform.files.pickFile();
         if (!file) return;
-        const result = await planRestore(runtime, file, onProgress);
-        if ('records' in result && result.records.length === 0)
+        const result = await previewRestore(runtime, file, onProgress);
+        if ('counts' in result && Object.values(result.counts).every((count) => count === 0))
           showNotice(runtime, 'backup.nothingNew');
         else setPreview(result);
       }),
-    confirmRestore: (plan) =>
+    confirmRestore: (confirmedPreview) =>
       runOperation('restore', async (onProgress) => {
-        if (await applyRestore(runtime, plan, onProgress)) showNotice(runtime, 'backup.restored');
+        if (await applyRestore(runtime, confirmedPreview, onProgress))
+          showNotice(runtime, 'backup.restored');
       }),
     closePreview: () => setPreview(null)
   };

@@ -5,7 +5,7 @@ import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { settingsAtom } from '@/atoms/settings';
 import { useRuntime } from '@/hooks/useRuntime';
 import { TOUCH_TARGET_SIZE } from '@/lib/constants/layout';
-import type { Item } from '@/lib/types/Item';
+import type { IOccurrence } from '@/lib/types/occurrences';
 import { GestureGuardContext } from '@/providers/GestureGuardContext';
 import { createDragController } from '@/services/dial/dialDrag';
 import { hitTestDial } from '@/utils/dial/hitTesting';
@@ -15,7 +15,7 @@ import { convertToDialPoint } from '@/utils/dial/viewCoordinates';
 const LONG_PRESS_MS = 300;
 
 /** Returns the gesture that moves or resizes an item after a long press. */
-export function useDialDrag(placements: IRingPlacement<Item>[], scale: number): PanGesture {
+export function useDialDrag(placements: IRingPlacement<IOccurrence>[], scale: number): PanGesture {
   const gestureGuard = use(GestureGuardContext);
   const runtime = useRuntime();
   const { dragEnabled } = useAtomValue(settingsAtom);

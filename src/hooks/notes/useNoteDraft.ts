@@ -6,12 +6,14 @@ import type { TDayKey } from '@/lib/types/calendar';
 import {
   commitNoteDrafts,
   discardNoteDraft,
+  getNoteLengthLimit,
   readEditableNote,
   storeNoteDraft
 } from '@/services/notes/noteEdits';
 
 interface INoteDraft {
   text: string;
+  lengthLimit: number;
   changeText(text: string): void;
   saveText(): void;
   discardText(): void;
@@ -21,7 +23,7 @@ interface INoteDraft {
 export function useNoteDraft(dayKey: TDayKey): INoteDraft {
   const navigation = useNavigation();
   const runtime = useRuntime();
-  const [text, setText] = useState(() => readEditableNote(runtime, dayKey));
+  const [note, setNote] = useState(() => readEditableNote(runtime, dayKey));
 
   // A field that is removed while it has focus reports no blur.
   useEffect(
@@ -30,10 +32,11 @@ export function useNoteDraft(dayKey: TDayKey): INoteDraft {
   );
 
   return {
-    text,
-    changeText(nextText) {
-      setText(nextText);
-      storeNoteDraft(runtime, dayKey, nextText);
+    text: note.text,
+    lengthLimit: getNoteLengthLimit(runtime, dayKey),
+    changeText(text) {
+      setNote({ ...note, text });
+      storeNoteDraft(runtime, dayKey, { ...note, text });
     },
     saveText: () => commitNoteDrafts(runtime),
     discardText: () => discardNoteDraft(runtime, dayKey)

@@ -10,6 +10,7 @@ export const DEFAULT_SETTINGS: Omit<Settings, typeof FIRST_LAUNCH_SETTING> = {
   firstWeekday: 'system',
   dragEnabled: true,
   startEndAlerts: true,
+  defaultEarlyAlertMin: 0,
   summaryEnabled: true,
   summaryMin: 21 * MINUTES_PER_HOUR,
   liveActivity: true

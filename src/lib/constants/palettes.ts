@@ -11,6 +11,7 @@ export const ITEM_COLORS = [
 
 const DARK_PALETTE = {
   page: '#000000',
+  card: '#1C1C1E',
   sheet: '#1C1C1E',
   field: '#2C2C2E',
   selection: '#5A5A60',
@@ -31,22 +32,24 @@ const DARK_PALETTE = {
   cyan: '#70D7FF',
   indigo: '#8F8CFF',
   purple: '#DA8FFF',
-  brown: '#B59469'
+  brown: '#B59469',
+  neutral: '#B4BBC6'
 };
 
 const LIGHT_PALETTE: TPalette = {
-  page: '#E5E5EA',
+  page: '#F2F2F7',
+  card: '#FFFFFF',
   sheet: '#F2F2F7',
   field: '#FFFFFF',
   selection: '#DCDCE2',
-  track: '#F7F7FA',
+  track: '#FFFFFF',
   text: '#000000',
   secondary: '#5C5C63',
   pastLabel: '#444449',
   hairline: '#A5A5AC',
   accent: '#0058D0',
   onFill: '#FFFFFF',
-  glow: '#FFFFFF',
+  glow: '#FFD9A0',
   scrim: '#00000052',
   switchThumb: '#FFFFFF',
   red: '#C40018',
@@ -56,7 +59,8 @@ const LIGHT_PALETTE: TPalette = {
   cyan: '#006A9B',
   indigo: '#3634A3',
   purple: '#8944AB',
-  brown: '#7A6040'
+  brown: '#7A6040',
+  neutral: '#565E6C'
 };
 
 export const PALETTES = { dark: DARK_PALETTE, light: LIGHT_PALETTE };
@@ -64,4 +68,6 @@ export const PALETTES = { dark: DARK_PALETTE, light: LIGHT_PALETTE };
 export type TColorScheme = keyof typeof PALETTES;
 export type TPalette = typeof DARK_PALETTE;
 export type TColorToken = keyof TPalette;
-export type TItemColor = (typeof ITEM_COLORS)[number];
+
+/** `neutral` is for calendar events alone. */
+export type TItemColor = (typeof ITEM_COLORS)[number] | 'neutral';

@@ -5,5 +5,8 @@ export const MS_PER_MINUTE = 60_000;
 export const MS_PER_HOUR = MINUTES_PER_HOUR * MS_PER_MINUTE;
 export const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
 
+/** A day before the first release. A clock that shows an earlier one is wrong. */
+export const MIN_VALID_DAY_KEY = '2026-01-01';
+
 /** ISO weekdays: 1 is Monday and 7 is Sunday. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;

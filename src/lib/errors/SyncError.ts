@@ -1,6 +1,7 @@
+import { AppError } from '@/lib/errors/AppError';
 import type { TSyncErrorCode } from '@/lib/types/SyncStore';
 
-export class SyncError extends Error {
+export class SyncError extends AppError {
   readonly code: TSyncErrorCode;
 
   constructor(code: TSyncErrorCode, detail = 'no detail') {

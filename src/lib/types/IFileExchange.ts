@@ -1,6 +1,6 @@
 export interface IPickedFile {
   byteCount: number;
-  readText(): Promise<string>;
+  readBytes(): Promise<Uint8Array>;
 }
 
 /** The system share sheet and file picker. */

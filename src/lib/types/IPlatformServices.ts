@@ -7,13 +7,13 @@ import type { IDeviceLocale } from '@/lib/types/IDeviceLocale';
 import type { IFileExchange } from '@/lib/types/IFileExchange';
 import type { IKeyValueStore } from '@/lib/types/IKeyValueStore';
 import type { ILiveActivity } from '@/lib/types/ILiveActivity';
+import type { ILogger } from '@/lib/types/ILogger';
 import type { ITimeInputProps } from '@/lib/types/ITimeInputProps';
 import type { IWidgetPublisher } from '@/lib/types/IWidgetPublisher';
+import type { TSubscribeToKeyCommands } from '@/lib/types/keyCommands';
 import type { Notifier } from '@/lib/types/Notifier';
 import type { SyncStore } from '@/lib/types/SyncStore';
 import type { TUnsubscribe } from '@/lib/types/TUnsubscribe';
-
-export type TKeyCommand = 'escape' | 'left' | 'right';
 
 export interface IFocusTargets {
   sheetRef: RefObject<View | null>;
@@ -25,6 +25,7 @@ export interface IFocusTargets {
 export interface IPlatformServices {
   keyValueStore: IKeyValueStore;
   clock: IClock;
+  logger: ILogger;
   syncStore: SyncStore;
   notifier: Notifier;
   billing: Billing;
@@ -33,7 +34,7 @@ export interface IPlatformServices {
   files: IFileExchange;
   getDeviceLocale(): IDeviceLocale;
   playHapticTick(): void;
-  subscribeToKeyCommands(listener: (command: TKeyCommand) => void): TUnsubscribe;
+  subscribeToKeyCommands: TSubscribeToKeyCommands;
   /** Moves keyboard or screen reader focus into a sheet. The returned function moves it back. */
   captureFocus(targets: IFocusTargets): TUnsubscribe;
   TimeInput: ComponentType<ITimeInputProps>;

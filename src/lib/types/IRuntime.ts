@@ -1,5 +1,6 @@
 import type { createStore } from 'jotai';
 
+import type { IAppEvents } from '@/lib/types/events';
 import type { IDatabase } from '@/lib/types/IDatabase';
 import type { IPlatformServices } from '@/lib/types/IPlatformServices';
 
@@ -7,5 +8,6 @@ import type { IPlatformServices } from '@/lib/types/IPlatformServices';
 export interface IRuntime {
   platform: IPlatformServices;
   database: IDatabase;
+  events: IAppEvents;
   store: ReturnType<typeof createStore>;
 }

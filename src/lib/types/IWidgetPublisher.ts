@@ -1,10 +1,10 @@
 import type { TDayKey } from '@/lib/types/calendar';
-import type { Item } from '@/lib/types/Item';
+import type { IOccurrence } from '@/lib/types/occurrences';
 import type { Settings } from '@/lib/types/Settings';
 
 export interface ISnapshotItem extends Pick<
-  Item,
-  'dayKey' | 'title' | 'startMin' | 'endMin' | 'color' | 'done'
+  IOccurrence,
+  'dayKey' | 'title' | 'startMin' | 'endMin' | 'color' | 'done' | 'when' | 'source'
 > {
   startLabel: string;
   untilLabel: string;

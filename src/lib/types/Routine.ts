@@ -1,27 +1,45 @@
-import type { TWeekday } from '@/lib/types/calendar';
-import type { IItemFields } from '@/lib/types/Item';
+import type { TDayKey } from '@/lib/types/calendar';
+import type { IItemDetails, IItemTimes } from '@/lib/types/Item';
+import type { TRepeat } from '@/lib/types/repeats';
 
 /** The fields of a routine that a user edits. */
-export interface IRoutineFields extends Omit<IItemFields, 'endMin' | 'done'> {
-  /** Null for a reminder. */
-  durationMin: number | null;
-  weekdays: TWeekday[];
+export interface IRoutineFields extends IItemDetails {
+  times: IItemTimes;
+  repeat: TRepeat;
+  /** The last day that it can fall on. Null is no end. */
+  untilDayKey: TDayKey | null;
   active: boolean;
 }
 
-/** A routine as its newest revision describes it. All routines share `horizonDayKeyAtom`. */
+/** Whether deleting a routine also removes the upcoming instances that were edited alone. */
+export type TRoutineDeletion = 'removeDetached' | 'keepDetached';
+
+export interface IRoutineState extends IRoutineFields {
+  deletion: TRoutineDeletion | null;
+}
+
+/** A routine with all its revisions applied. All routines share `horizonDayKeyAtom`. */
 export interface Routine extends IRoutineFields {
   id: string;
-  /** Epoch milliseconds. */
-  updatedAt: number;
-  deleted: boolean;
 }
 
 export type TRoutineChange =
-  | { type: 'create'; fields: IRoutineFields }
+  | { type: 'create'; fields: IRoutineFields; routineId?: string }
   | {
       type: 'update';
       routineId: string;
       fields: Partial<IRoutineFields>;
       applyToUpcoming: boolean;
-    };
+    }
+  | { type: 'delete'; routineId: string; deletion: TRoutineDeletion };
+
+export interface IDaysOffFields {
+  /** Inclusive. */
+  range: { firstDayKey: TDayKey; lastDayKey: TDayKey };
+  /** The user's choices. Without one, a task is skipped and a reminder is kept. */
+  isKeptByRoutineId: Record<string, boolean>;
+}
+
+export interface IDaysOff extends IDaysOffFields {
+  id: string;
+}

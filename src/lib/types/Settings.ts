@@ -9,6 +9,8 @@ export interface Settings {
   firstWeekday: 'system' | TWeekday;
   dragEnabled: boolean;
   startEndAlerts: boolean;
+  /** The early alert of a new item, in minutes. 0 is none. */
+  defaultEarlyAlertMin: number;
   summaryEnabled: boolean;
   summaryMin: number;
   liveActivity: boolean;

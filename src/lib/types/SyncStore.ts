@@ -16,8 +16,8 @@ export interface IPullPage {
 }
 
 export interface IPushResult {
-  /** The cloud's copy of each accepted record: the one that was sent, or one that outranks it. */
-  cloudRecords: TRecord[];
+  /** The cloud's copy of each record, unvalidated. `mergeIntoCloudCopy` says what it becomes. */
+  cloudRecords: unknown[];
   /** Why the remaining records were not accepted. */
   errorCode: TSyncErrorCode | null;
 }

@@ -2,10 +2,14 @@ import type { ReactNode } from 'react';
 
 import type { EFieldKind } from '@/lib/enums/EFieldKind';
 import type { TDayKey, TWeekday } from '@/lib/types/calendar';
-import type { IItemFields } from '@/lib/types/Item';
+import type { IItemDetails, TItemKind } from '@/lib/types/Item';
+import type { IRoutineFields } from '@/lib/types/Routine';
 
 /** The values of the item editor and the routine editor. Each shows the fields that it needs. */
-export interface IPlanFormValues extends IItemFields {
+export interface IPlanFormValues extends IItemDetails {
+  kind: TItemKind;
+  done: boolean;
+  startMin: number;
   /** Kept for a reminder too, so that switching back to a task restores it. */
   endMin: number;
   /** The length that moving the start keeps. Null after the user sets an end before the start. */
@@ -31,4 +35,17 @@ export type TFieldSpec = { label: string; isHidden?: boolean } & (
 export interface IFieldGroup {
   fields: TFieldSpec[];
   footer?: ReactNode;
+}
+
+export interface IItemEditorParams {
+  dayKey: TDayKey;
+  /** Absent for a new item. */
+  itemId?: string;
+  slot?: { startMin: number; endMin: number };
+}
+
+export interface IRoutineEditorParams {
+  /** Absent for a new routine. */
+  routineId?: string;
+  draft?: Partial<IRoutineFields>;
 }

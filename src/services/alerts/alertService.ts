@@ -1,15 +1,12 @@
-import { alertingSaveCountAtom, alertStatusAtom } from '@/atoms/alerts';
-import { timeChangeCountAtom } from '@/atoms/clock';
-import { recordChangeCountAtom } from '@/atoms/database';
-import { showDayAtom } from '@/atoms/selectedDay';
+import { alertStatusAtom } from '@/atoms/alerts';
 import type { IRuntime } from '@/lib/types/IRuntime';
 import type { IAlertResponse } from '@/lib/types/Notifier';
 import type { TUnsubscribe } from '@/lib/types/TUnsubscribe';
 import { refillAlerts } from '@/services/alerts/refillAlerts';
-import { findItem } from '@/services/days';
+import { findItem, showDay } from '@/services/days';
 import { defineExclusiveTask } from '@/services/exclusiveTask';
+import { setItemDone } from '@/services/items/itemEdits';
 import { showNotice } from '@/services/notices';
-import { setItemDone } from '@/services/replanning/replanEdits';
 import { combineSubscriptions, subscribeAfterFrame } from '@/services/subscriptions';
 
 /** Shows the system prompt unless the user has already answered it. */
@@ -27,25 +24,17 @@ export const requestAlertPermission = defineExclusiveTask(async (runtime) => {
 
 function handleAlertResponse(runtime: IRuntime, { action, payload }: IAlertResponse): void {
   const { dayKey, itemId } = payload;
-  runtime.store.set(showDayAtom, dayKey);
+  showDay(runtime, dayKey);
 
-  const item = action === 'done' && itemId ? findItem(runtime, { dayKey, id: itemId }) : undefined;
+  const item = action === 'done' && itemId ? findItem(runtime, itemId) : undefined;
   if (item) setItemDone(runtime, item, true);
 }
 
 export function startAlertService(runtime: IRuntime): TUnsubscribe {
   void refillAlerts(runtime);
   return combineSubscriptions([
-    subscribeAfterFrame(
-      runtime,
-      [recordChangeCountAtom, timeChangeCountAtom],
-      () => void refillAlerts(runtime)
-    ),
-    subscribeAfterFrame(
-      runtime,
-      [alertingSaveCountAtom],
-      () => void requestAlertPermission(runtime)
-    ),
+    subscribeAfterFrame(runtime, ['dataChanged', 'timeChanged'], () => void refillAlerts(runtime)),
+    subscribeAfterFrame(runtime, ['alertingItemSaved'], () => void requestAlertPermission(runtime)),
     runtime.platform.notifier.subscribe((response) => handleAlertResponse(runtime, response))
   ]);
 }

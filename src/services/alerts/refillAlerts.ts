@@ -2,8 +2,8 @@ import { alertStatusAtom } from '@/atoms/alerts';
 import { localizerAtom } from '@/atoms/locale';
 import { settingsAtom } from '@/atoms/settings';
 import type { IRuntime } from '@/lib/types/IRuntime';
-import type { IAlert, Notifier } from '@/lib/types/Notifier';
-import { createDayItemsReader } from '@/services/days';
+import type { IAlert, Notifier, TAlertPermission } from '@/lib/types/Notifier';
+import { createDayReader } from '@/services/days';
 import { defineExclusiveTask } from '@/services/exclusiveTask';
 import { planAlerts, REFILL_ALERT_ID } from '@/utils/alerts/alertPlan';
 import { toCanonicalJson } from '@/utils/json';
@@ -28,7 +28,7 @@ function planRuntimeAlerts(runtime: IRuntime): IAlert[] {
     clock: readClock(runtime.platform.clock),
     settings: runtime.store.get(settingsAtom),
     localizer: runtime.store.get(localizerAtom),
-    readDayItems: createDayItemsReader(runtime)
+    readDay: createDayReader(runtime)
   });
 }
 
@@ -36,12 +36,13 @@ function planRuntimeAlerts(runtime: IRuntime): IAlert[] {
 export const refillAlerts = defineExclusiveTask(async (runtime) => {
   const { platform, store } = runtime;
   const { getText } = store.get(localizerAtom);
+  let permission: TAlertPermission | null = null;
   try {
     await platform.notifier.setLabels({
       channelName: getText('alerts.heading'),
       doneAction: getText('item.done')
     });
-    const permission = await platform.notifier.permission();
+    permission = await platform.notifier.permission();
     const alerts = permission === 'granted' ? planRuntimeAlerts(runtime) : [];
     await applyDifference(platform.notifier, alerts);
 
@@ -51,7 +52,8 @@ export const refillAlerts = defineExclusiveTask(async (runtime) => {
       scheduledUntilMs: lastAlert?.fireAt.getTime() ?? null,
       hasFailed: false
     });
-  } catch {
-    store.set(alertStatusAtom, { permission: 'granted', scheduledUntilMs: null, hasFailed: true });
+  } catch (error) {
+    platform.logger.logError('refillAlerts', error);
+    store.set(alertStatusAtom, { permission, scheduledUntilMs: null, hasFailed: true });
   }
 });

@@ -1,7 +1,8 @@
 import type { IRuntime } from '@/lib/types/IRuntime';
 import { processInSlices, type TProgressListener } from '@/services/backup/progress';
 import { listAllBucketKeys, listRecords, readBucket } from '@/storage/buckets';
-import { belongsInBackup, formatBackup } from '@/utils/backup/backupFormat';
+import { formatBackup } from '@/utils/backup/backupFormat';
+import { belongsInBackup } from '@/utils/records/recordTypes';
 import { readClock } from '@/utils/wallClock';
 
 /** Writes every plan and changed setting to one JSON file and opens the share sheet. */

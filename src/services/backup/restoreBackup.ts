@@ -1,109 +1,90 @@
-import { routineHistoriesAtom } from '@/atoms/routines';
+import { routineScheduleAtom } from '@/atoms/routines';
+import { EDatabaseKey } from '@/lib/enums/EDatabaseKey';
 import type { IPickedFile } from '@/lib/types/IFileExchange';
 import type { IRuntime } from '@/lib/types/IRuntime';
-import type { TRecord } from '@/lib/types/records';
+import type { TRecord, TRecordType } from '@/lib/types/records';
 import { processInSlices, type TProgressListener } from '@/services/backup/progress';
-import { commitEdit, isEditAccepted } from '@/services/edits/commitEdit';
-import { findStoredEntry } from '@/storage/buckets';
-import {
-  belongsInBackup,
-  MAX_BACKUP_BYTES,
-  parseBackup,
-  type TBackupError
-} from '@/utils/backup/backupFormat';
-import {
-  planReplacements,
-  reassignInstance,
-  shouldRestoreRecord
-} from '@/utils/backup/restoreRules';
+import { type IRestoreRefusal, readBackup } from '@/services/backup/readBackup';
+import { commitRecords, isEditAccepted } from '@/services/edits/commitEdit';
+import { findRecord, listRecords, mergeWithStored, readBucket } from '@/storage/buckets';
+import { countChangedRoutines, isVisibleChange } from '@/utils/backup/restoreCounts';
+import { restoreRecord, restoreRevisions } from '@/utils/backup/restoreRules';
 import { splitIntoChunks } from '@/utils/collections';
-import { isRecord } from '@/utils/records/recordSchema';
-import { buildRoutineHistories, listRoutines } from '@/utils/routines/histories';
+import { resolveItem } from '@/utils/items/resolveItem';
+import { areValuesEqual } from '@/utils/json';
+import { mergeDuplicates } from '@/utils/records/recordTypes';
+import { buildRoutineHistories } from '@/utils/routines/histories';
 import { readClock } from '@/utils/wallClock';
 
-const RECORDS_PER_WRITE = 200;
+const RECORDS_PER_WRITE = 50;
 
-export interface IRestorePlan {
+export interface IRestorePreview {
   records: TRecord[];
-  counts: { items: number; routines: number; notes: number; settings: number };
-}
-
-export interface IRestoreRefusal {
-  error: TBackupError;
-  /** The 1-based position of the first invalid record. */
-  position?: number;
-}
-
-function isRestorable({ database }: IRuntime, record: TRecord): boolean {
-  return shouldRestoreRecord(record, findStoredEntry(database, record)?.record);
-}
-
-function countRecords(records: TRecord[]): IRestorePlan['counts'] {
-  return {
-    items: records.filter((record) => record.type === 'item' && !record.deleted).length,
-    routines: listRoutines(
-      buildRoutineHistories(records.filter((record) => record.type === 'routine'))
-    ).length,
-    notes: records.filter((record) => record.type === 'note').length,
-    settings: records.filter((record) => record.type === 'setting').length
-  };
+  /** How many things of each type will look different afterwards. */
+  counts: Record<TRecordType, number>;
 }
 
 /** Validates `file` and works out what restoring it would change. It writes nothing. */
-export async function planRestore(
+export async function previewRestore(
   runtime: IRuntime,
   file: IPickedFile,
   onProgress?: TProgressListener
-): Promise<IRestorePlan | IRestoreRefusal> {
-  if (file.byteCount > MAX_BACKUP_BYTES) return { error: 'backup.tooLarge' };
-  const values = await file.readText().then(parseBackup, () => 'backup.unreadable' as const);
-  if (!Array.isArray(values)) return { error: values };
+): Promise<IRestorePreview | IRestoreRefusal> {
+  const backupRecords = await readBackup(runtime, file, (fraction) => onProgress?.(fraction / 2));
+  if (!Array.isArray(backupRecords)) return backupRecords;
 
-  const backupRecords: TRecord[] = [];
-  const isValid = await processInSlices(
-    values,
-    (fraction) => onProgress?.(fraction / 2),
-    (value) => {
-      if (!isRecord(value)) return false;
-      backupRecords.push(value);
-      return true;
+  const { database, platform, store } = runtime;
+  const clock = readClock(platform.clock);
+  const localRevisions = listRecords(readBucket(database, EDatabaseKey.ROUTINES));
+  const records = restoreRevisions(
+    backupRecords.filter(({ type }) => type === 'routine'),
+    localRevisions,
+    clock
+  );
+
+  const before = store.get(routineScheduleAtom);
+  const after = {
+    ...before,
+    histories: buildRoutineHistories([...mergeDuplicates([...localRevisions, ...records]).values()])
+  };
+  const routineCount = countChangedRoutines(before.histories, after.histories, clock.todayKey);
+  const counts = { item: 0, routine: routineCount, daysOff: 0, note: 0, setting: 0 };
+
+  function previewRecord(backupRecord: TRecord): void {
+    if (backupRecord.type === 'routine') return;
+    const localRecord = findRecord(database, backupRecord);
+
+    // A skipped day is restored only where it removes nothing that this device shows.
+    if (backupRecord.deleted) {
+      if (!localRecord && !resolveItem(backupRecord.id, undefined, before))
+        records.push(backupRecord);
+      return;
     }
-  );
-  if (!isValid) return { error: 'backup.invalidRecord', position: backupRecords.length + 1 };
+    const record = restoreRecord(backupRecord, localRecord, clock.nowMs);
+    if (localRecord && areValuesEqual(record, localRecord)) return;
+    records.push(record);
+    if (isVisibleChange({ before: localRecord, after: record }, { before, after }))
+      counts[record.type] += 1;
+  }
 
-  const replacements = planReplacements(
-    backupRecords.filter((record) => record.type === 'routine'),
-    runtime.store.get(routineHistoriesAtom),
-    readClock(runtime.platform.clock).todayKey
-  );
-  const candidates = [...replacements.values(), ...backupRecords.filter(belongsInBackup)];
-
-  const records: TRecord[] = [];
   await processInSlices(
-    candidates,
+    backupRecords,
     (fraction) => onProgress?.((1 + fraction) / 2),
-    (candidate) => {
-      const record =
-        candidate.type === 'item' ? reassignInstance(candidate, replacements) : candidate;
-      if (isRestorable(runtime, record)) records.push(record);
-    }
+    previewRecord
   );
-  return { records, counts: countRecords(records) };
+  return { records, counts };
 }
 
-/** Merges a plan as a series of ordinary edits. If it is interrupted, restoring again finishes it. */
-export async function applyRestore(
+/** Writes a preview's records. If it is interrupted, restoring again finishes it. */
+export function applyRestore(
   runtime: IRuntime,
-  plan: IRestorePlan,
+  preview: IRestorePreview,
   onProgress?: TProgressListener
 ): Promise<boolean> {
+  // A sync may have brought newer versions since the preview.
   return processInSlices(
-    splitIntoChunks(plan.records, RECORDS_PER_WRITE),
+    splitIntoChunks(preview.records, RECORDS_PER_WRITE),
     onProgress,
-    (records) => {
-      // A sync may have brought newer versions since the preview.
-      const restorableRecords = records.filter((record) => isRestorable(runtime, record));
-      return isEditAccepted(commitEdit(runtime, restorableRecords));
-    }
+    (records) => isEditAccepted(commitRecords(runtime, mergeWithStored(runtime.database, records)))
   );
 }

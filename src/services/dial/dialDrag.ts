@@ -1,13 +1,13 @@
 import { dragPreviewAtom } from '@/atoms/dial';
 import type { IRuntime } from '@/lib/types/IRuntime';
-import type { Item } from '@/lib/types/Item';
+import type { IOccurrence } from '@/lib/types/occurrences';
 import { applyItemChanges } from '@/services/items/itemEdits';
 import { advanceDrag, beginDrag, getDraggedTimes, type IDrag } from '@/utils/dial/dragging';
 import { getMinuteAt, type IPoint } from '@/utils/dial/polar';
 import type { IRingPlacement } from '@/utils/dial/ringPacking';
 
 export interface IDragController {
-  grabItem(placement: IRingPlacement<Item>, point: IPoint): void;
+  grabItem(placement: IRingPlacement<IOccurrence>, point: IPoint): void;
   movePointer(point: IPoint): void;
   /** Saves the new times if `shouldSave`. Nothing is written before this. */
   releaseItem(shouldSave: boolean): void;
@@ -41,7 +41,13 @@ export function createDragController(runtime: IRuntime): IDragController {
       if (preview && shouldSave)
         applyItemChanges(
           runtime,
-          [{ type: 'update', item: preview.item, fields: preview.times }],
+          [
+            {
+              type: 'update',
+              item: preview.item,
+              fields: { when: { dayKey: preview.item.dayKey, ...preview.times } }
+            }
+          ],
           'notice.moved'
         );
     }

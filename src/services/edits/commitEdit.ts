@@ -1,81 +1,99 @@
-import { entitlementCheckAtom, paywallRequestCountAtom } from '@/atoms/access';
-import { alertingSaveCountAtom } from '@/atoms/alerts';
-import { clockAtom } from '@/atoms/clock';
-import { type INotice, noticeAtom } from '@/atoms/notice';
-import { routineHistoriesAtom } from '@/atoms/routines';
-import { settingsAtom } from '@/atoms/settings';
+import { noticeAtom } from '@/atoms/notice';
 import { EEditResult } from '@/lib/enums/EEditResult';
+import { AppError } from '@/lib/errors/AppError';
 import type { IRuntime } from '@/lib/types/IRuntime';
-import type { TDraft, TRecord } from '@/lib/types/records';
+import type { IRecordChange, TRecord, TRecordEdit } from '@/lib/types/records';
+import { trackRevisionDates } from '@/services/clockCorrection';
 import { notifyLocalChange } from '@/services/edits/changeEvents';
-import { findStoredEntry } from '@/storage/buckets';
-import { upsertEntries } from '@/storage/recordWrites';
-import { resolveEntitlement } from '@/utils/purchases/access';
-import { isRecord } from '@/utils/records/recordSchema';
+import { showNotice } from '@/services/notices';
+import { hasEditAccess, requestPaywall } from '@/services/purchases/editAccess';
+import { findRecord } from '@/storage/buckets';
+import { storeUnsentRecords } from '@/storage/recordWrites';
+import { isWithinEditLimits } from '@/utils/records/editLimits';
+import { isRecord } from '@/utils/records/parseRecord';
+import { getRecordKey, isLiveRecord } from '@/utils/records/recordTypes';
+import { applyRecordEdit } from '@/utils/records/stampedFields';
+import { buildReverseEdit } from '@/utils/records/undo';
 
-/** Tells whether plans can be edited at this instant. If not, it requests the paywall. */
-export function checkEditAccess({ platform, store }: IRuntime): boolean {
-  const { firstLaunchAt } = store.get(settingsAtom);
-  const { status } = resolveEntitlement(
-    platform.clock.getNowMs(),
-    firstLaunchAt,
-    store.get(entitlementCheckAtom)
-  );
-  if (status !== 'expired') return true;
-
-  // Access can end between two ticks of the clock.
-  store.set(clockAtom);
-  store.set(paywallRequestCountAtom, (count) => count + 1);
-  return false;
-}
-
-// A stamp exceeds that of the version it replaces, even when this device's clock is behind.
-function stampDrafts({ database, platform, store }: IRuntime, drafts: TDraft[]): TRecord[] {
+function applyEdits({ database, platform }: IRuntime, edits: TRecordEdit[]): IRecordChange[] {
   const nowMs = platform.clock.getNowMs();
-  return drafts.map((draft, draftIndex) => {
-    if (draft.type !== 'routine') {
-      const previousStamp = findStoredEntry(database, draft)?.record.updatedAt ?? 0;
-      return { ...draft, updatedAt: Math.max(nowMs, previousStamp + 1) };
-    }
-
-    // Revisions are immutable, so a restored one keeps its stamp. New ones keep their order.
-    const previousStamp =
-      store.get(routineHistoriesAtom).get(draft.routineId)?.revisions[0]?.updatedAt ?? 0;
-    return {
-      ...draft,
-      updatedAt: draft.updatedAt ?? Math.max(nowMs, previousStamp + 1) + draftIndex
-    };
-  });
+  const changesByKey = new Map<string, IRecordChange>();
+  for (const edit of edits) {
+    const before = findRecord(database, edit);
+    const current = changesByKey.get(getRecordKey(edit))?.after ?? before;
+    changesByKey.set(getRecordKey(edit), { before, after: applyRecordEdit(current, edit, nowMs) });
+  }
+  return [...changesByKey.values()];
 }
 
-/** The path of every user edit: check access, stamp, validate, write atomically, then notify. */
-export function commitEdit(runtime: IRuntime, drafts: TDraft[], notice?: INotice): EEditResult {
-  const { database, store } = runtime;
-  if (drafts.length === 0) return EEditResult.UNCHANGED;
-
-  const changesPlans = drafts.some((draft) => draft.type !== 'setting');
-  if (changesPlans && !checkEditAccess(runtime)) return EEditResult.READ_ONLY;
-
-  const records = stampDrafts(runtime, drafts);
-  if (!records.every(isRecord)) return EEditResult.INVALID;
-
-  upsertEntries(
-    database,
-    records.map((record) => ({ record, syncedAt: null }))
+function hasAlerts(record: TRecord): boolean {
+  if (isLiveRecord(record, 'routine')) return record.fields.changes.alerts === true;
+  return (
+    isLiveRecord(record, 'item') &&
+    record.fields.alerts === true &&
+    record.fields.when?.startMin !== null
   );
-  notifyLocalChange(runtime);
-  if (notice) store.set(noticeAtom, notice);
-  if (records.some((record) => 'alerts' in record && record.alerts && !record.deleted)) {
-    store.set(alertingSaveCountAtom, (count) => count + 1);
+}
+
+function rejectEdit({ platform }: IRuntime, reason: string): EEditResult {
+  platform.logger.logError('commitEdit', new AppError(reason));
+  return EEditResult.INVALID;
+}
+
+/** Checks access, validates `records`, writes them atomically and notifies the services. */
+export function commitRecords(runtime: IRuntime, records: TRecord[]): EEditResult {
+  const { database, events } = runtime;
+  if (records.length === 0) return EEditResult.UNCHANGED;
+  if (database.isFormatNewer) {
+    showNotice(runtime, 'notice.updateToEdit');
+    return EEditResult.READ_ONLY;
   }
+  if (records.some(({ type }) => type !== 'setting') && !hasEditAccess(runtime)) {
+    requestPaywall(runtime);
+    return EEditResult.READ_ONLY;
+  }
+  if (!records.every(isRecord)) return rejectEdit(runtime, 'A record does not match its schema');
+
+  database.runUserTransaction(() => storeUnsentRecords(database, records));
+  notifyLocalChange(runtime);
+  if (records.some(hasAlerts)) events.alertingItemSaved.emit();
   return database.hasFailedWrites() ? EEditResult.QUEUED : EEditResult.SAVED;
+}
+
+/** The path of every user edit: one write and, if there is a `noticeText`, one toast with Undo. */
+export function commitEdit(
+  runtime: IRuntime,
+  edits: TRecordEdit[],
+  noticeText?: string
+): EEditResult {
+  if (!edits.every(isWithinEditLimits)) return rejectEdit(runtime, 'A field exceeds its limit');
+
+  const changes = applyEdits(runtime, edits);
+  const result = commitRecords(
+    runtime,
+    changes.map(({ after }) => after)
+  );
+  if (result !== EEditResult.SAVED && result !== EEditResult.QUEUED) return result;
+
+  trackRevisionDates(
+    runtime,
+    edits.filter(({ type }) => type === 'routine').map(({ id }) => id)
+  );
+  if (noticeText) runtime.store.set(noticeAtom, { text: noticeText, changes });
+  return result;
 }
 
 /** Reverses the edit that the current notice reports. The reversal is a new edit, so it syncs. */
 export function undoLastEdit(runtime: IRuntime): EEditResult {
-  const undoDrafts = runtime.store.get(noticeAtom)?.undoDrafts ?? [];
+  const edits = (runtime.store.get(noticeAtom)?.changes ?? []).flatMap(
+    (change) =>
+      buildReverseEdit(change, findRecord(runtime.database, change.after) ?? change.after) ?? []
+  );
   runtime.store.set(noticeAtom, null);
-  return commitEdit(runtime, undoDrafts);
+  return commitRecords(
+    runtime,
+    applyEdits(runtime, edits).map(({ after }) => after)
+  );
 }
 
 /** Tells whether an editor can close after `result` without losing the user's input. */

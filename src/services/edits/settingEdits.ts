@@ -11,6 +11,6 @@ export function updateSettings(runtime: IRuntime, fields: TSettingsUpdate): EEdi
   const changedFields = pickChangedFields(runtime.store.get(settingsAtom), fields);
   return commitEdit(
     runtime,
-    Object.entries(changedFields).map(([id, value]) => ({ type: 'setting', id, value }))
+    Object.entries(changedFields).map(([id, value]) => ({ type: 'setting', id, fields: { value } }))
   );
 }

@@ -3,57 +3,43 @@ import uuid from 'react-native-uuid';
 import { localizerAtom } from '@/atoms/locale';
 import type { TTextKey } from '@/i18n/translator';
 import type { EEditResult } from '@/lib/enums/EEditResult';
-import type { TDayKey } from '@/lib/types/calendar';
 import type { IRuntime } from '@/lib/types/IRuntime';
-import type { IItemFields, TItemChange } from '@/lib/types/Item';
-import type { IItemRecord, TDraft } from '@/lib/types/records';
+import type { IItemContent, Item, TItemChange } from '@/lib/types/Item';
+import type { TRecordEdit } from '@/lib/types/records';
 import { findItem } from '@/services/days';
 import { commitEdit } from '@/services/edits/commitEdit';
-import { pickChangedFields } from '@/utils/json';
-import { buildOneOffItem, buildTombstone } from '@/utils/records/itemDrafts';
+import { pickFields } from '@/utils/collections';
+import { buildRevivalEdit, buildUpdateEdit } from '@/utils/items/itemChanges';
+import { ITEM_FIELD_NAMES, pickItemContent } from '@/utils/items/itemFields';
+import { buildItemId } from '@/utils/items/itemIds';
+import { isTimed } from '@/utils/items/itemTimes';
+import { readClock } from '@/utils/wallClock';
 
-interface IReversibleWrite {
-  draft: TDraft;
-  undoDraft: TDraft;
+function buildCreateEdit(
+  fields: IItemContent,
+  id = buildItemId(fields.when.dayKey, uuid.v4())
+): TRecordEdit {
+  return { type: 'item', id, fields };
 }
 
-function planCreate(id: string, dayKey: TDayKey, fields: IItemFields): IReversibleWrite[] {
-  const draft = buildOneOffItem(id, dayKey, fields);
-  return [{ draft, undoDraft: buildTombstone(draft) }];
+function buildItemEdit(runtime: IRuntime, change: TItemChange): TRecordEdit | undefined {
+  if (change.type === 'create') return buildCreateEdit(pickItemContent(change.fields), change.id);
+  if (change.type === 'delete')
+    return findItem(runtime, change.itemId) && { type: 'item', id: change.itemId, fields: null };
+
+  const { item, fields } = change;
+  const currentItem = findItem(runtime, item.id);
+  if (currentItem) return buildUpdateEdit(currentItem, fields);
+
+  // Another device removed the item while it was open here. The edit is newer, so it is kept.
+  if (Object.keys(fields).length === 0) return undefined;
+  if (item.routineId === null) return buildRevivalEdit(item, fields);
+  return buildCreateEdit({ ...pickFields(item, ITEM_FIELD_NAMES), ...fields });
 }
 
-function planUpdate(item: IItemRecord, fields: Partial<IItemFields>): IReversibleWrite[] {
-  if (Object.keys(pickChangedFields<IItemFields>(item, fields)).length === 0) return [];
-  return [{ draft: { ...item, ...fields, detached: item.routineId !== null }, undoDraft: item }];
-}
-
-function planDelete(item: IItemRecord): IReversibleWrite[] {
-  return [{ draft: buildTombstone(item), undoDraft: item }];
-}
-
-// The id is derived from the source, so two devices that make the same move create one item.
-function getMovedItemId(runtime: IRuntime, item: IItemRecord, targetDayKey: TDayKey): string {
-  const id = item.routineId === null ? item.id : `${item.id}_moved`;
-  return findItem(runtime, { dayKey: targetDayKey, id }) ? uuid.v4() : id;
-}
-
-function planChange(runtime: IRuntime, change: TItemChange): IReversibleWrite[] {
-  if (change.type === 'create') return planCreate(uuid.v4(), change.dayKey, change.fields);
-
-  const item = findItem(runtime, change.item);
-  if (change.type === 'delete') return item ? planDelete(item) : [];
-
-  const { fields, targetDayKey = change.item.dayKey } = change;
-  const isMoved = targetDayKey !== change.item.dayKey;
-  if (!item) {
-    // Another device deleted the item while it was open here. An edit is newer, so it is kept.
-    const isEdited = isMoved || Object.keys(fields).length > 0;
-    return isEdited ? planCreate(uuid.v4(), targetDayKey, { ...change.item, ...fields }) : [];
-  }
-  if (!isMoved) return planUpdate(item, fields);
-
-  const movedItemId = getMovedItemId(runtime, item, targetDayKey);
-  return [...planCreate(movedItemId, targetDayKey, { ...item, ...fields }), ...planDelete(item)];
+/** Converts `changes` to edits of the current records, for a commit together with others. */
+export function buildItemEdits(runtime: IRuntime, changes: TItemChange[]): TRecordEdit[] {
+  return changes.flatMap((change) => buildItemEdit(runtime, change) ?? []);
 }
 
 /** Applies `changes` to the current records as one write, with one Undo. */
@@ -61,15 +47,22 @@ export function applyItemChanges(
   runtime: IRuntime,
   changes: TItemChange[],
   noticeKey: TTextKey = 'notice.saved',
-  noticeParameters?: Record<string, string>
+  noticeParameters?: Record<string, string | number>
 ): EEditResult {
-  const writes = changes.flatMap((change) => planChange(runtime, change));
-  return commitEdit(
+  const noticeText = runtime.store.get(localizerAtom).getText(noticeKey, noticeParameters);
+  return commitEdit(runtime, buildItemEdits(runtime, changes), noticeText);
+}
+
+/** An untimed item stays listed on the day that it was ticked. */
+export function buildDoneChange({ platform }: IRuntime, item: Item, done: boolean): TItemChange {
+  const doneDayKey = done && !isTimed(item.when) ? readClock(platform.clock).todayKey : null;
+  return { type: 'update', item, fields: { done, doneDayKey } };
+}
+
+export function setItemDone(runtime: IRuntime, item: Item, done: boolean): EEditResult {
+  return applyItemChanges(
     runtime,
-    writes.map((write) => write.draft),
-    {
-      text: runtime.store.get(localizerAtom).getText(noticeKey, noticeParameters),
-      undoDrafts: writes.map((write) => write.undoDraft)
-    }
+    [buildDoneChange(runtime, item, done)],
+    done ? 'notice.markedDone' : 'notice.saved'
   );
 }

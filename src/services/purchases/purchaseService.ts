@@ -1,10 +1,10 @@
-import { isReadOnlyAtom, paywallRequestCountAtom } from '@/atoms/access';
-import { timeChangeCountAtom } from '@/atoms/clock';
+import { isReadOnlyAtom } from '@/atoms/access';
 import type { TProduct } from '@/lib/constants/access';
 import type { IProductOffer, TPurchaseOutcome } from '@/lib/types/Billing';
 import type { IOwnership } from '@/lib/types/Entitlement';
 import type { IRuntime } from '@/lib/types/IRuntime';
 import type { TUnsubscribe } from '@/lib/types/TUnsubscribe';
+import { createErrorHandler } from '@/services/errorReports';
 import { defineExclusiveTask } from '@/services/exclusiveTask';
 import { combineSubscriptions } from '@/services/subscriptions';
 import { storedEntitlementCheck } from '@/storage/storedValues';
@@ -26,7 +26,7 @@ export const recheckEntitlement = defineExclusiveTask(async (runtime) => {
   const ownership = await applyTimeout(
     runtime.platform.billing.entitlement(),
     STORE_QUERY_TIMEOUT_MS
-  ).catch(() => null);
+  ).catch(createErrorHandler(runtime, 'recheckEntitlement'));
 
   // A purchase or a restore that finished during the call is newer than this answer.
   const isSuperseded = !areValuesEqual(
@@ -44,17 +44,21 @@ export async function purchaseProduct(
   runtime: IRuntime,
   product: TProduct
 ): Promise<TBillingOutcome> {
-  const outcome = await runtime.platform.billing.purchase(product).catch(() => 'failed' as const);
+  const outcome = await runtime.platform.billing
+    .purchase(product)
+    .catch(createErrorHandler(runtime, 'purchaseProduct'));
   if (outcome === 'purchased') {
     // Access starts now, even if the connection drops before the recheck.
     storeOwnership(runtime, { product, expiresAt: null });
     void recheckEntitlement(runtime);
   }
-  return outcome;
+  return outcome ?? 'failed';
 }
 
 export async function restorePurchases(runtime: IRuntime): Promise<TBillingOutcome> {
-  const ownership = await runtime.platform.billing.restore().catch(() => null);
+  const ownership = await runtime.platform.billing
+    .restore()
+    .catch(createErrorHandler(runtime, 'restorePurchases'));
   if (!ownership) return 'unreachable';
   storeOwnership(runtime, ownership);
   return ownership.product ? 'restored' : 'nothingToRestore';
@@ -62,11 +66,11 @@ export async function restorePurchases(runtime: IRuntime): Promise<TBillingOutco
 
 /** Rechecks on launch, on resume, each day and on the store's updates. */
 export function startEntitlementService(runtime: IRuntime): TUnsubscribe {
-  const { platform, store } = runtime;
+  const { platform, store, events } = runtime;
   const startRecheck = (): void => void recheckEntitlement(runtime);
 
   function requestPaywallIfReadOnly(): void {
-    if (store.get(isReadOnlyAtom)) store.set(paywallRequestCountAtom, (count) => count + 1);
+    if (store.get(isReadOnlyAtom)) events.paywallRequested.emit();
   }
 
   // A subscriber whose cached answer is stale sees no paywall unless the recheck also fails.
@@ -77,6 +81,6 @@ export function startEntitlementService(runtime: IRuntime): TUnsubscribe {
 
   return combineSubscriptions([
     platform.billing.subscribe(startRecheck),
-    store.sub(timeChangeCountAtom, startRecheck)
+    events.timeChanged.subscribe(startRecheck)
   ]);
 }

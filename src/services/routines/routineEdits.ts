@@ -2,134 +2,76 @@ import uuid from 'react-native-uuid';
 
 import { localizerAtom } from '@/atoms/locale';
 import { routineHistoriesAtom } from '@/atoms/routines';
+import type { TTextKey } from '@/i18n/translator';
 import { ROUTINE_HORIZON_DAYS } from '@/lib/constants/limits';
-import { EEditResult } from '@/lib/enums/EEditResult';
-import type { TDayKey } from '@/lib/types/calendar';
+import type { EEditResult } from '@/lib/enums/EEditResult';
 import type { IRuntime } from '@/lib/types/IRuntime';
-import type { IRoutineRevision, TDraft } from '@/lib/types/records';
-import type { IRoutineFields, TRoutineChange } from '@/lib/types/Routine';
-import { findItem } from '@/services/days';
+import type { IRevisionFields, TRecordEdit } from '@/lib/types/records';
+import type { IRoutineFields, TRoutineChange, TRoutineDeletion } from '@/lib/types/Routine';
 import { commitEdit } from '@/services/edits/commitEdit';
-import { addDays, getLaterDayKey } from '@/utils/dayKeys';
-import { getItemState } from '@/utils/items/itemTimes';
+import { addDays } from '@/utils/dayKeys';
 import { pickChangedFields } from '@/utils/json';
-import { findNewestRevision } from '@/utils/routines/histories';
-import { getInstanceId } from '@/utils/routines/instances';
+import { getFinalState } from '@/utils/routines/histories';
+import { buildRevisionFields, getFirstUpcomingDayKey } from '@/utils/routines/revisions';
 import { readClock } from '@/utils/wallClock';
 
-type TRevisionDraft = TDraft<IRoutineRevision>;
+function buildRevision(
+  { platform, store }: IRuntime,
+  change: TRoutineChange
+): IRevisionFields | undefined {
+  const clock = readClock(platform.clock);
+  const { routineId = uuid.v4() } = change;
+  const history = store.get(routineHistoriesAtom).get(routineId);
 
-interface IReversibleWrite {
-  draft: TRevisionDraft;
-  undoDrafts: TRevisionDraft[];
-}
+  // Every edit also clears `deletion`, so that it wins over an older one from another device.
+  if (change.type === 'create') {
+    const changes = { ...change.fields, deletion: null };
+    return buildRevisionFields({ routineId, history, changes, fromDayKey: clock.todayKey }, clock);
+  }
+  if (!history) return undefined;
 
-export function buildRevision(
-  routineId: string,
-  fields: IRoutineFields,
-  fromDayKey: TDayKey
-): TRevisionDraft {
-  return {
-    ...fields,
-    type: 'routine',
-    id: uuid.v4(),
-    routineId,
-    fromDayKey,
-    deleted: false,
-    updatedAt: undefined
-  };
-}
+  if (change.type === 'delete') {
+    const changes = { deletion: change.deletion };
+    const fromDayKey = getFirstUpcomingDayKey(history, changes, clock);
+    return buildRevisionFields({ routineId, history, changes, fromDayKey }, clock);
+  }
 
-// An instance that has started is history, so a change then takes effect tomorrow.
-function getFirstUpcomingDayKey(runtime: IRuntime, routineId: string): TDayKey {
-  const clock = readClock(runtime.platform.clock);
-  const instance = findItem(runtime, {
-    dayKey: clock.todayKey,
-    id: getInstanceId(routineId, clock.todayKey)
-  });
-  const hasStarted = instance !== undefined && getItemState(instance, clock) !== 'upcoming';
-  return addDays(clock.todayKey, hasStarted ? 1 : 0);
-}
-
-// Copies, oldest first, each of `revisions` that can decide a day from `fromDayKey` on.
-function reissueRevisions(revisions: IRoutineRevision[], fromDayKey: TDayKey): TRevisionDraft[] {
-  const indexInEffect = revisions.findIndex((revision) => revision.fromDayKey <= fromDayKey);
-  return revisions
-    .slice(0, indexInEffect === -1 ? undefined : indexInEffect + 1)
-    .reverse()
-    .map((revision) =>
-      buildRevision(revision.routineId, revision, getLaterDayKey(revision.fromDayKey, fromDayKey))
-    );
-}
-
-function planCreate(fields: IRoutineFields, fromDayKey: TDayKey): IReversibleWrite[] {
-  const draft = buildRevision(uuid.v4(), fields, fromDayKey);
-  return [{ draft, undoDrafts: [{ ...draft, id: uuid.v4(), deleted: true }] }];
-}
-
-function planUpdate(
-  runtime: IRuntime,
-  change: Extract<TRoutineChange, { type: 'update' }>,
-  todayKey: TDayKey
-): IReversibleWrite[] {
-  const history = runtime.store.get(routineHistoriesAtom).get(change.routineId);
-  const newestRevision = history?.revisions[0];
-  if (!newestRevision) return [];
-  const changedFields = pickChangedFields<IRoutineFields>(newestRevision, change.fields);
-  if (Object.keys(changedFields).length === 0) return [];
-  const fields = { ...newestRevision, ...changedFields };
-
-  // A deletion from another device is final, so an edit saved after it becomes a new routine.
-  if (history.deletedFromDayKey)
-    return planCreate(fields, getLaterDayKey(todayKey, history.deletedFromDayKey));
-
+  const changedFields = pickChangedFields<IRoutineFields>(getFinalState(history), change.fields);
+  if (Object.keys(changedFields).length === 0) return undefined;
+  const changes = { ...changedFields, deletion: null };
   const fromDayKey =
-    change.applyToUpcoming || 'active' in changedFields
-      ? getFirstUpcomingDayKey(runtime, change.routineId)
-      : addDays(todayKey, ROUTINE_HORIZON_DAYS + 1);
-  return [
-    {
-      draft: buildRevision(change.routineId, fields, fromDayKey),
-      undoDrafts: reissueRevisions(history.revisions, fromDayKey)
-    }
-  ];
+    change.applyToUpcoming || 'active' in changes
+      ? getFirstUpcomingDayKey(history, changes, clock)
+      : addDays(clock.todayKey, ROUTINE_HORIZON_DAYS + 1);
+  return buildRevisionFields({ routineId, history, changes, fromDayKey }, clock);
 }
 
-/** Adds one revision for each of `changes`, as one write with one Undo. */
-export function applyRoutineChanges(runtime: IRuntime, changes: TRoutineChange[]): EEditResult {
-  const { todayKey } = readClock(runtime.platform.clock);
-  const updates = changes
-    .filter((change) => change.type === 'update')
-    .flatMap((change) => planUpdate(runtime, change, todayKey));
+/** Converts `changes` to new revisions, for a commit together with other edits. */
+export function buildRoutineEdits(runtime: IRuntime, changes: TRoutineChange[]): TRecordEdit[] {
+  return changes
+    .flatMap((change) => buildRevision(runtime, change) ?? [])
+    .map((fields) => ({ type: 'routine', id: uuid.v4(), fields }));
+}
 
-  // The second half of a routine that is being split starts the morning after its first half changes.
-  const firstDayKey = updates.length > 0 ? addDays(updates[0].draft.fromDayKey, 1) : todayKey;
-  const creations = changes
-    .filter((change) => change.type === 'create')
-    .flatMap((change) => planCreate(change.fields, firstDayKey));
+/** Applies `changes` as one write with one Undo. */
+export function applyRoutineChanges(
+  runtime: IRuntime,
+  changes: TRoutineChange[],
+  noticeKey: TTextKey = 'notice.routineSaved'
+): EEditResult {
+  const noticeText = runtime.store.get(localizerAtom).getText(noticeKey);
+  return commitEdit(runtime, buildRoutineEdits(runtime, changes), noticeText);
+}
 
-  const writes = [...updates, ...creations];
-  return commitEdit(
+/** Removes the routine's upcoming instances. Past and ticked ones stay. */
+export function deleteRoutine(
+  runtime: IRuntime,
+  routineId: string,
+  deletion: TRoutineDeletion = 'removeDetached'
+): EEditResult {
+  return applyRoutineChanges(
     runtime,
-    writes.map((write) => write.draft),
-    {
-      text: runtime.store.get(localizerAtom).getText('notice.routineSaved'),
-      undoDrafts: writes.flatMap((write) => write.undoDrafts)
-    }
+    [{ type: 'delete', routineId, deletion }],
+    'notice.routineDeleted'
   );
-}
-
-/** Removes the routine's upcoming instances and keeps its past ones. There is no Undo. */
-export function deleteRoutine(runtime: IRuntime, routineId: string): EEditResult {
-  const newestRevision = findNewestRevision(runtime.store.get(routineHistoriesAtom).get(routineId));
-  if (!newestRevision) return EEditResult.UNCHANGED;
-
-  const revision = buildRevision(
-    routineId,
-    newestRevision,
-    getFirstUpcomingDayKey(runtime, routineId)
-  );
-  return commitEdit(runtime, [{ ...revision, deleted: true }], {
-    text: runtime.store.get(localizerAtom).getText('notice.routineDeleted')
-  });
 }

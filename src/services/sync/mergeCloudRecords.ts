@@ -1,49 +1,84 @@
+import type { IDatabase } from '@/lib/types/IDatabase';
 import type { IRuntime } from '@/lib/types/IRuntime';
-import type { IStoredEntry } from '@/lib/types/records';
-import { findStoredEntry } from '@/storage/buckets';
+import type { IStoredEntry, TRecord } from '@/lib/types/records';
+import { joinStoredRoutines, queueDaysToJoin } from '@/services/migration/joinHalves';
+import { findRecord, findStoredEntry } from '@/storage/buckets';
 import { upsertEntries } from '@/storage/recordWrites';
-import { storedRejectedRecords } from '@/storage/storedValues';
-import { toCanonicalJson } from '@/utils/json';
-import { compareVersions, resolveConflicts } from '@/utils/records/conflicts';
-import { isRecord } from '@/utils/records/recordSchema';
+import { storedNewerRecords, storedRejectedRecords } from '@/storage/storedValues';
+import { getHomeDayKey } from '@/utils/items/itemIds';
+import { areValuesEqual, toCanonicalJson } from '@/utils/json';
+import { isNewerRecord, parseRecord } from '@/utils/records/parseRecord';
+import { getRecordKey, mergeDuplicates, mergeRecords } from '@/utils/records/recordTypes';
 
 // The cloud keeps its own copy of a rejected record, so the local list can be bounded.
 const MAX_REJECTED_RECORDS = 100;
 
-function storeRejectedRecords({ database }: IRuntime, values: unknown[]): void {
-  const texts = new Set([
-    ...(storedRejectedRecords.read(database) ?? []),
-    ...values.map(toCanonicalJson)
-  ]);
-  storedRejectedRecords.write(database, [...texts].slice(-MAX_REJECTED_RECORDS));
+function storeUnreadableValues(database: IDatabase, values: unknown[]): void {
+  const newerEntries = values.filter(isNewerRecord).map((value) => [getRecordKey(value), value]);
+  if (newerEntries.length > 0)
+    storedNewerRecords.write(database, {
+      ...storedNewerRecords.read(database),
+      ...Object.fromEntries(newerEntries)
+    });
+
+  const rejectedTexts = values.filter((value) => !isNewerRecord(value)).map(toCanonicalJson);
+  if (rejectedTexts.length > 0) {
+    const texts = new Set([...(storedRejectedRecords.read(database) ?? []), ...rejectedTexts]);
+    storedRejectedRecords.write(database, [...texts].slice(-MAX_REJECTED_RECORDS));
+  }
+}
+
+// A version 1 record that nothing has superseded may be half of a night.
+function queueHalvesToJoin(database: IDatabase, upgradedRecords: TRecord[]): void {
+  const records = upgradedRecords.filter(
+    (record) => findRecord(database, record)?.updatedAt === record.updatedAt
+  );
+  queueDaysToJoin(
+    database,
+    records.filter(({ type }) => type === 'item').map(({ id }) => getHomeDayKey(id))
+  );
+  if (records.some(({ type }) => type === 'routine')) joinStoredRoutines(database);
+}
+
+/** Returns the entry to store once the cloud is known to hold `cloudRecord`, if it changes. */
+function mergeEntry(
+  localEntry: IStoredEntry | undefined,
+  cloudRecord: TRecord,
+  nowMs: number
+): IStoredEntry | undefined {
+  const record = mergeRecords(localEntry?.record, cloudRecord);
+  const syncedAt = areValuesEqual(record, cloudRecord) ? nowMs : null;
+  if (!localEntry || !areValuesEqual(record, localEntry.record)) return { record, syncedAt };
+  return localEntry.syncedAt === null && syncedAt !== null
+    ? { ...localEntry, syncedAt }
+    : undefined;
 }
 
 /**
- * Merges a pulled page or a push reply, and tells whether any record changed. A local record is
- * marked as sent only if the cloud has that exact version, so an edit made during a push uploads.
+ * Merges a pulled page or a push reply, and tells whether any record changed. A record counts as
+ * sent only if the cloud has exactly the merged version, so a result that equals neither side uploads.
  */
-export function mergeCloudRecords(runtime: IRuntime, values: unknown[]): boolean {
-  const syncedAt = runtime.platform.clock.getNowMs();
-  const records = values.filter(isRecord);
-  const entries: IStoredEntry[] = [];
-  let hasChanges = false;
-
-  for (const record of resolveConflicts(records).values()) {
-    const localEntry = findStoredEntry(runtime.database, record);
-    const order = localEntry ? compareVersions(record, localEntry.record) : 1;
-    if (order > 0) {
-      entries.push({ record, syncedAt });
-      hasChanges = true;
-    } else if (order === 0 && localEntry?.syncedAt === null) {
-      entries.push({ ...localEntry, syncedAt });
-    }
+export function mergeCloudRecords({ database, platform }: IRuntime, values: unknown[]): boolean {
+  const records: TRecord[] = [];
+  const upgradedRecords: TRecord[] = [];
+  const unreadableValues: unknown[] = [];
+  for (const value of values) {
+    const record = parseRecord(value);
+    if (record) records.push(record);
+    else unreadableValues.push(value);
+    if (record && record !== value) upgradedRecords.push(record);
   }
 
-  upsertEntries(runtime.database, entries);
-  if (records.length < values.length)
-    storeRejectedRecords(
-      runtime,
-      values.filter((value) => !isRecord(value))
-    );
+  const nowMs = platform.clock.getNowMs();
+  const entries = [...mergeDuplicates(records).values()].flatMap(
+    (record) => mergeEntry(findStoredEntry(database, record), record, nowMs) ?? []
+  );
+  const hasChanges = entries.some(({ record }) => record !== findRecord(database, record));
+
+  database.runTransaction(() => {
+    upsertEntries(database, entries);
+    storeUnreadableValues(database, unreadableValues);
+    queueHalvesToJoin(database, upgradedRecords);
+  });
   return hasChanges;
 }

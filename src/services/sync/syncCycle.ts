@@ -43,7 +43,7 @@ async function exchangeRecords(runtime: IRuntime): Promise<TSyncPhase> {
 /** Pulls, merges and pushes. It never rejects: `syncPhaseAtom` reports the outcome. */
 export const runSyncCycle = defineExclusiveTask(async (runtime) => {
   const { database, store } = runtime;
-  if (database.hasFailedWrites()) return;
+  if (database.hasFailedWrites() || database.isFormatNewer) return;
 
   store.set(syncPhaseAtom, 'syncing');
   store.set(pulledCountAtom, 0);

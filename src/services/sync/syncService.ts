@@ -1,7 +1,6 @@
 import debounce from 'lodash.debounce';
 
 import { isAppActiveAtom } from '@/atoms/clock';
-import { syncRequestCountAtom } from '@/atoms/database';
 import { syncPhaseAtom, syncStateAtom } from '@/atoms/sync';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@/lib/constants/time';
 import type { IRuntime } from '@/lib/types/IRuntime';
@@ -52,7 +51,7 @@ export function startSyncService(runtime: IRuntime): TUnsubscribe {
   startCycle();
   return combineSubscriptions([
     platform.syncStore.subscribe(startCycle),
-    store.sub(syncRequestCountAtom, startCycleAfterEdit),
+    runtime.events.syncRequested.subscribe(startCycleAfterEdit),
     store.sub(syncPhaseAtom, handlePhaseChange),
     store.sub(isAppActiveAtom, handleActivityChange),
     startCycleAfterEdit.cancel,

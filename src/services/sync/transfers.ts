@@ -2,7 +2,7 @@ import { pulledCountAtom } from '@/atoms/sync';
 import { SyncError } from '@/lib/errors/SyncError';
 import type { IRuntime } from '@/lib/types/IRuntime';
 import type { TRecord } from '@/lib/types/records';
-import { notifyRecordChange } from '@/services/edits/changeEvents';
+import { joinQueuedDays } from '@/services/migration/joinHalves';
 import { mergeCloudRecords } from '@/services/sync/mergeCloudRecords';
 import { listPartitionBucketKeys, listRecords, readBucket } from '@/storage/buckets';
 import { listPartitionKeys } from '@/storage/partitionIndex';
@@ -33,11 +33,12 @@ export async function pullRecords(runtime: IRuntime, accountId: string): Promise
       hasChanges = mergeCloudRecords(runtime, page.records);
       updateSyncCheckpoint(database, { accountId, cursor: page.cursor });
     });
-    if (hasChanges) notifyRecordChange(runtime);
+    if (hasChanges) runtime.events.dataChanged.emit();
     store.set(pulledCountAtom, (count) => count + page.records.length);
     hasMore = page.hasMore;
     await yieldIfDue();
   }
+  await joinQueuedDays(runtime);
 }
 
 // Reads one partition at a time, so memory does not grow with history.
@@ -65,7 +66,7 @@ export async function pushRecords(runtime: IRuntime): Promise<void> {
       runtime.platform.syncStore.push(records),
       SYNC_CALL_TIMEOUT_MS
     );
-    if (mergeCloudRecords(runtime, result.cloudRecords)) notifyRecordChange(runtime);
+    if (mergeCloudRecords(runtime, result.cloudRecords)) runtime.events.dataChanged.emit();
     if (result.errorCode)
       partialFailure = new SyncError(result.errorCode, `recordCount=${records.length}`);
 

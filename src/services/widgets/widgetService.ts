@@ -1,11 +1,9 @@
-import { clockAtom, timeChangeCountAtom } from '@/atoms/clock';
-import { recordChangeCountAtom } from '@/atoms/database';
 import { localizerAtom } from '@/atoms/locale';
 import { settingsAtom } from '@/atoms/settings';
 import { shownLiveTaskAtom } from '@/atoms/widgets';
 import type { IRuntime } from '@/lib/types/IRuntime';
 import type { TUnsubscribe } from '@/lib/types/TUnsubscribe';
-import { createDayItemsReader } from '@/services/days';
+import { createDayReader } from '@/services/days';
 import { defineExclusiveTask } from '@/services/exclusiveTask';
 import { combineSubscriptions, subscribeAfterFrame } from '@/services/subscriptions';
 import { areValuesEqual } from '@/utils/json';
@@ -19,21 +17,17 @@ export const publishWidgetSnapshot = defineExclusiveTask(async (runtime) => {
     readClock(platform.clock).todayKey,
     store.get(settingsAtom).theme,
     store.get(localizerAtom),
-    createDayItemsReader(runtime)
+    createDayReader(runtime)
   );
   await platform.widgets
     .publishSnapshot(snapshot)
-    .catch((error: unknown) => console.warn('publishSnapshot failed', error));
+    .catch((error: unknown) => platform.logger.logError('publishWidgetSnapshot', error));
 });
 
 export const updateLiveActivity = defineExclusiveTask(async (runtime) => {
   const { platform, store } = runtime;
   const task = store.get(settingsAtom).liveActivity
-    ? findLiveTask(
-        readClock(platform.clock),
-        store.get(localizerAtom),
-        createDayItemsReader(runtime)
-      )
+    ? findLiveTask(readClock(platform.clock), store.get(localizerAtom), createDayReader(runtime))
     : null;
   if (areValuesEqual(task, store.get(shownLiveTaskAtom))) return;
 
@@ -52,7 +46,7 @@ export function startWidgetService(runtime: IRuntime): TUnsubscribe {
   startPublish();
   startUpdate();
   return combineSubscriptions([
-    subscribeAfterFrame(runtime, [recordChangeCountAtom, timeChangeCountAtom], startPublish),
-    subscribeAfterFrame(runtime, [recordChangeCountAtom, clockAtom], startUpdate)
+    subscribeAfterFrame(runtime, ['dataChanged', 'timeChanged'], startPublish),
+    subscribeAfterFrame(runtime, ['dataChanged', 'timeChanged', 'minuteChanged'], startUpdate)
   ]);
 }

@@ -1,11 +1,10 @@
 import type { ILocalizer } from '@/i18n/localizer';
 import type { TDayKey } from '@/lib/types/calendar';
-import type { TReadDayItems } from '@/lib/types/Item';
 import type { IAlertPayload } from '@/lib/types/Notifier';
+import type { TReadDay } from '@/lib/types/occurrences';
 import type { IItemEvent } from '@/utils/alerts/itemEvents';
 import { addDays } from '@/utils/dayKeys';
-import { isTask } from '@/utils/items/itemTimes';
-import { findFirstHalf, getRealTimes } from '@/utils/splitTasks';
+import { isSecondHalf, isTask } from '@/utils/items/itemTimes';
 
 export interface IAlertContent {
   title: string;
@@ -17,7 +16,7 @@ export interface IAlertContent {
 export function describeItemEvents(
   events: IItemEvent[],
   localizer: ILocalizer,
-  readDayItems: TReadDayItems
+  readDay: TReadDay
 ): IAlertContent {
   const endedItems = events.filter(({ type }) => type === 'end').map(({ item }) => item);
   const startedItems = events.filter(({ type }) => type === 'start').map(({ item }) => item);
@@ -31,7 +30,7 @@ export function describeItemEvents(
   const endedKey = startedItems.length > 0 ? 'alerts.endedAndNext' : 'alerts.ended';
   return {
     title: endedItems.length > 0 ? localizer.getText(endedKey, titles) : titles.next,
-    body: localizer.formatTimes(getRealTimes(startedItems[0] ?? actionItem, readDayItems)),
+    body: localizer.formatTimes((startedItems[0] ?? actionItem).when),
     target: { dayKey: actionItem.dayKey, ...(otherItems.length === 0 && { itemId: actionItem.id }) }
   };
 }
@@ -41,14 +40,12 @@ export function describeSummary(
   dayKey: TDayKey,
   summaryMin: number,
   { getText, formatTime }: ILocalizer,
-  readDayItems: TReadDayItems
+  readDay: TReadDay
 ): IAlertContent {
-  const tasks = readDayItems(dayKey).filter(isTask);
+  const tasks = readDay(dayKey).filter(isTask);
   const doneCount = tasks.filter((task) => task.done || task.endMin <= summaryMin).length;
   const counts = { done: doneCount, remaining: tasks.length - doneCount };
-  const firstItem = readDayItems(addDays(dayKey, 1)).find(
-    (item) => !findFirstHalf(item, readDayItems)
-  );
+  const firstItem = readDay(addDays(dayKey, 1)).find((item) => !isSecondHalf(item));
 
   return {
     title: getText('alerts.summaryTitle'),

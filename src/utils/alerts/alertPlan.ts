@@ -1,8 +1,8 @@
 import { formatTime24, type ILocalizer } from '@/i18n/localizer';
 import { MS_PER_MINUTE } from '@/lib/constants/time';
 import type { IClockReading } from '@/lib/types/calendar';
-import type { TReadDayItems } from '@/lib/types/Item';
 import type { IAlert } from '@/lib/types/Notifier';
+import type { TReadDay } from '@/lib/types/occurrences';
 import type { Settings } from '@/lib/types/Settings';
 import {
   describeItemEvents,
@@ -23,7 +23,7 @@ interface IAlertPlanInput {
   clock: IClockReading;
   settings: Pick<Settings, 'startEndAlerts' | 'summaryEnabled' | 'summaryMin'>;
   localizer: ILocalizer;
-  readDayItems: TReadDayItems;
+  readDay: TReadDay;
 }
 
 // Text is built only for the candidates that are kept.
@@ -34,12 +34,7 @@ interface ICandidate {
 }
 
 /** Lists future alerts in order, stopping after the day that exceeds `MAX_ALERTS`. */
-function listCandidates({
-  clock,
-  settings,
-  localizer,
-  readDayItems
-}: IAlertPlanInput): ICandidate[] {
+function listCandidates({ clock, settings, localizer, readDay }: IAlertPlanInput): ICandidate[] {
   const candidates: ICandidate[] = [];
   const eventsByInstant = new Map<number, IItemEvent[]>();
 
@@ -53,18 +48,15 @@ function listCandidates({
     events.push(event);
     eventsByInstant.set(event.fireAtMs, events);
     if (events.length === 1)
-      addCandidate('items', event.fireAtMs, () =>
-        describeItemEvents(events, localizer, readDayItems)
-      );
+      addCandidate('items', event.fireAtMs, () => describeItemEvents(events, localizer, readDay));
   }
 
   for (let dayIndex = 0; dayIndex < LOOKAHEAD_DAYS && candidates.length <= MAX_ALERTS; dayIndex++) {
     const dayKey = addDays(clock.todayKey, dayIndex);
-    if (settings.startEndAlerts)
-      listItemEvents(dayKey, clock.zone, readDayItems).forEach(addItemEvent);
+    if (settings.startEndAlerts) listItemEvents(dayKey, clock.zone, readDay).forEach(addItemEvent);
     if (settings.summaryEnabled) {
       addCandidate('summary', getInstantMs(dayKey, settings.summaryMin, clock.zone), () =>
-        describeSummary(dayKey, settings.summaryMin, localizer, readDayItems)
+        describeSummary(dayKey, settings.summaryMin, localizer, readDay)
       );
     }
   }

@@ -1,48 +1,77 @@
 import * as v from 'valibot';
 
-import { FIRST_LAUNCH_SETTING } from '@/lib/constants/defaultSettings';
+import { FORMAT_VERSION } from '@/lib/constants/format';
 import type { TRecord } from '@/lib/types/records';
 import { parseJson } from '@/utils/json';
+import { parseRecord } from '@/utils/records/parseRecord';
 
 const BACKUP_FORMAT = 'halora-backup';
-const BACKUP_VERSION = 1;
+const MAX_DEPTH = 16;
+const MAX_STRING_LENGTH = 20_000;
+
+// As a stamp this is the year 5138, which leaves room for every later edit to exceed it.
+const MAX_NUMBER = 1e14;
 
 export const MAX_BACKUP_BYTES = 50 * 1024 * 1024;
 
 /** Each error is also the key of its message. */
 export type TBackupError =
   | 'backup.tooLarge'
+  | 'backup.notUtf8'
   | 'backup.foreign'
   | 'backup.incomplete'
   | 'backup.newer'
   | 'backup.invalidRecord'
   | 'backup.unreadable';
 
-const headerSchema = v.looseObject({ format: v.literal(BACKUP_FORMAT) });
-
-/** Excludes the trial date and deleted one-off items. A routine's skipped days are kept. */
-export function belongsInBackup(record: TRecord): boolean {
-  if (record.type === 'setting') return record.id !== FIRST_LAUNCH_SETTING;
-  if (record.type === 'note') return record.text !== '';
-  if (record.type === 'routine') return true;
-  return record.routineId === null ? !record.deleted : record.deleted || record.detached;
+interface IBackup {
+  version: number;
+  records: unknown[];
 }
+
+const headerSchema = v.looseObject({ format: v.literal(BACKUP_FORMAT) });
 
 /** Joins records that are already serialized, one per line. */
 export function formatBackup(recordTexts: string[], exportedAtMs: number): string {
   const exportedAt = new Date(exportedAtMs).toISOString();
-  const header = `"format":"${BACKUP_FORMAT}","version":${BACKUP_VERSION},"exportedAt":"${exportedAt}"`;
+  const header = `"format":"${BACKUP_FORMAT}","version":${FORMAT_VERSION},"exportedAt":"${exportedAt}"`;
   return `{${header},"records":[\n${recordTexts.join(',\n')}\n]}\n`;
 }
 
-/** Returns the unvalidated records of a backup, or the reason that it is refused. */
-export function parseBackup(text: string): unknown[] | TBackupError {
-  // trim also removes the byte order mark that some editors add.
-  const json = parseJson(text.trim());
+function decodeUtf8(bytes: Uint8Array): string | undefined {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    return undefined;
+  }
+}
+
+/** Returns a backup with its records unvalidated, or the reason that it is refused. */
+export function parseBackup(bytes: Uint8Array): IBackup | TBackupError {
+  const text = decodeUtf8(bytes);
+  if (text === undefined) return 'backup.notUtf8';
+
+  const json = parseJson(text);
   if (json === undefined && text.includes(BACKUP_FORMAT)) return 'backup.incomplete';
   if (!v.is(headerSchema, json)) return 'backup.foreign';
-  if (Number(json.version) > BACKUP_VERSION) return 'backup.newer';
-  return json.version === BACKUP_VERSION && Array.isArray(json.records)
-    ? json.records
+
+  const { version, records } = json;
+  if (Number(version) > FORMAT_VERSION) return 'backup.newer';
+  return typeof version === 'number' && Array.isArray(records)
+    ? { version, records }
     : 'backup.incomplete';
+}
+
+function isWithinSizeLimits(value: unknown, depth: number): boolean {
+  if (typeof value === 'string') return value.length <= MAX_STRING_LENGTH;
+  if (typeof value === 'number') return value <= MAX_NUMBER;
+  if (typeof value !== 'object' || value === null) return true;
+  return (
+    depth < MAX_DEPTH && Object.values(value).every((child) => isWithinSizeLimits(child, depth + 1))
+  );
+}
+
+/** Like `parseRecord`, and it also refuses sizes that no release writes, in unknown fields too. */
+export function parseBackupRecord(value: unknown): TRecord | undefined {
+  return isWithinSizeLimits(value, 0) ? parseRecord(value) : undefined;
 }

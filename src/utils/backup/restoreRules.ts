@@ -1,75 +1,70 @@
-import type { TDayKey } from '@/lib/types/calendar';
-import type { IItemRecord, IRoutineRevision, ITombstone, TRecord } from '@/lib/types/records';
-import { getLaterDayKey } from '@/utils/dayKeys';
+import type { IClockReading } from '@/lib/types/calendar';
+import type { TRecord } from '@/lib/types/records';
 import { areValuesEqual } from '@/utils/json';
-import {
-  buildRoutineHistories,
-  findNewestRevision,
-  type TRoutineHistories
-} from '@/utils/routines/histories';
-import { getInstanceId } from '@/utils/routines/instances';
+import { composeNote } from '@/utils/notes/noteVersions';
+import { isLiveRecord, mergeDuplicates, mergeRecords } from '@/utils/records/recordTypes';
+import { applyRecordEdit, buildRecord } from '@/utils/records/stampedFields';
+import { buildRoutineHistories, listRoutines } from '@/utils/routines/histories';
+import { buildRevisionFields, getFirstUpcomingDayKey } from '@/utils/routines/revisions';
 
-/** For each deleted routine's id, the first revision of the routine that replaces it. */
-export type TReplacements = Map<string, IRoutineRevision>;
+// A backup merges like another device, except that it removes nothing.
 
-function isEmptyRecord(record: TRecord): boolean {
-  if (record.type === 'note') return record.text === '';
-  return record.type === 'item' && record.deleted;
-}
-
-// The id is derived, so restoring twice, or on two devices, adds the routine once.
-function buildReplacement(
-  revision: IRoutineRevision,
-  localHistories: TRoutineHistories,
-  todayKey: TDayKey
-): IRoutineRevision {
-  let routineId = revision.routineId;
-  let fromDayKey = todayKey;
-  for (let generation = 1; ; generation++) {
-    const deletedFromDayKey = localHistories.get(routineId)?.deletedFromDayKey;
-    if (!deletedFromDayKey) return { ...revision, id: routineId, routineId, fromDayKey };
-    routineId = `${revision.routineId}-restored${generation}`;
-    fromDayKey = getLaterDayKey(fromDayKey, deletedFromDayKey);
-  }
-}
-
-/** A deletion is final, so a routine that is live in the backup returns as a new one. */
-export function planReplacements(
-  backupRevisions: IRoutineRevision[],
-  localHistories: TRoutineHistories,
-  todayKey: TDayKey
-): TReplacements {
-  const replacements: TReplacements = new Map();
-  for (const [routineId, backupHistory] of buildRoutineHistories(backupRevisions)) {
-    const revision = findNewestRevision(backupHistory);
-    if (revision && localHistories.get(routineId)?.deletedFromDayKey) {
-      replacements.set(routineId, buildReplacement(revision, localHistories, todayKey));
-    }
-  }
-  return replacements;
-}
-
-/** Moves an edited or skipped day of a deleted routine to the routine that replaces it. */
-export function reassignInstance(
-  record: IItemRecord | ITombstone,
-  replacements: TReplacements
+/** Merges a live record of a backup. What it adds or brings back is stamped as not deleted now. */
+export function restoreRecord(
+  record: TRecord,
+  localRecord: TRecord | undefined,
+  nowMs: number
 ): TRecord {
-  const replacement = record.routineId === null ? undefined : replacements.get(record.routineId);
-  if (!replacement || record.dayKey < replacement.fromDayKey) return record;
-  return {
-    ...record,
-    routineId: replacement.routineId,
-    id: getInstanceId(replacement.routineId, record.dayKey)
-  };
+  const { type, id } = record;
+  if (!localRecord || localRecord.deleted)
+    return applyRecordEdit(localRecord, { type, id, fields: {}, lastKnown: record }, nowMs);
+
+  const mergedRecord = mergeRecords(localRecord, record);
+  const isClearedNote = isLiveRecord(record, 'note') && composeNote(mergedRecord).text === '';
+  return isClearedNote
+    ? applyRecordEdit(mergedRecord, { type: 'note', id, fields: record.fields }, nowMs)
+    : mergedRecord;
 }
 
-/** A restore adds what is missing or deleted and updates what is older. It removes no stored item. */
-export function shouldRestoreRecord(record: TRecord, localRecord: TRecord | undefined): boolean {
-  if (!localRecord) return true;
-  if (record.type === 'routine' || isEmptyRecord(record)) return false;
-  if (isEmptyRecord(localRecord)) return true;
-  return (
-    record.updatedAt > localRecord.updatedAt &&
-    !areValuesEqual(record, { ...localRecord, updatedAt: record.updatedAt })
+function listLiveRoutineIds(revisions: TRecord[], { todayKey }: IClockReading): string[] {
+  return listRoutines(buildRoutineHistories(revisions), todayKey).map(({ id }) => id);
+}
+
+/** Returns the revisions to write. A routine that is live on either side is live afterwards. */
+export function restoreRevisions(
+  backupRevisions: TRecord[],
+  localRevisions: TRecord[],
+  clock: IClockReading
+): TRecord[] {
+  const localRoutineIds = listLiveRoutineIds(localRevisions, clock);
+  const keptRevisions = backupRevisions
+    .filter((record) => isLiveRecord(record, 'routine'))
+    .filter(
+      ({ fields }) => !fields.changes.deletion || !localRoutineIds.includes(fields.routineId)
+    );
+  const mergedRevisions = [...mergeDuplicates([...localRevisions, ...keptRevisions]).values()];
+  const addedRoutineIds = listLiveRoutineIds(backupRevisions, clock).filter(
+    (id) => !localRoutineIds.includes(id)
   );
+
+  const revivals = [...buildRoutineHistories(mergedRevisions)]
+    .filter(([routineId]) => addedRoutineIds.includes(routineId))
+    .map(([routineId, history]) => {
+      const changes = { deletion: null };
+      const fromDayKey = getFirstUpcomingDayKey(history, changes, clock);
+      const fields = buildRevisionFields({ routineId, history, changes, fromDayKey }, clock);
+      return buildRecord(
+        { type: 'routine', id: `${routineId}-${fields.createdAt}` },
+        fields,
+        clock.nowMs
+      );
+    });
+
+  const localRevisionsById = new Map(localRevisions.map((record) => [record.id, record]));
+  return [
+    ...mergedRevisions.filter(
+      (record) => !areValuesEqual(record, localRevisionsById.get(record.id))
+    ),
+    ...revivals
+  ];
 }

@@ -1,23 +1,29 @@
 import type { ILocalizer } from '@/i18n/localizer';
 import type { IClockReading, TDayKey } from '@/lib/types/calendar';
-import type { Item, TItemTimes, TReadDayItems } from '@/lib/types/Item';
+import type { IItemTimes } from '@/lib/types/Item';
+import type { IOccurrence, TReadDay } from '@/lib/types/occurrences';
 import { countMinutesUntil, findCurrentTask, findNextItem } from '@/utils/items/dayFocus';
-import { getDurationMin, isTask } from '@/utils/items/itemTimes';
-import { findFirstHalf, getRealEnd, getRealTimes } from '@/utils/splitTasks';
+import {
+  getDurationMin,
+  getEndMin,
+  getWholeTimes,
+  isSecondHalf,
+  isTask
+} from '@/utils/items/itemTimes';
 
 export interface ICenterContent {
   /** The item named above the figure. */
-  item?: Item;
+  item?: IOccurrence;
   /** The main line. Its digits are drawn large. */
   figure?: string;
   detail?: string;
 }
 
 function describeToday(
-  items: Item[],
+  items: IOccurrence[],
   clock: IClockReading,
   localizer: ILocalizer,
-  readDayItems: TReadDayItems
+  readDay: TReadDay
 ): ICenterContent {
   const { getText, formatDuration, formatTime, formatTimes } = localizer;
   const currentTask = findCurrentTask(items, clock);
@@ -25,7 +31,10 @@ function describeToday(
 
   if (currentTask) {
     const duration = formatDuration(
-      countMinutesUntil(getRealEnd(currentTask, readDayItems), clock)
+      countMinutesUntil(
+        { dayKey: currentTask.dayKey, minuteOfDay: getEndMin(getWholeTimes(currentTask)) },
+        clock
+      )
     );
     return {
       item: currentTask,
@@ -42,7 +51,7 @@ function describeToday(
     return {
       item: nextItem,
       figure: getText('dial.startsIn', { duration }),
-      detail: formatTimes(getRealTimes(nextItem, readDayItems))
+      detail: formatTimes(nextItem.when)
     };
   }
   return {
@@ -53,18 +62,18 @@ function describeToday(
 
 export function describeDay(
   dayKey: TDayKey,
-  items: Item[],
+  items: IOccurrence[],
   clock: IClockReading,
   localizer: ILocalizer,
-  readDayItems: TReadDayItems
+  readDay: TReadDay
 ): ICenterContent {
-  if (dayKey === clock.todayKey) return describeToday(items, clock, localizer, readDayItems);
+  if (dayKey === clock.todayKey) return describeToday(items, clock, localizer, readDay);
 
   const { getText, formatTime } = localizer;
   const isPast = dayKey < clock.todayKey;
   if (items.length === 0) return { detail: getText(isPast ? 'dial.emptyPast' : 'dial.emptyHint') };
 
-  const firstItem = isPast ? undefined : items.find((item) => !findFirstHalf(item, readDayItems));
+  const firstItem = isPast ? undefined : items.find((item) => !isSecondHalf(item));
   return {
     figure: getText('dial.itemCount', { count: items.length }),
     detail:
@@ -74,8 +83,8 @@ export function describeDay(
 }
 
 export function describeDrag(
-  item: Item,
-  times: TItemTimes,
+  item: IOccurrence,
+  times: IItemTimes,
   { formatDuration, formatTimes }: ILocalizer
 ): ICenterContent {
   return {

@@ -1,7 +1,7 @@
 import { RINGS } from '@/lib/constants/dial';
 import { MIN_TASK_DURATION_MIN, SNAP_STEP_MIN } from '@/lib/constants/limits';
 import { MINUTES_PER_DAY } from '@/lib/constants/time';
-import type { TItemTimes } from '@/lib/types/Item';
+import type { IItemTimes } from '@/lib/types/Item';
 import { convertLengthToMinutes, getSignedDistanceMin } from '@/utils/dial/polar';
 import type { IRingPlacement } from '@/utils/dial/ringPacking';
 import { getDurationMin, getEndMin } from '@/utils/items/itemTimes';
@@ -16,14 +16,14 @@ export type TDragMode = 'move' | 'resizeStart' | 'resizeEnd';
 
 export interface IDrag {
   mode: TDragMode;
-  originalTimes: TItemTimes;
+  originalTimes: IItemTimes;
   pointerMin: number;
   /** The pointer's total travel. It does not wrap, so an item stops at midnight. */
   travelMin: number;
 }
 
 function getDragMode(
-  { item, ringIndex }: IRingPlacement<TItemTimes>,
+  { item, ringIndex }: IRingPlacement<IItemTimes>,
   pointerMin: number
 ): TDragMode {
   const durationMin = getDurationMin(item);
@@ -38,7 +38,7 @@ function getDragMode(
   return offsetMin > 0 ? 'resizeEnd' : 'resizeStart';
 }
 
-export function beginDrag(placement: IRingPlacement<TItemTimes>, pointerMin: number): IDrag {
+export function beginDrag(placement: IRingPlacement<IItemTimes>, pointerMin: number): IDrag {
   const { startMin, endMin } = placement.item;
   return {
     mode: getDragMode(placement, pointerMin),
@@ -57,7 +57,7 @@ export function advanceDrag(drag: IDrag, pointerMin: number): IDrag {
 }
 
 /** Returns the dragged times, snapped to 5 minutes and kept within the day. */
-export function getDraggedTimes({ mode, originalTimes, travelMin }: IDrag): TItemTimes {
+export function getDraggedTimes({ mode, originalTimes, travelMin }: IDrag): IItemTimes {
   // Holding an item without moving it must not snap it to the grid.
   if (Math.abs(travelMin) < SNAP_STEP_MIN / 2) return originalTimes;
 

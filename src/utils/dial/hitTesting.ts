@@ -1,5 +1,5 @@
 import { CENTER_RADIUS, DOT_RADIUS, RINGS, TRACK } from '@/lib/constants/dial';
-import type { TItemTimes } from '@/lib/types/Item';
+import type { IItemTimes } from '@/lib/types/Item';
 import {
   convertMinutesToLength,
   getMinuteAt,
@@ -22,12 +22,12 @@ function getDistance(first: IPoint, second: IPoint): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
-export function getShapeCenter({ item, ringIndex }: IRingPlacement<TItemTimes>): IPoint {
+export function getShapeCenter({ item, ringIndex }: IRingPlacement<IItemTimes>): IPoint {
   return getPoint((item.startMin + getEndMin(item)) / 2, RINGS[ringIndex].radius);
 }
 
 /** Returns a shape's size along its ring and across it. */
-export function getShapeSize({ item, ringIndex }: IRingPlacement<TItemTimes>): {
+export function getShapeSize({ item, ringIndex }: IRingPlacement<IItemTimes>): {
   length: number;
   width: number;
 } {
@@ -38,7 +38,7 @@ export function getShapeSize({ item, ringIndex }: IRingPlacement<TItemTimes>): {
 
 // Returns the distance from `point` to the shape, or Infinity outside the shape's touch target.
 function measureDistance(
-  placement: IRingPlacement<TItemTimes>,
+  placement: IRingPlacement<IItemTimes>,
   point: IPoint,
   targetSize: number
 ): number {
@@ -58,7 +58,7 @@ function measureDistance(
  * Finds what a touch at `point` means. Each shape's target is at least `targetSize` square, and the
  * nearest shape comes first. Shapes too close to it to tell apart follow it.
  */
-export function hitTestDial<TItem extends TItemTimes>(
+export function hitTestDial<TItem extends IItemTimes>(
   placements: IRingPlacement<TItem>[],
   point: IPoint,
   targetSize: number

@@ -1,6 +1,6 @@
 import { DOT_RADIUS, RINGS } from '@/lib/constants/dial';
 import { MINUTES_PER_DAY } from '@/lib/constants/time';
-import type { TItemTimes } from '@/lib/types/Item';
+import type { IItemTimes } from '@/lib/types/Item';
 import { convertLengthToMinutes } from '@/utils/dial/polar';
 import { getEndMin } from '@/utils/items/itemTimes';
 
@@ -21,7 +21,7 @@ export interface IRingLayout<TItem> {
 }
 
 // A reminder occupies the width of its dot.
-function getSpan({ startMin, endMin }: TItemTimes, ringIndex: number): ISpan {
+function getSpan({ startMin, endMin }: IItemTimes, ringIndex: number): ISpan {
   if (endMin !== null) return { fromMin: startMin, toMin: endMin };
   const dotRadiusMin = convertLengthToMinutes(DOT_RADIUS, RINGS[ringIndex].radius);
   return { fromMin: startMin - dotRadiusMin, toMin: startMin + dotRadiusMin };
@@ -35,7 +35,7 @@ function doSpansOverlap(first: ISpan, second: ISpan): boolean {
 }
 
 // Tasks precede reminders, and the longer of two tasks with the same start precedes the shorter.
-function comparePackingOrder(first: TItemTimes, second: TItemTimes): number {
+function comparePackingOrder(first: IItemTimes, second: IItemTimes): number {
   return (
     Number(first.endMin === null) - Number(second.endMin === null) ||
     first.startMin - second.startMin ||
@@ -44,7 +44,7 @@ function comparePackingOrder(first: TItemTimes, second: TItemTimes): number {
 }
 
 /** Assigns each item to the outermost ring with room for it. Results keep the order of `items`. */
-export function packRings<TItem extends TItemTimes>(items: readonly TItem[]): IRingLayout<TItem> {
+export function packRings<TItem extends IItemTimes>(items: readonly TItem[]): IRingLayout<TItem> {
   const spansByRing: ISpan[][] = RINGS.map(() => []);
   const ringIndexByItem = new Map<TItem, number>();
 

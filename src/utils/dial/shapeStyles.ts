@@ -1,6 +1,6 @@
 import { DOT_RADIUS, RINGS } from '@/lib/constants/dial';
 import type { TColorToken, TItemColor } from '@/lib/constants/palettes';
-import type { TItemState, TItemTimes } from '@/lib/types/Item';
+import type { IItemTimes, TItemState } from '@/lib/types/Item';
 import { buildCirclePath, buildSegmentPath } from '@/utils/dial/paths';
 import { getPoint } from '@/utils/dial/polar';
 
@@ -23,7 +23,7 @@ export function getLabelColor(color: TItemColor, state: TItemState): TColorToken
 
 /** Returns an item's arc or dot, as the app, the share image and the Android widget draw it. */
 export function buildShape(
-  { startMin, endMin }: TItemTimes,
+  { startMin, endMin }: IItemTimes,
   ringIndex: number,
   state: TItemState
 ): IShape {

@@ -1,34 +1,17 @@
 import type { IPlanFormValues } from '@/lib/types/forms';
-import type { Item, TItemChange } from '@/lib/types/Item';
+import type { IItemFields, Item, TItemChange } from '@/lib/types/Item';
 import type { IRoutineFields, Routine, TRoutineChange } from '@/lib/types/Routine';
-import { addDays } from '@/utils/dayKeys';
-import {
-  convertToItemFields,
-  convertToRoutineFields,
-  getFormTimes
-} from '@/utils/forms/planFormValues';
+import { convertToItemFields, convertToRoutineFields } from '@/utils/forms/planFormValues';
 import { pickChangedFields } from '@/utils/json';
-import { pickItemFields } from '@/utils/records/itemDrafts';
-import { getFollowingWeekdays, splitAtMidnight } from '@/utils/splitTasks';
 
-// An editor saves only the fields that it changed. An end before the start gives two halves.
+// An editor saves only the fields that it changed.
 
 export function buildItemChanges(values: IPlanFormValues, item: Item | undefined): TItemChange[] {
-  const [firstHalf, secondHalf] = splitAtMidnight(getFormTimes(values)) ?? [];
-  const fields = { ...convertToItemFields(values), ...firstHalf };
-  const change: TItemChange = item
-    ? {
-        type: 'update',
-        item,
-        fields: pickChangedFields(pickItemFields(item), fields),
-        targetDayKey: values.dayKey
-      }
-    : { type: 'create', dayKey: values.dayKey, fields };
-
-  if (!secondHalf) return [change];
+  const fields = convertToItemFields(values);
   return [
-    change,
-    { type: 'create', dayKey: addDays(values.dayKey, 1), fields: { ...fields, ...secondHalf } }
+    item
+      ? { type: 'update', item, fields: pickChangedFields<IItemFields>(item, fields) }
+      : { type: 'create', fields }
   ];
 }
 
@@ -37,22 +20,18 @@ export function buildRoutineChanges(
   routine: Routine | undefined,
   applyToUpcoming: boolean
 ): TRoutineChange[] {
-  const [firstHalf, secondHalf] = splitAtMidnight(getFormTimes(values)) ?? [];
-  const fields = convertToRoutineFields(values, firstHalf);
-  const change: TRoutineChange = routine
-    ? {
-        type: 'update',
-        routineId: routine.id,
-        fields: pickChangedFields<IRoutineFields>(routine, fields),
-        applyToUpcoming
-      }
-    : { type: 'create', fields };
-
-  if (!secondHalf) return [change];
-  const weekdays = getFollowingWeekdays(values.weekdays);
+  const fields = convertToRoutineFields({
+    ...values,
+    dayKey: routine?.repeat.anchorDayKey ?? values.dayKey
+  });
+  if (!routine) return [{ type: 'create', fields }];
   return [
-    change,
-    { type: 'create', fields: { ...convertToRoutineFields(values, secondHalf), weekdays } }
+    {
+      type: 'update',
+      routineId: routine.id,
+      fields: pickChangedFields<IRoutineFields>(routine, fields),
+      applyToUpcoming
+    }
   ];
 }
 

@@ -2,16 +2,16 @@ import { DEFAULT_TASK_DURATION_MIN } from '@/lib/constants/limits';
 import { ITEM_COLORS, type TItemColor } from '@/lib/constants/palettes';
 import { MINUTES_PER_DAY } from '@/lib/constants/time';
 import type { IPlanFormValues, TPlanFormUpdate } from '@/lib/types/forms';
-import type { IItemFields, TItemTimes } from '@/lib/types/Item';
+import type { IItemContent, IItemTimes } from '@/lib/types/Item';
 import type { IRoutineFields } from '@/lib/types/Routine';
-import { getDurationMin } from '@/utils/items/itemTimes';
-import { pickItemFields } from '@/utils/records/itemDrafts';
+import { pickItemDetails } from '@/utils/items/itemFields';
+import { buildWeeklyRepeat } from '@/utils/routines/repeats';
 import { normalizeTitle } from '@/utils/validation';
 
 const FIRST_DEFAULT_COLOR_INDEX = ITEM_COLORS.indexOf('cyan');
 
 type TFormSource = Partial<Omit<IPlanFormValues, 'endMin'>> &
-  TItemTimes &
+  IItemTimes &
   Pick<IPlanFormValues, 'dayKey'>;
 
 /** Maps a minute to an end time, 1–1440. An end of 00:00 means 24:00. */
@@ -29,15 +29,16 @@ export function createFormValues(source: TFormSource): IPlanFormValues {
     source.endMin ?? Math.min(source.startMin + DEFAULT_TASK_DURATION_MIN, MINUTES_PER_DAY);
   return {
     title: '',
-    kind: 'task',
     alerts: true,
+    earlyAlertMin: 0,
     color: getDefaultColor(0),
     fixed: false,
     done: false,
     weekdays: [],
     active: true,
     ...source,
-    endMin,
+    kind: source.endMin === null ? 'reminder' : 'task',
+    endMin: wrapEndMin(endMin),
     durationMin: wrapEndMin(endMin - source.startMin + MINUTES_PER_DAY),
     parsedTitle: null
   };
@@ -60,7 +61,7 @@ export function completeFormUpdate(
     : update;
 }
 
-export function getFormTimes({ kind, startMin, endMin }: IPlanFormValues): TItemTimes {
+export function getFormTimes({ kind, startMin, endMin }: IPlanFormValues): IItemTimes {
   return { startMin, endMin: kind === 'task' ? endMin : null };
 }
 
@@ -68,25 +69,27 @@ export function getFormTitle({ title, parsedTitle }: IPlanFormValues): string {
   return normalizeTitle(parsedTitle ?? title);
 }
 
-export function convertToItemFields(values: IPlanFormValues): IItemFields {
-  return { ...pickItemFields(values), ...getFormTimes(values), title: getFormTitle(values) };
+/** An end before the start is on the next day. */
+export function getSavedTimes(values: IPlanFormValues): IItemTimes {
+  const { startMin, endMin } = getFormTimes(values);
+  return {
+    startMin,
+    endMin: endMin !== null && endMin < startMin ? endMin + MINUTES_PER_DAY : endMin
+  };
 }
 
-export function convertToRoutineFields(
-  values: IPlanFormValues,
-  times = getFormTimes(values)
-): IRoutineFields {
-  const { kind, alerts, color, fixed, weekdays, active } = values;
-  const durationMin = times.endMin === null ? null : getDurationMin(times);
+export function convertToItemFields(values: IPlanFormValues): IItemContent & { done: boolean } {
+  const when = { dayKey: values.dayKey, ...getSavedTimes(values) };
+  return { ...pickItemDetails(values), title: getFormTitle(values), when, done: values.done };
+}
+
+export function convertToRoutineFields(values: IPlanFormValues): IRoutineFields {
   return {
+    ...pickItemDetails(values),
     title: getFormTitle(values),
-    kind,
-    startMin: times.startMin,
-    durationMin,
-    alerts,
-    color,
-    fixed,
-    weekdays,
-    active
+    times: getSavedTimes(values),
+    repeat: buildWeeklyRepeat(values.weekdays, values.dayKey, 1),
+    untilDayKey: null,
+    active: values.active
   };
 }

@@ -1,5 +1,5 @@
 import type { TItemColor } from '@/lib/constants/palettes';
-import type { Item } from '@/lib/types/Item';
+import type { IOccurrence } from '@/lib/types/occurrences';
 import { groupValues } from '@/utils/collections';
 import { getDurationMin } from '@/utils/items/itemTimes';
 
@@ -29,10 +29,10 @@ function findMostCommon<TValue>(values: TValue[]): TValue {
 }
 
 /** Reduces `items`, most recent first, to their titles with the usual length and color of each. */
-export function summarizeTitles(items: Item[]): ITitleSuggestion[] {
+export function summarizeTitles(items: IOccurrence[]): ITitleSuggestion[] {
   return [...groupValues(items, (item) => foldText(item.title)).values()].map((group) => ({
     title: group[0].title,
-    durationMin: findMostCommon(group.map(getDurationMin)),
+    durationMin: findMostCommon(group.map((item) => getDurationMin(item.when))),
     color: findMostCommon(group.map((item) => item.color))
   }));
 }

@@ -1,10 +1,9 @@
 import type { TDayKey } from '@/lib/types/calendar';
-import type { Item, TItemChange, TReadDayItems } from '@/lib/types/Item';
-import { addDays } from '@/utils/dayKeys';
-import { pickItemFields } from '@/utils/records/itemDrafts';
-import { findSecondHalf } from '@/utils/splitTasks';
+import type { TItemChange } from '@/lib/types/Item';
+import type { IOccurrence, TReadDay } from '@/lib/types/occurrences';
+import { isSecondHalf } from '@/utils/items/itemTimes';
 
-function areEquivalent(first: Item, second: Item): boolean {
+function areEquivalent(first: IOccurrence, second: IOccurrence): boolean {
   if (first.routineId !== null && first.routineId === second.routineId) return true;
   return (
     first.title === second.title &&
@@ -13,34 +12,23 @@ function areEquivalent(first: Item, second: Item): boolean {
   );
 }
 
-/**
- * Copies a day's items to `targetDayKeys`, except those that a target already has. A task that
- * continues past midnight brings its second half to the day after each target.
- */
+/** Copies the items that start on a day to `targetDayKeys`, except those that a target already has. */
 export function planDayCopy(
   sourceDayKey: TDayKey,
   targetDayKeys: TDayKey[],
-  readDayItems: TReadDayItems
+  readDay: TReadDay
 ): TItemChange[] {
-  const sourceItems = readDayItems(sourceDayKey);
-  const secondHalves = sourceItems.flatMap((item) => findSecondHalf(item, readDayItems) ?? []);
-  const itemsByDay = new Map<TDayKey, Item[]>();
-
-  function planCopies(items: Item[], dayKey: TDayKey): TItemChange[] {
-    const existingItems = itemsByDay.get(dayKey) ?? readDayItems(dayKey);
-    const newItems = items.filter(
-      (item) => !existingItems.some((existing) => areEquivalent(item, existing))
-    );
-    itemsByDay.set(dayKey, [...existingItems, ...newItems]);
-    return newItems.map((item) => ({
-      type: 'create',
-      dayKey,
-      fields: { ...pickItemFields(item), done: false }
-    }));
-  }
-
-  return targetDayKeys.flatMap((dayKey) => [
-    ...planCopies(sourceItems, dayKey),
-    ...planCopies(secondHalves, addDays(dayKey, 1))
-  ]);
+  const sourceItems = readDay(sourceDayKey).filter(
+    (item) => item.isEditable && !isSecondHalf(item)
+  );
+  return targetDayKeys.flatMap((dayKey) =>
+    sourceItems
+      .filter(
+        (item) =>
+          !readDay(dayKey).some(
+            (existing) => !isSecondHalf(existing) && areEquivalent(item, existing)
+          )
+      )
+      .map((item) => ({ type: 'create', fields: { ...item, when: { ...item.when, dayKey } } }))
+  );
 }

@@ -5,7 +5,7 @@ import {
 } from '@/lib/constants/limits';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/lib/constants/time';
 import type { IClockReading, TDayKey } from '@/lib/types/calendar';
-import type { Item } from '@/lib/types/Item';
+import type { IOccurrence } from '@/lib/types/occurrences';
 import { getDurationMin, isTask } from '@/utils/items/itemTimes';
 import { clampNumber, roundToStep, roundUpToStep, sumNumbers } from '@/utils/numbers';
 
@@ -20,7 +20,7 @@ export interface ITimeSlot {
 }
 
 /** Lists the intervals from `fromMin` to midnight that no task covers. `items` must be in order. */
-function listGaps(items: Item[], fromMin: number): ITimeSlot[] {
+function listGaps(items: IOccurrence[], fromMin: number): ITimeSlot[] {
   const gaps: ITimeSlot[] = [];
   let gapStartMin = fromMin;
   for (const task of items.filter(isTask)) {
@@ -32,7 +32,7 @@ function listGaps(items: Item[], fromMin: number): ITimeSlot[] {
 }
 
 /** A task marked done no longer occupies its time. */
-export function countFreeMinutes(items: Item[], fromMin: number): number {
+export function countFreeMinutes(items: IOccurrence[], fromMin: number): number {
   return sumNumbers(
     listGaps(
       items.filter((item) => !item.done),
@@ -42,7 +42,11 @@ export function countFreeMinutes(items: Item[], fromMin: number): number {
 }
 
 /** Returns the times for a new task: the next free slot from now, or from 09:00 on other days. */
-export function findNextFreeSlot(items: Item[], dayKey: TDayKey, clock: IClockReading): ITimeSlot {
+export function findNextFreeSlot(
+  items: IOccurrence[],
+  dayKey: TDayKey,
+  clock: IClockReading
+): ITimeSlot {
   const earliestMin =
     dayKey === clock.todayKey
       ? roundUpToStep(clock.minuteOfDay, SNAP_STEP_MIN)
@@ -55,7 +59,7 @@ export function findNextFreeSlot(items: Item[], dayKey: TDayKey, clock: IClockRe
 }
 
 /** Fits a new task to the gap at `minuteOfDay`: all of a short gap, or one hour of a long one. */
-export function fitSlotToGap(items: Item[], minuteOfDay: number): ITimeSlot | null {
+export function fitSlotToGap(items: IOccurrence[], minuteOfDay: number): ITimeSlot | null {
   const gap = listGaps(items, 0).find(
     ({ startMin, endMin }) => startMin <= minuteOfDay && minuteOfDay < endMin
   );

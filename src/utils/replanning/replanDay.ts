@@ -1,5 +1,5 @@
 import { MINUTES_PER_DAY } from '@/lib/constants/time';
-import type { Item, TTask } from '@/lib/types/Item';
+import type { IOccurrence, TTask } from '@/lib/types/occurrences';
 import { getDurationMin, isTask } from '@/utils/items/itemTimes';
 import type { ITimeSlot } from '@/utils/replanning/freeTime';
 
@@ -57,7 +57,7 @@ export function canReplan(target: TTask, action: TReplanAction, nowMin: number):
  * done tasks and reminders stay. `items` must be in order.
  */
 export function replanDay(
-  items: Item[],
+  items: IOccurrence[],
   target: TTask,
   action: TReplanAction,
   nowMin: number

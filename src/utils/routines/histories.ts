@@ -1,59 +1,102 @@
 import type { TDayKey } from '@/lib/types/calendar';
-import type { IRoutineRevision } from '@/lib/types/records';
-import type { Routine } from '@/lib/types/Routine';
+import type { ILiveRecord, TRecord } from '@/lib/types/records';
+import type { IRoutineState, Routine } from '@/lib/types/Routine';
 import { groupValues } from '@/utils/collections';
+import { addDays } from '@/utils/dayKeys';
+import { routineFieldsSchema } from '@/utils/records/fieldSchemas';
+import { isLiveRecord } from '@/utils/records/recordTypes';
+
+export type TRevision = ILiveRecord<'routine'>;
+
+/** A routine's fields from `fromDayKey` until the next period. */
+export interface IRoutinePeriod {
+  fromDayKey: TDayKey;
+  state: IRoutineState;
+}
 
 export interface IRoutineHistory {
-  /** The revisions other than deletions, newest first. */
-  revisions: IRoutineRevision[];
-  /** The first day without the routine. A deletion is final, whatever revision follows it. */
-  deletedFromDayKey: TDayKey | null;
+  /** Oldest first. */
+  revisions: TRevision[];
+  /** In order of `fromDayKey`, and never empty. */
+  periods: IRoutinePeriod[];
 }
 
 /** Histories by routine id. */
 export type TRoutineHistories = ReadonlyMap<string, IRoutineHistory>;
 
-function compareNewestFirst(first: IRoutineRevision, second: IRoutineRevision): number {
-  return second.updatedAt - first.updatedAt || (first.id < second.id ? 1 : -1);
+function compareOldestFirst(first: TRevision, second: TRevision): number {
+  return first.fields.createdAt - second.fields.createdAt || (first.id < second.id ? -1 : 1);
 }
 
-export function buildRoutineHistories(revisions: IRoutineRevision[]): TRoutineHistories {
+function isComplete(state: Partial<IRoutineState>): state is IRoutineState {
+  return Object.keys(routineFieldsSchema.entries).every((name) => name in state);
+}
+
+// On a day, each field comes from the newest revision in effect that has it.
+function buildPeriods(revisions: TRevision[]): IRoutinePeriod[] {
+  const revisionsByDay = groupValues(revisions, ({ fields }) => fields.dates.fromDayKey);
+  const sourcesByFieldName = new Map<string, TRevision>();
+  const state: Partial<IRoutineState> = { deletion: null, ...revisions[0].fields.changes };
+  const periods: IRoutinePeriod[] = [];
+
+  function applyRevision(revision: TRevision): void {
+    for (const [name, value] of Object.entries(revision.fields.changes)) {
+      const source = sourcesByFieldName.get(name);
+      if (source && compareOldestFirst(source, revision) > 0) continue;
+      sourcesByFieldName.set(name, revision);
+      Object.assign(state, { [name]: value });
+    }
+  }
+
+  for (const fromDayKey of [...revisionsByDay.keys()].sort()) {
+    revisionsByDay.get(fromDayKey)?.forEach(applyRevision);
+    if (isComplete(state)) periods.push({ fromDayKey, state: { ...state } });
+  }
+  return periods;
+}
+
+/** A routine whose first revision is missing has no history until that revision arrives. */
+export function buildRoutineHistories(records: TRecord[]): TRoutineHistories {
+  const allRevisions = records
+    .filter((record) => isLiveRecord(record, 'routine'))
+    .sort(compareOldestFirst);
   const histories = new Map<string, IRoutineHistory>();
-  for (const [routineId, group] of groupValues(revisions, (revision) => revision.routineId)) {
-    const deletionDayKeys = group
-      .filter(({ deleted }) => deleted)
-      .map(({ fromDayKey }) => fromDayKey);
-    histories.set(routineId, {
-      revisions: group.filter(({ deleted }) => !deleted).sort(compareNewestFirst),
-      deletedFromDayKey: deletionDayKeys.sort()[0] ?? null
-    });
+  for (const [routineId, revisions] of groupValues(
+    allRevisions,
+    ({ fields }) => fields.routineId
+  )) {
+    const periods = buildPeriods(revisions);
+    if (periods.length > 0) histories.set(routineId, { revisions, periods });
   }
   return histories;
 }
 
-export function isDeletedOn(history: IRoutineHistory | undefined, dayKey: TDayKey): boolean {
-  return !!history?.deletedFromDayKey && history.deletedFromDayKey <= dayKey;
-}
-
-export function findRevisionInEffect(
-  history: IRoutineHistory,
+/** Returns undefined before the routine's first day. */
+export function findStateOnDay(
+  history: IRoutineHistory | undefined,
   dayKey: TDayKey
-): IRoutineRevision | undefined {
-  if (isDeletedOn(history, dayKey)) return undefined;
-  return history.revisions.find((revision) => revision.fromDayKey <= dayKey);
+): IRoutineState | undefined {
+  return history?.periods.findLast((period) => period.fromDayKey <= dayKey)?.state;
 }
 
-/** Returns undefined for a deleted or unknown routine. */
-export function findNewestRevision(
-  history: IRoutineHistory | undefined
-): IRoutineRevision | undefined {
-  return history?.deletedFromDayKey === null ? history.revisions[0] : undefined;
+/** Returns the fields once every revision is in effect. */
+export function getFinalState({ periods }: IRoutineHistory): IRoutineState {
+  return periods[periods.length - 1].state;
+}
+
+/** A deletion starts today or tomorrow. One that a wrong clock dated later does not count yet. */
+export function isRoutineDeleted(history: IRoutineHistory, todayKey: TDayKey): boolean {
+  const stateTomorrow = findStateOnDay(history, addDays(todayKey, 1));
+  return getFinalState(history).deletion !== null && stateTomorrow?.deletion !== null;
 }
 
 /** Lists the routines that are not deleted, by start time. */
-export function listRoutines(histories: TRoutineHistories): Routine[] {
-  return [...histories.values()]
-    .flatMap((history) => findNewestRevision(history) ?? [])
-    .map((revision) => ({ ...revision, id: revision.routineId }))
-    .sort((first, second) => first.startMin - second.startMin || (first.id < second.id ? -1 : 1));
+export function listRoutines(histories: TRoutineHistories, todayKey: TDayKey): Routine[] {
+  return [...histories]
+    .filter(([, history]) => !isRoutineDeleted(history, todayKey))
+    .map(([id, history]) => ({ ...getFinalState(history), id }))
+    .sort(
+      (first, second) =>
+        first.times.startMin - second.times.startMin || (first.id < second.id ? -1 : 1)
+    );
 }

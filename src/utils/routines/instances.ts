@@ -1,70 +1,74 @@
 import type { TDayKey } from '@/lib/types/calendar';
-import type { IItemRecord, IRoutineRevision, TRecord } from '@/lib/types/records';
-import { getWeekday } from '@/utils/dayKeys';
-import { compareItems, getRoutineTimes } from '@/utils/items/itemTimes';
-import {
-  findRevisionInEffect,
-  isDeletedOn,
-  type TRoutineHistories
-} from '@/utils/routines/histories';
+import type { IItemContent, Item } from '@/lib/types/Item';
+import type { IDaysOff, IDaysOffFields, IRoutineState, Routine } from '@/lib/types/Routine';
+import { pickItemDetails } from '@/utils/items/itemFields';
+import { buildInstanceId, getHomeDayKey } from '@/utils/items/itemIds';
+import { isTimed } from '@/utils/items/itemTimes';
+import { findStateOnDay, type TRoutineHistories } from '@/utils/routines/histories';
+import { isRepeatDay } from '@/utils/routines/repeats';
 
-/** Every device derives the same id, so a routine cannot have two instances on one day. */
-export function getInstanceId(routineId: string, dayKey: TDayKey): string {
-  return `${routineId}_${dayKey}`;
+/** Everything that decides which instances a day has. */
+export interface IRoutineSchedule {
+  histories: TRoutineHistories;
+  daysOff: IDaysOff[];
 }
 
-function buildInstance(revision: IRoutineRevision, dayKey: TDayKey): IItemRecord {
-  return {
-    type: 'item',
-    id: getInstanceId(revision.routineId, dayKey),
-    dayKey,
-    title: revision.title,
-    kind: revision.kind,
-    startMin: revision.startMin,
-    endMin: getRoutineTimes(revision).endMin,
-    alerts: revision.alerts,
-    color: revision.color,
-    fixed: revision.fixed,
-    done: false,
-    routineId: revision.routineId,
-    detached: false,
-    updatedAt: revision.updatedAt,
-    deleted: false
-  };
+export function isDayOff({ range }: IDaysOffFields, dayKey: TDayKey): boolean {
+  return range.firstDayKey <= dayKey && dayKey <= range.lastDayKey;
 }
 
-function deriveInstances(dayKey: TDayKey, histories: TRoutineHistories): IItemRecord[] {
-  const weekday = getWeekday(dayKey);
-  return [...histories.values()].flatMap((history) => {
-    const revision = findRevisionInEffect(history, dayKey);
-    return revision?.active && revision.weekdays.includes(weekday)
-      ? [buildInstance(revision, dayKey)]
-      : [];
-  });
+export function isKeptOnDaysOff(
+  { isKeptByRoutineId }: IDaysOffFields,
+  { id, times }: Pick<Routine, 'id' | 'times'>
+): boolean {
+  return isKeptByRoutineId[id] ?? times.endMin === null;
 }
 
-/**
- * Returns a day's items in order. Routine instances are derived from the revisions; a stored
- * record with an instance's id replaces it if detached and removes it if deleted.
- */
-export function composeDayItems(
-  dayKey: TDayKey,
-  storedRecords: TRecord[],
-  histories: TRoutineHistories,
-  isWithinHorizon: boolean
-): IItemRecord[] {
-  const instances = isWithinHorizon ? deriveInstances(dayKey, histories) : [];
-  const itemsById = new Map(instances.map((instance) => [instance.id, instance]));
+/** Tells whether a routine in `state` falls on `dayKey`, days off aside. */
+export function isRoutineDay(state: IRoutineState, dayKey: TDayKey): boolean {
+  const hasEnded = state.untilDayKey !== null && dayKey > state.untilDayKey;
+  return state.active && state.deletion === null && !hasEnded && isRepeatDay(state.repeat, dayKey);
+}
 
-  for (const record of storedRecords) {
-    if (record.type !== 'item') continue;
-    if (record.deleted) {
-      itemsById.delete(record.id);
-    } else if (record.routineId === null) {
-      itemsById.set(record.id, record);
-    } else if (record.detached && !isDeletedOn(histories.get(record.routineId), dayKey)) {
-      itemsById.set(record.id, record);
-    }
-  }
-  return [...itemsById.values()].sort(compareItems);
+function hasInstance(
+  { histories, daysOff }: IRoutineSchedule,
+  id: string,
+  dayKey: TDayKey
+): boolean {
+  const state = findStateOnDay(histories.get(id), dayKey);
+  if (!state || !isRoutineDay(state, dayKey)) return false;
+  return daysOff.every(
+    (range) => !isDayOff(range, dayKey) || isKeptOnDaysOff(range, { id, times: state.times })
+  );
+}
+
+export function listInstanceIds(schedule: IRoutineSchedule, dayKey: TDayKey): string[] {
+  return [...schedule.histories.keys()]
+    .filter((routineId) => hasInstance(schedule, routineId, dayKey))
+    .map((routineId) => buildInstanceId(routineId, dayKey));
+}
+
+/** Returns what the routine gives an instance on `dayKey`, whether or not it falls on that day. */
+export function getInstanceContent(
+  { histories }: IRoutineSchedule,
+  routineId: string,
+  dayKey: TDayKey
+): IItemContent | undefined {
+  const history = histories.get(routineId);
+  const state = findStateOnDay(history, dayKey) ?? history?.periods[0].state;
+  return state && { ...pickItemDetails(state), when: { dayKey, ...state.times } };
+}
+
+/** A ticked instance always shows. A detached one shows unless its routine's deletion removed it. */
+export function isInstanceVisible(
+  schedule: IRoutineSchedule,
+  routineId: string,
+  item: Item
+): boolean {
+  if (item.done || !isTimed(item.when)) return true;
+  if (!item.detached) return hasInstance(schedule, routineId, getHomeDayKey(item.id));
+  return (
+    findStateOnDay(schedule.histories.get(routineId), item.when.dayKey)?.deletion !==
+    'removeDetached'
+  );
 }

@@ -1,7 +1,7 @@
 import type { TItemColor } from '@/lib/constants/palettes';
 import { MINUTES_PER_DAY } from '@/lib/constants/time';
 import type { IClockReading } from '@/lib/types/calendar';
-import type { TItemState, TItemTimes } from '@/lib/types/Item';
+import type { IItemTimes, TItemState } from '@/lib/types/Item';
 import type { IWidgetSnapshot } from '@/lib/types/IWidgetPublisher';
 import { packRings } from '@/utils/dial/ringPacking';
 import { findCurrentTask, findNextItem } from '@/utils/items/dayFocus';
@@ -10,7 +10,7 @@ import { createInstantResolver, getInstantMs } from '@/utils/wallClock';
 
 const HAND_STEP_MIN = 30;
 
-export interface IWidgetArc extends TItemTimes {
+export interface IWidgetArc extends IItemTimes {
   ringIndex: number;
   color: TItemColor;
   state: TItemState;

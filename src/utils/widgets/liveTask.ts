@@ -1,29 +1,28 @@
 import type { ILocalizer } from '@/i18n/localizer';
 import type { IClockReading } from '@/lib/types/calendar';
 import type { ILiveTask } from '@/lib/types/ILiveActivity';
-import type { TReadDayItems } from '@/lib/types/Item';
+import type { TReadDay } from '@/lib/types/occurrences';
 import { findCurrentTask } from '@/utils/items/dayFocus';
-import { findFirstHalf, getRealEnd, getRealTimes } from '@/utils/splitTasks';
+import { getEndMin } from '@/utils/items/itemTimes';
 import { getInstantMs } from '@/utils/wallClock';
 
 /** Describes the current task for the live activity. Both halves of a split task give one result. */
 export function findLiveTask(
   clock: IClockReading,
   localizer: ILocalizer,
-  readDayItems: TReadDayItems
+  readDay: TReadDay
 ): ILiveTask | null {
-  const task = findCurrentTask(readDayItems(clock.todayKey), clock);
+  const task = findCurrentTask(readDay(clock.todayKey), clock);
   if (!task) return null;
 
-  const firstHalf = findFirstHalf(task, readDayItems) ?? task;
-  const end = getRealEnd(task, readDayItems);
+  const { when } = task;
   return {
-    key: `${firstHalf.dayKey}/${firstHalf.id}`,
+    key: task.id,
     title: task.title,
     color: task.color,
-    startMs: getInstantMs(firstHalf.dayKey, firstHalf.startMin, clock.zone),
-    endMs: getInstantMs(end.dayKey, end.minuteOfDay, clock.zone),
-    timesLabel: localizer.formatTimes(getRealTimes(task, readDayItems)),
+    startMs: getInstantMs(when.dayKey, when.startMin, clock.zone),
+    endMs: getInstantMs(when.dayKey, getEndMin(when), clock.zone),
+    timesLabel: localizer.formatTimes(task.when),
     finishedLabel: localizer.getText('widgets.finished'),
     channelName: localizer.getText('alerts.liveActivity')
   };

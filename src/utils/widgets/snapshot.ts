@@ -1,9 +1,9 @@
 import type { ILocalizer } from '@/i18n/localizer';
 import type { TDayKey } from '@/lib/types/calendar';
-import type { Item, TReadDayItems } from '@/lib/types/Item';
 import type { ISnapshotItem, IWidgetSnapshot } from '@/lib/types/IWidgetPublisher';
+import type { IOccurrence, TReadDay } from '@/lib/types/occurrences';
 import { addDays, listDayKeys } from '@/utils/dayKeys';
-import { findFirstHalf, getRealEnd } from '@/utils/splitTasks';
+import { getEndMin, isSecondHalf } from '@/utils/items/itemTimes';
 
 // Yesterday, which is today again after a flight west, then seven days.
 const SNAPSHOT_DAY_COUNT = 8;
@@ -12,12 +12,12 @@ export function buildWidgetSnapshot(
   todayKey: TDayKey,
   theme: IWidgetSnapshot['theme'],
   { getText, formatTime }: ILocalizer,
-  readDayItems: TReadDayItems
+  readDay: TReadDay
 ): IWidgetSnapshot {
-  function buildItem(item: Item): ISnapshotItem {
-    const { dayKey, title, startMin, endMin, color, done } = item;
+  function buildItem(item: IOccurrence): ISnapshotItem {
+    const { dayKey, title, startMin, endMin, color, done, when, source } = item;
     const untilLabel = getText('widgets.until', {
-      time: formatTime(getRealEnd(item, readDayItems).minuteOfDay)
+      time: formatTime(getEndMin(when))
     });
     return {
       dayKey,
@@ -26,18 +26,18 @@ export function buildWidgetSnapshot(
       endMin,
       color,
       done,
+      when,
+      source,
       startLabel: formatTime(startMin),
       untilLabel
     };
   }
 
   function buildDay(dayKey: TDayKey): IWidgetSnapshot['days'][number] {
-    const nextItem = readDayItems(addDays(dayKey, 1)).find(
-      (item) => !item.done && !findFirstHalf(item, readDayItems)
-    );
+    const nextItem = readDay(addDays(dayKey, 1)).find((item) => !item.done && !isSecondHalf(item));
     return {
       dayKey,
-      items: readDayItems(dayKey).map(buildItem),
+      items: readDay(dayKey).map(buildItem),
       nextDayItem: nextItem && {
         title: nextItem.title,
         startLabel: getText('widgets.tomorrowAt', { time: formatTime(nextItem.startMin) })

@@ -4,7 +4,7 @@ import { routinesAtom } from '@/atoms/routines';
 import { settingsAtom } from '@/atoms/settings';
 import { refillAlerts } from '@/services/alerts/refillAlerts';
 import { exportBackup } from '@/services/backup/exportBackup';
-import { applyRestore, planRestore } from '@/services/backup/restoreBackup';
+import { applyRestore, previewRestore } from '@/services/backup/restoreBackup';
 import { deleteRoutine } from '@/services/routines/routineEdits';
 
 import {
@@ -38,7 +38,7 @@ const editBackup = (fields) => JSON.stringify({ ...JSON.parse(VERSION_1), ...fie
 const listFixtureDays = () =>
   [TODAY, TOMORROW, '2027-01-11'].map((dayKey) => listDay(device, dayKey));
 const restoreText = async (text) =>
-  applyRestore(device, await planRestore(device, buildFile(text)));
+  applyRestore(device, await previewRestore(device, buildFile(text)));
 
 async function exportText() {
   await exportBackup(device);
@@ -50,7 +50,7 @@ it('restores five deleted items to both devices, with their alerts', async () =>
   const tablet = createTestDevice({ cloud: device.platform.syncStore.cloud });
   titles.forEach((title, index) => addItem(device, title, `1${index + 1}:00`));
   const text = await exportText();
-  getDayPlan(device).items.forEach((item) => deleteItem(device, item));
+  getItems(device).forEach((item) => deleteItem(device, item));
   await syncDevices(device, tablet);
 
   await restoreText(text);
@@ -79,13 +79,13 @@ it('ignores a trial date that was added to a file', async () => {
 });
 
 it('counts what it will add without writing it', async () => {
-  const { counts } = await planRestore(device, buildFile(VERSION_1));
+  const { counts } = await previewRestore(device, buildFile(VERSION_1));
   expect([counts, listDay(device)]).toEqual([{ items: 3, routines: 1, notes: 1, settings: 1 }, []]);
 });
 
 it('plans nothing for a backup that was already restored', async () => {
   await restoreText(VERSION_1);
-  expect((await planRestore(device, buildFile(VERSION_1))).records).toEqual([]);
+  expect((await previewRestore(device, buildFile(VERSION_1))).records).toEqual([]);
 });
 
 it('keeps an edit that is newer than the backup', async () => {
@@ -137,5 +137,5 @@ it.each([
     { error: 'backup.unreadable' }
   ]
 ])('refuses a file that is %s', async (_, file, expected) => {
-  expect(await planRestore(device, file)).toEqual(expected);
+  expect(await previewRestore(device, file)).toEqual(expected);
 });

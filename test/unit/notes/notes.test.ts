@@ -14,7 +14,7 @@ it('saves a draft to its own day on a launch two days later', () => {
   advanceDays(device, 2);
   restartDevice(device);
   commitNoteDrafts(device);
-  expect(getDayPlan(device, TODAY).noteText).toBe('Bring the folder');
+  expect(readNote(device, TODAY)).toBe('Bring the folder');
 });
 
 it('keeps a draft that is over the limit, whole', () => {

@@ -12,8 +12,8 @@ import {
   addItem,
   addRoutine,
   createTestDevice,
-  getDayPlan,
   getItem,
+  getItems,
   listDay,
   TODAY
 } from '../../support/testDevice';
@@ -89,13 +89,13 @@ describe('any replan', () => {
         actionArbitrary,
         (items, minuteOfDay, action) => {
           const device = createTestDevice({ now: `${TODAY}T${formatTime24(minuteOfDay)}:00Z` });
-          addRoutine(device, { startMin: 900 });
+          addRoutine(device, { times: { startMin: 900, endMin: 930 } });
           applyItemChanges(
             device,
             items.map((fields) => ({ type: 'create', dayKey: TODAY, fields }))
           );
 
-          const before = getDayPlan(device).items;
+          const before = getItems(device);
           const clock = { todayKey: TODAY, minuteOfDay };
           const target =
             findCurrentTask(before, clock) ?? findNextItem(before.filter(isTask), clock);
@@ -140,7 +140,7 @@ describe('any replan', () => {
   it('is reversed exactly by one Undo', () => {
     assertForAllReplans(({ device, before }) => {
       undoLastEdit(device);
-      expect(getDayPlan(device).items).toEqual(
+      expect(getItems(device)).toEqual(
         before.map((item) => ({ ...item, updatedAt: expect.any(Number) }))
       );
     });

@@ -3,12 +3,13 @@ import fc from 'fast-check';
 import { todayKeyAtom } from '@/atoms/clock';
 import { addDays, getWeekday, listDayKeys } from '@/utils/dayKeys';
 
+import { buildRepeat, buildTimes } from '../../support/builders';
 import {
   addRoutine,
   advanceDays,
   createTestDevice,
   deleteItem,
-  getDayPlan,
+  getItems,
   restartDevice,
   TODAY,
   updateItem,
@@ -59,16 +60,16 @@ it('matches a stored-instance model after random edits over random days', () => 
   fc.assert(
     fc.property(fc.array(stepArbitrary, { maxLength: 20, size: 'max' }), (steps) => {
       // The instance starts at 18:00 and every step is at 10:30, so today's has never started.
-      const routine = { title: 'Walk', startMin: 1080, weekdays: [1, 2, 3, 4, 5], active: true };
+      const routine = { title: 'Walk', weekdays: [1, 2, 3, 4, 5], active: true };
       const device = createTestDevice();
-      const routineId = addRoutine(device, routine);
+      const routineId = addRoutine(device, { title: 'Walk', times: buildTimes('18:00', '18:30') });
       const model = createReferenceModel(routine);
       model.extendHorizon(TODAY);
 
       for (const [stepIndex, step] of steps.entries()) {
         const todayKey = device.store.get(todayKeyAtom);
         const title = `Step ${stepIndex}`;
-        const [item] = getDayPlan(device, addDays(todayKey, step.dayOffset ?? 0)).items;
+        const [item] = getItems(device, addDays(todayKey, step.dayOffset ?? 0));
 
         if (step.type === 'wait') {
           advanceDays(device, step.dayCount);
@@ -79,7 +80,13 @@ it('matches a stored-instance model after random edits over random days', () => 
             step.type === 'editRoutine'
               ? { title, weekdays: step.weekdays }
               : { active: !routine.active };
-          updateRoutine(device, routineId, fields, step.shouldApply ?? false);
+          const { weekdays, ...otherFields } = fields;
+          updateRoutine(
+            device,
+            routineId,
+            { ...otherFields, ...(weekdays && { repeat: buildRepeat(weekdays) }) },
+            step.shouldApply ?? false
+          );
           Object.assign(routine, fields);
           if (step.shouldApply || step.type === 'toggleActive') model.applyToUpcoming(todayKey);
         } else if (item && step.type === 'editDay') {
@@ -93,7 +100,7 @@ it('matches a stored-instance model after random edits over random days', () => 
 
       const actual = [...model.titlesByDay.keys()].map((dayKey) => [
         dayKey,
-        getDayPlan(device, dayKey).items.map(({ title }) => title)
+        getItems(device, dayKey).map(({ title }) => title)
       ]);
       expect(actual).toEqual([...model.titlesByDay]);
     }),

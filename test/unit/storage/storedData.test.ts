@@ -39,7 +39,7 @@ it('opens data stored in format version 1', () => {
 
   expect({
     days: [TODAY, TOMORROW, '2027-01-11'].map((dayKey) => listDay(device, dayKey)),
-    note: getDayPlan(device).noteText,
+    note: readNote(device),
     theme: device.store.get(settingsAtom).theme,
     product: device.store.get(entitlementAtom).product,
     pendingCount: device.store.get(syncStateAtom).pendingCount

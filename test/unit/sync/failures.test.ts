@@ -23,7 +23,7 @@ beforeEach(() => {
 });
 
 const listCloudTitles = () =>
-  device.platform.syncStore.cloud.readRecords().flatMap((record) => record.title ?? []);
+  device.platform.syncStore.cloud.readRecords().flatMap((record) => record.fields.title ?? []);
 
 it.each([
   ['offline', (store) => store.setOffline(true), false],

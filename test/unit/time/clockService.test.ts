@@ -1,4 +1,4 @@
-import { clockAtom, isAppActiveAtom, timeChangeCountAtom } from '@/atoms/clock';
+import { clockAtom, isAppActiveAtom } from '@/atoms/clock';
 import { selectedDayKeyAtom } from '@/atoms/selectedDay';
 import { startClockService } from '@/services/clock';
 
@@ -14,9 +14,10 @@ afterEach(() => jest.useRealTimers());
 
 it('returns to the previous day at the first tick after a flight west', () => {
   startClockService(device);
+  const emitTimeChange = jest.spyOn(device.events.timeChanged, 'emit');
   device.platform.clock.zone = 'America/Los_Angeles';
   jest.advanceTimersByTime(60_000);
-  expect([device.store.get(selectedDayKeyAtom), device.store.get(timeChangeCountAtom)]).toEqual([
+  expect([device.store.get(selectedDayKeyAtom), emitTimeChange.mock.calls.length]).toEqual([
     TODAY,
     1
   ]);

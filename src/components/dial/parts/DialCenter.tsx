@@ -12,8 +12,8 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useScreens } from '@/hooks/useScreens';
 import { ERoute } from '@/lib/enums/ERoute';
 import type { TDayKey } from '@/lib/types/calendar';
-import type { Item } from '@/lib/types/Item';
-import { createDayItemsReader } from '@/services/days';
+import type { IOccurrence } from '@/lib/types/occurrences';
+import { createDayReader } from '@/services/days';
 import { describeDay, describeDrag } from '@/utils/dial/centerContent';
 import { getBoxAround } from '@/utils/dial/viewCoordinates';
 import { findCurrentTask, findNextItem } from '@/utils/items/dayFocus';
@@ -28,9 +28,9 @@ const MAX_OVERFLOW_TITLES = 5;
 
 interface IDialCenterProps {
   dayKey: TDayKey;
-  items: Item[];
+  items: IOccurrence[];
   /** The items that fit on no ring. */
-  overflow: Item[];
+  overflow: IOccurrence[];
   scale: number;
 }
 
@@ -43,7 +43,7 @@ export function DialCenter({ dayKey, items, overflow, scale }: IDialCenterProps)
 
   const { item, figure, detail } = drag
     ? describeDrag(drag.item, drag.times, localizer)
-    : describeDay(dayKey, items, clock, localizer, createDayItemsReader(runtime));
+    : describeDay(dayKey, items, clock, localizer, createDayReader(runtime));
   const tasks = dayKey === clock.todayKey ? items.filter(isTask) : [];
   const actionTask = findCurrentTask(tasks, clock) ?? findNextItem(tasks, clock);
 
@@ -91,7 +91,7 @@ export function DialCenter({ dayKey, items, overflow, scale }: IDialCenterProps)
         <Touchable
           testID="dial-center"
           className="items-center"
-          onPress={() => openScreen(ERoute.TASK_ACTIONS, { task: actionTask })}
+          onPress={() => openScreen(ERoute.ITEM_ACTIONS, { itemId: actionTask.id })}
         >
           {summary}
         </Touchable>

@@ -13,7 +13,7 @@ import { ItemShape } from '@/components/dial/ItemShape';
 import { useTheme } from '@/hooks/useTheme';
 import { HAND, RINGS } from '@/lib/constants/dial';
 import type { TDayKey } from '@/lib/types/calendar';
-import type { Item } from '@/lib/types/Item';
+import type { IOccurrence } from '@/lib/types/occurrences';
 import { buildRadialPath } from '@/utils/dial/paths';
 import { getPoint } from '@/utils/dial/polar';
 import type { IRingPlacement } from '@/utils/dial/ringPacking';
@@ -25,7 +25,7 @@ const TRACK_INNER_RADIUS = RINGS[0].radius - RINGS[0].width / 2;
 
 interface IDialFaceProps {
   dayKey: TDayKey;
-  placements: IRingPlacement<Item>[];
+  placements: IRingPlacement<IOccurrence>[];
   scale: number;
 }
 

@@ -9,7 +9,7 @@ import { useScreens } from '@/hooks/useScreens';
 import { TOUCH_TARGET_SIZE } from '@/lib/constants/layout';
 import { ERoute } from '@/lib/enums/ERoute';
 import type { TDayKey } from '@/lib/types/calendar';
-import type { Item } from '@/lib/types/Item';
+import type { IOccurrence } from '@/lib/types/occurrences';
 import { describeItem } from '@/utils/descriptions';
 import { getShapeCenter, getShapeSize, hitTestDial } from '@/utils/dial/hitTesting';
 import type { IRingPlacement } from '@/utils/dial/ringPacking';
@@ -18,8 +18,8 @@ import { fitSlotToGap } from '@/utils/replanning/freeTime';
 
 interface IDialTargetsProps {
   dayKey: TDayKey;
-  items: Item[];
-  placements: IRingPlacement<Item>[];
+  items: IOccurrence[];
+  placements: IRingPlacement<IOccurrence>[];
   scale: number;
 }
 

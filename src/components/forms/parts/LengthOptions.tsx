@@ -6,7 +6,6 @@ import { PillButton } from '@/components/buttons/PillButton';
 import { ChipRow } from '@/components/views/ChipRow';
 import type { IPlanForm } from '@/hooks/forms/usePlanForm';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { splitAtMidnight } from '@/utils/splitTasks';
 
 const PRESET_DURATIONS_MIN = [15, 30, 45, 60, 120];
 
@@ -21,7 +20,7 @@ export function LengthOptions({ form, onSplit }: ILengthOptionsProps): ReactElem
 
   return (
     <View>
-      {splitAtMidnight(form.values) && (
+      {form.values.endMin < form.values.startMin && (
         <PillButton
           className="mt-2"
           tone="primary"

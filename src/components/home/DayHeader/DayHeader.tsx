@@ -6,7 +6,7 @@ import { todayKeyAtom } from '@/atoms/clock';
 import { AppText, TYPOGRAPHY } from '@/components/text/AppText';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { TDayKey } from '@/lib/types/calendar';
-import type { Item } from '@/lib/types/Item';
+import type { IOccurrence } from '@/lib/types/occurrences';
 import { capitalizeFirstLetter } from '@/utils/descriptions';
 import { estimateTextWidthEm } from '@/utils/textWidth';
 
@@ -18,7 +18,7 @@ const RESERVED_WIDTH = 4 * 45 + 2 * 16 + 4;
 
 interface IDayHeaderProps {
   dayKey: TDayKey;
-  items: Item[];
+  items: IOccurrence[];
   width: number;
 }
 

@@ -10,7 +10,7 @@ import { ItemShape } from '@/components/dial/ItemShape';
 import { AppText } from '@/components/text/AppText';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { CENTER_RADIUS, DIAL_SIZE } from '@/lib/constants/dial';
-import type { Item } from '@/lib/types/Item';
+import type { IOccurrence } from '@/lib/types/occurrences';
 import { layOutStraightLabel } from '@/utils/dial/arcLabels';
 import { getShapeCenter, getShapeSize } from '@/utils/dial/hitTesting';
 import { packRings } from '@/utils/dial/ringPacking';
@@ -18,7 +18,7 @@ import { getBoxAround } from '@/utils/dial/viewCoordinates';
 import { getEndMin } from '@/utils/items/itemTimes';
 
 /** A picture has no "now", so every arc is solid. Words are views, which every capture renders. */
-export function ShareDial({ items, size }: { items: Item[]; size: number }): ReactElement {
+export function ShareDial({ items, size }: { items: IOccurrence[]; size: number }): ReactElement {
   const { getText } = useLocalizer();
   const { placements } = packRings(items);
   const scale = size / DIAL_SIZE;

@@ -22,7 +22,7 @@ interface ISharePictureProps {
 /** The date, the dial and every title with its time. The day note is private and is left out. */
 export function SharePicture({ dayKey, pointsPerPixel }: ISharePictureProps): ReactElement {
   const { formatDay } = useLocalizer();
-  const { items } = useDay(dayKey);
+  const items = useDay(dayKey);
   const layout = layOutShareImage(items.length);
   const toPoints = (pixels: number): number => pixels * pointsPerPixel;
 

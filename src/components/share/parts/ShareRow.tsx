@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/text/AppText';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useTheme } from '@/hooks/useTheme';
-import type { Item } from '@/lib/types/Item';
+import type { IOccurrence } from '@/lib/types/occurrences';
 import { estimateTextWidthEm } from '@/utils/textWidth';
 
 const LINE_HEIGHT_EM = 1.15;
@@ -14,7 +14,7 @@ const TIME_FONT_RATIO = 0.86;
 const TWO_LINE_CAPACITY = 1.85;
 
 interface IShareRowProps {
-  item: Item;
+  item: IOccurrence;
   width: number;
   height: number;
   fontSize: number;

@@ -1,6 +1,6 @@
 import { clockAtom } from '@/atoms/clock';
 import { routinesAtom } from '@/atoms/routines';
-import { readDayItems } from '@/services/days';
+import { readDay } from '@/services/days';
 import { commitEdit, undoLastEdit } from '@/services/edits/commitEdit';
 import { deleteRoutine } from '@/services/routines/routineEdits';
 import { findStoredEntry } from '@/storage/buckets';
@@ -42,15 +42,13 @@ function describeWrite(device, { dayKey, id, routineId }, title) {
 }
 
 function describeStoredItem(device, dayKey, title) {
-  const { id, routineId, updatedAt } = readDayItems(device, dayKey).find(
-    (item) => item.title === title
-  );
+  const { id, routineId, updatedAt } = readDay(device, dayKey).find((item) => item.title === title);
   return { dayKey, id, routineId, title, stamp: updatedAt };
 }
 
 function getFirstUpcomingDayKey(device, routineId) {
   const { todayKey, minuteOfDay } = device.store.get(clockAtom);
-  const hasStarted = readDayItems(device, todayKey).some(
+  const hasStarted = readDay(device, todayKey).some(
     (item) => item.routineId === routineId && item.startMin <= minuteOfDay
   );
   return addDays(todayKey, hasStarted ? 1 : 0);
@@ -142,7 +140,7 @@ function removeRoutine({ device, routine }) {
 /** Makes one random edit on one of `dayKeys`. */
 export function runRandomOperation(device, random, dayKeys, title) {
   const dayKey = random.pickValue(dayKeys);
-  const items = readDayItems(device, dayKey);
+  const items = readDay(device, dayKey);
   const routines = device.store.get(routinesAtom);
   const item = items.length > 0 ? random.pickValue(items) : null;
   const routine = routines.length > 0 ? random.pickValue(routines) : null;

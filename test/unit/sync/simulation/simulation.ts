@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { MS_PER_DAY } from '@/lib/constants/time';
 import { SyncError } from '@/lib/errors/SyncError';
 import { applyTimeChange } from '@/services/clock';
-import { readDayItems } from '@/services/days';
+import { readDay } from '@/services/days';
 import { listAllBucketKeys, listRecords, readBucket } from '@/storage/buckets';
 import { countUnsentRecords } from '@/storage/partitionIndex';
 import { addDays } from '@/utils/dayKeys';
@@ -79,8 +79,8 @@ function runEdit(device, random, oracle, title) {
 
 function verifyDay(devices, oracle, dayKey) {
   const [plan, ...otherPlans] = devices.map((device) => ({
-    items: readDayItems(device, dayKey),
-    noteText: getDayPlan(device, dayKey).noteText
+    items: readDay(device, dayKey),
+    noteText: readNote(device, dayKey)
   }));
   for (const otherPlan of otherPlans)
     assert.deepEqual(otherPlan, plan, `devices diverge on ${dayKey}`);

@@ -1,6 +1,6 @@
 import { listDayKeys } from '@/utils/dayKeys';
-import { resolveConflicts } from '@/utils/records/conflicts';
-import { isRecord } from '@/utils/records/recordSchema';
+import { isRecord } from '@/utils/records/parseRecord';
+import { mergeDuplicates } from '@/utils/records/recordTypes';
 
 import { buildNoteRecord } from '../../../support/builders';
 import { CLOUD_FACTORIES } from '../../../support/cloudFactories';
@@ -14,7 +14,7 @@ async function pullAllPages(store, since = null) {
   }
   return {
     values,
-    records: [...resolveConflicts(values.filter(isRecord)).values()],
+    records: [...mergeDuplicates(values.filter(isRecord)).values()],
     cursor: page.cursor
   };
 }
@@ -37,7 +37,7 @@ describe.each(Object.keys(CLOUD_FACTORIES))('the %s store', (storeName) => {
   });
 
   it('delivers a record unchanged, unknown fields included', async () => {
-    const record = { ...newerNote, mood: 'calm' };
+    const record = { ...newerNote, fields: { ...newerNote.fields, mood: 'calm' } };
     await phone.push([record]);
     expect((await pullAllPages(tablet)).records).toEqual([record]);
   });
@@ -73,7 +73,9 @@ describe.each(Object.keys(CLOUD_FACTORIES))('the %s store', (storeName) => {
   });
 
   it('transfers 1,000 records across pages', async () => {
-    await phone.push(listDayKeys('2025-01-01', 1000).map((dayKey) => ({ ...olderNote, dayKey })));
+    await phone.push(
+      listDayKeys('2025-01-01', 1000).map((dayKey) => buildNoteRecord('Older', 1, dayKey))
+    );
     expect((await pullAllPages(tablet)).records).toHaveLength(1000);
   });
 

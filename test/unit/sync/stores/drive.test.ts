@@ -62,7 +62,7 @@ it('creates one file when a create succeeds but answers with an error', async ()
 });
 
 it('writes one file for each install and month', async () => {
-  await store.push([note, { ...note, dayKey: '2027-02-01' }]);
+  await store.push([note, { ...note, id: '2027-02-01' }]);
   await createDriveStore(server.createAuth(), server.fetchResponse).push([note]);
   expect([...server.files.values()].map(({ metadata }) => metadata.name)).toEqual([
     '2027-01.json',
@@ -74,8 +74,8 @@ it('writes one file for each install and month', async () => {
 it('keeps the records of two overlapping pushes', async () => {
   await store.push([note]);
   await Promise.all([
-    store.push([{ ...note, dayKey: '2027-01-08' }]),
-    store.push([{ ...note, dayKey: '2027-01-09' }])
+    store.push([{ ...note, id: '2027-01-08' }]),
+    store.push([{ ...note, id: '2027-01-09' }])
   ]);
   expect((await store.pull(null)).records).toHaveLength(3);
 });

@@ -10,13 +10,13 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { useScreens } from '@/hooks/useScreens';
 import { ERoute } from '@/lib/enums/ERoute';
 import type { TDayKey } from '@/lib/types/calendar';
-import type { Item } from '@/lib/types/Item';
+import type { IOccurrence } from '@/lib/types/occurrences';
 import { describeRelativeDay } from '@/utils/descriptions';
 import { countFreeMinutes } from '@/utils/replanning/freeTime';
 
 interface IDayChipsProps {
   dayKey: TDayKey;
-  items: Item[];
+  items: IOccurrence[];
 }
 
 export function DayChips({ dayKey, items }: IDayChipsProps): ReactElement {

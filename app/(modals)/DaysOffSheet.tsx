@@ -1,0 +1,3 @@
+export function DaysOffSheet(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EventSheet(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LeftoversSheet(): null {
+  return null;
+}

@@ -1,0 +1,64 @@
+import { EDatabaseKey } from '@/lib/enums/EDatabaseKey';
+import type { TDayKey } from '@/lib/types/calendar';
+import type { IDatabase } from '@/lib/types/IDatabase';
+import type { IRuntime } from '@/lib/types/IRuntime';
+import type { TRecord } from '@/lib/types/records';
+import { notifyLocalChange } from '@/services/edits/changeEvents';
+import { listRecords, listStoredDayKeys, mergeWithStored, readBucket } from '@/storage/buckets';
+import { storeUnsentRecords } from '@/storage/recordWrites';
+import { storedUnjoinedDays } from '@/storage/storedValues';
+import { createTimeSlicer } from '@/utils/async';
+import { addDays } from '@/utils/dayKeys';
+import { joinNight, listAdjacentNights } from '@/utils/migration/joinNight';
+import { joinRoutines } from '@/utils/migration/joinRoutines';
+import { buildVersion1Histories } from '@/utils/migration/routineHalves';
+import { getDayBucketKey } from '@/utils/records/recordTypes';
+import type { TRoutineHistories } from '@/utils/routines/histories';
+
+function readVersion1Histories(database: IDatabase): TRoutineHistories {
+  return buildVersion1Histories(listRecords(readBucket(database, EDatabaseKey.ROUTINES)));
+}
+
+function readNightRecords(database: IDatabase, dayKey: TDayKey): TRecord[] {
+  return [dayKey, addDays(dayKey, 1)].flatMap((key) =>
+    listRecords(readBucket(database, getDayBucketKey(key)))
+  );
+}
+
+/** Queues days that received version 1 items for `joinQueuedDays`. */
+export function queueDaysToJoin(database: IDatabase, dayKeys: TDayKey[]): void {
+  if (dayKeys.length === 0) return;
+  storedUnjoinedDays.write(database, [
+    ...new Set([...(storedUnjoinedDays.read(database) ?? []), ...dayKeys])
+  ]);
+}
+
+/** Replaces each pair of version 1 routines with one. Their edited nights then need joining too. */
+export function joinStoredRoutines(database: IDatabase): void {
+  const revisions = mergeWithStored(database, joinRoutines(readVersion1Histories(database)));
+  if (revisions.length === 0) return;
+  storeUnsentRecords(database, revisions);
+  queueDaysToJoin(database, listStoredDayKeys(database));
+}
+
+/** Joins the halves on the queued days, latest first. If it is interrupted, the next run repeats it. */
+export async function joinQueuedDays(runtime: IRuntime): Promise<void> {
+  const { database } = runtime;
+  const dayKeys = storedUnjoinedDays.read(database);
+  if (!dayKeys) return;
+
+  const histories = readVersion1Histories(database);
+  const yieldIfDue = createTimeSlicer();
+  for (const dayKey of listAdjacentNights(dayKeys).sort().reverse()) {
+    storeUnsentRecords(
+      database,
+      mergeWithStored(database, joinNight(dayKey, readNightRecords(database, dayKey), histories))
+    );
+    await yieldIfDue();
+  }
+
+  // A pull that queued more days meanwhile starts another run.
+  if (storedUnjoinedDays.read(database)?.length === dayKeys.length)
+    storedUnjoinedDays.write(database, undefined);
+  notifyLocalChange(runtime);
+}

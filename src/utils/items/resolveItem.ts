@@ -1,0 +1,55 @@
+import { ITEM_COLORS, type TItemColor } from '@/lib/constants/palettes';
+import type { IItemFields, Item } from '@/lib/types/Item';
+import type { TRecord, TStoredItemFields } from '@/lib/types/records';
+import { CONTENT_FIELD_NAMES, ITEM_FIELD_NAMES, NO_PROGRESS } from '@/utils/items/itemFields';
+import { getHomeDayKey, getRoutineId } from '@/utils/items/itemIds';
+import { isLiveRecord } from '@/utils/records/recordTypes';
+import {
+  getInstanceContent,
+  type IRoutineSchedule,
+  isInstanceVisible
+} from '@/utils/routines/instances';
+
+// Stands in for a color that only a later release knows.
+const FALLBACK_COLOR: TItemColor = 'cyan';
+const KNOWN_COLORS = new Set<string>(ITEM_COLORS);
+
+function pickSetFields(storedFields: TStoredItemFields): Partial<IItemFields> {
+  const fields: Record<string, unknown> = {};
+  for (const name of ITEM_FIELD_NAMES) {
+    const value = storedFields[name];
+    if (value !== null && value !== undefined) fields[name] = value;
+  }
+  return fields;
+}
+
+function isComplete(fields: Partial<IItemFields>): fields is IItemFields {
+  return CONTENT_FIELD_NAMES.every((name) => name in fields);
+}
+
+/**
+ * Combines the `record` of an item, if it has one, with what its routine gives it. Returns
+ * undefined when the item is deleted or its routine has no instance for that day.
+ */
+export function resolveItem(
+  id: string,
+  record: TRecord | undefined,
+  schedule: IRoutineSchedule
+): Item | undefined {
+  if (record && !isLiveRecord(record, 'item')) return undefined;
+  const routineId = getRoutineId(id);
+  const ownFields = record ? pickSetFields(record.fields) : {};
+  const detached = routineId !== null && CONTENT_FIELD_NAMES.some((name) => name in ownFields);
+
+  const fields = {
+    ...NO_PROGRESS,
+    ...(routineId !== null && getInstanceContent(schedule, routineId, getHomeDayKey(id))),
+    ...(detached && record?.fields.detachedFrom),
+    ...ownFields
+  };
+  if (!isComplete(fields)) return undefined;
+
+  const color = KNOWN_COLORS.has(fields.color) ? fields.color : FALLBACK_COLOR;
+  const item = { ...fields, color, id, routineId, detached, updatedAt: record?.updatedAt ?? 0 };
+  return routineId === null || isInstanceVisible(schedule, routineId, item) ? item : undefined;
+}

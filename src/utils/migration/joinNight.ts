@@ -1,0 +1,92 @@
+import type { TDayKey } from '@/lib/types/calendar';
+import type { Item, TWhen } from '@/lib/types/Item';
+import type { TRecord } from '@/lib/types/records';
+import { addDays, getWeekday } from '@/utils/dayKeys';
+import { pickItemContent } from '@/utils/items/itemFields';
+import { buildInstanceId } from '@/utils/items/itemIds';
+import { isTimed } from '@/utils/items/itemTimes';
+import { resolveItem } from '@/utils/items/resolveItem';
+import { joinTimes, listRoutinePairs } from '@/utils/migration/routineHalves';
+import { applyRecordEdit, buildTombstone } from '@/utils/records/stampedFields';
+import type { TRoutineHistories } from '@/utils/routines/histories';
+import { listInstanceIds } from '@/utils/routines/instances';
+
+function joinWhen(evening: Item, morning: Item): TWhen | null {
+  if (evening.title !== morning.title || !isTimed(evening.when) || !isTimed(morning.when))
+    return null;
+  const times = joinTimes(evening.when, morning.when);
+  return times && { dayKey: evening.when.dayKey, ...times };
+}
+
+/**
+ * Returns the records that join the halves of the night that starts on `dayKey`, where at least one
+ * is stored. `records` are those of both days. Stamps derive from the halves and not from the clock,
+ * so every device writes the same records and any later edit wins.
+ */
+export function joinNight(
+  dayKey: TDayKey,
+  records: TRecord[],
+  histories: TRoutineHistories
+): TRecord[] {
+  const nextDayKey = addDays(dayKey, 1);
+  const schedule = { histories, daysOff: [] };
+  const recordsById = new Map(records.map((record) => [record.id, record]));
+  const candidateIds = new Set([
+    ...recordsById.keys(),
+    ...listInstanceIds(schedule, dayKey),
+    ...listInstanceIds(schedule, nextDayKey)
+  ]);
+  const resultsById = new Map<string, TRecord>();
+
+  const findItems = (ids: Iterable<string>): Item[] =>
+    [...ids].sort().flatMap((id) => resolveItem(id, recordsById.get(id), schedule) ?? []);
+
+  function storeItem(item: Item, when: TWhen, stamp: number): void {
+    const fields =
+      item.detached || item.routineId === null
+        ? { when }
+        : { when, detachedFrom: pickItemContent(item) };
+    resultsById.set(
+      item.id,
+      applyRecordEdit(recordsById.get(item.id), { type: 'item', id: item.id, fields }, stamp)
+    );
+  }
+
+  function removeItem(id: string, stamp: number): void {
+    resultsById.set(id, buildTombstone({ type: 'item', id }, stamp));
+  }
+
+  // The routine that replaces a pair covers this night only if neither half was changed.
+  for (const { id, evening, morning, weekdays } of listRoutinePairs(histories, dayKey)) {
+    if (!weekdays.includes(getWeekday(dayKey))) continue;
+    const halfIds = [buildInstanceId(evening.id, dayKey), buildInstanceId(morning.id, nextDayKey)];
+    if (halfIds.some((halfId) => recordsById.has(halfId))) {
+      removeItem(buildInstanceId(id, dayKey), 0);
+      for (const half of findItems(halfIds).filter((item) => !item.detached))
+        storeItem(half, half.when, 0);
+    } else {
+      halfIds.forEach((halfId) => candidateIds.delete(halfId));
+    }
+  }
+
+  const items = findItems(candidateIds).sort((first, second) => second.updatedAt - first.updatedAt);
+  const mornings = new Set(
+    items.filter(({ when }) => when.dayKey === nextDayKey && when.startMin === 0)
+  );
+  for (const evening of items.filter(({ when }) => when.dayKey === dayKey)) {
+    for (const morning of mornings) {
+      const when = joinWhen(evening, morning);
+      if (!when) continue;
+      storeItem(evening, when, morning.updatedAt + 1);
+      removeItem(morning.id, morning.updatedAt + 1);
+      mornings.delete(morning);
+      break;
+    }
+  }
+  return [...resultsById.values()];
+}
+
+/** Lists the nights that the items of `dayKeys` can be halves of, by the day that each starts on. */
+export function listAdjacentNights(dayKeys: TDayKey[]): TDayKey[] {
+  return [...new Set(dayKeys.flatMap((dayKey) => [addDays(dayKey, -1), dayKey]))];
+}
