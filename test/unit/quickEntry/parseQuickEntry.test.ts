@@ -1,49 +1,48 @@
-import fc from 'fast-check';
-
-import { formatTime24 } from '@/i18n/localizer';
 import { LANGUAGES } from '@/lib/constants/languages';
 import { parseQuickEntry } from '@/utils/quickEntry/parseQuickEntry';
-import { getClockReading } from '@/utils/wallClock';
 
-import { PHRASES } from './phrases';
+import { createClock, describeLine } from './describeLine';
+import { LINES } from './lines';
 
-const clock = getClockReading(Date.parse('2027-01-07T10:30:00Z'), 'UTC');
+const convertToFullWidth = (digit) => String.fromCharCode(digit.charCodeAt(0) + 0xfee0);
 
-function describeEntry(text, language, uses24HourClock = true) {
-  const entry = parseQuickEntry(text, { language, uses24HourClock }, clock);
-  if (!entry) return null;
-  const [start, end] = [entry.startMin, entry.endMin].map((minute) =>
-    minute === undefined ? '' : formatTime24(minute)
-  );
-  const times = end ? `${start}-${end}` : start;
-  return [entry.title, entry.dayKey, times, entry.durationMin && `${entry.durationMin} min`]
-    .filter(Boolean)
-    .join(' | ');
-}
+const VARIANTS = {
+  'upper case': (text) => text.toUpperCase(),
+  'full-width digits': (text) => text.replace(/\d/g, convertToFullWidth),
+  'typographic dashes': (text) => text.replaceAll('-', '–'),
+  'odd spaces': (text) => `\u200b${text.replaceAll(' ', '\u00a0\u3000')}\t`,
+  'decomposed accents': (text) => text.normalize('NFD'),
+  'missing accents': (text) => text.normalize('NFD').replace(/[\u0300-\u036f]/g, '')
+};
 
-describe.each(LANGUAGES)('quick entry in %s', (language) => {
-  it.each(PHRASES[language])('parses "%s" as %s', (text, expected) => {
-    expect(describeEntry(text, language)).toBe(expected);
+const omitTitle = (description) => description?.split(' | ').slice(1) ?? null;
+
+describe.each(LANGUAGES)('a line in %s', (language) => {
+  it.each(LINES[language])('"%s" gives %s', (line, expected) => {
+    expect(describeLine(line, { language })).toBe(expected);
+  });
+
+  it.each(Object.entries(VARIANTS))('gives the same schedule with %s', (_, applyVariant) => {
+    const results = LINES[language].map(([line]) => [
+      line,
+      omitTitle(describeLine(applyVariant(line), { language }))
+    ]);
+    expect(results).toEqual(LINES[language].map(([line, expected]) => [line, omitTitle(expected)]));
+  });
+
+  it.each([
+    ['Yoga 7pm', 'Yoga | 19:00'],
+    ['Yoga at 7 am', 'Yoga | 07:00'],
+    ['12:30 Yoga', 'Yoga | 12:30'],
+    ['Yoga from 9 am to 5 pm', 'Yoga | 09:00-17:00'],
+    ['Yoga 9pm for 45 min', 'Yoga | 21:00 | 45 min']
+  ])('reads the English time in "%s"', (line, expected) => {
+    expect(describeLine(line, { language })).toBe(expected);
   });
 });
 
-it('parses an early hour as the afternoon on a 12-hour clock', () => {
-  expect(describeEntry('Pickup 3:30', 'en', false)).toBe('Pickup | 15:30');
-});
-
-it('returns times within the day for any mix of phrase fragments', () => {
-  const fragments = Object.values(PHRASES)
-    .flat()
-    .flatMap(([text]) => text.split(' '));
-  const lineArbitrary = fc.array(fc.constantFrom(...fragments, '24:00', '25時', '99', '0'), {
-    maxLength: 6
-  });
-  fc.assert(
-    fc.property(lineArbitrary, fc.constantFrom(...LANGUAGES), (words, language) => {
-      const entry = parseQuickEntry(words.join(' '), { language, uses24HourClock: false }, clock);
-      expect(entry?.startMin ?? 0).toBeLessThan(1440);
-      expect(entry?.endMin ?? 0).toBeLessThanOrEqual(1440);
-    }),
-    { seed: 1, numRuns: 2000 }
-  );
+it('omits the fields that a line does not state', () => {
+  expect(
+    parseQuickEntry('Sleep 11pm-7am', { language: 'en', uses24HourClock: false }, createClock())
+  ).toStrictEqual({ title: 'Sleep', startMin: 1380, endMin: 420 });
 });

@@ -1,0 +1,57 @@
+import type { TWeekday } from '@/lib/types/calendar';
+import { orderWeekdays } from '@/utils/dayKeys';
+import { matchLongest, matchOptional, type TPattern } from '@/utils/quickEntry/grammar/patterns';
+import { isWordPrefix, type IToken, type TRoleValues } from '@/utils/quickEntry/tokens/token';
+
+export interface IWeekdayList {
+  weekdays: TWeekday[];
+  endIndex: number;
+  /** The role of the first name in the list. */
+  values: TRoleValues;
+}
+
+const NAMES: TPattern[] = [
+  ['weekday'],
+  ['shortWeekday'],
+  ['pluralWeekday'],
+  ['weekdayInitial', '!hourMark'], // 周一三点 is Monday at 3.
+  ['weekdaySet'],
+  ['pluralWeekdaySet']
+];
+const SEPARATORS: TPattern[] = [['to'], ['comma?', 'and?', 'on?', 'pluralArticle?']];
+const WEEKDAY_SETS: Record<number, TWeekday[]> = { 1: [1, 2, 3, 4, 5], 2: [6, 7] };
+
+function readName(tokens: IToken[], index: number): IWeekdayList | null {
+  const match = matchLongest(tokens, index, NAMES);
+  if (!match) return null;
+  const { weekdaySet, pluralWeekdaySet, weekdayInitial } = match.values;
+  if (weekdayInitial && isWordPrefix(tokens, index)) return null;
+
+  const [value] = Object.values(match.values);
+  const isSet = weekdaySet || pluralWeekdaySet;
+  return { ...match, weekdays: isSet ? WEEKDAY_SETS[value] : [value as TWeekday] };
+}
+
+/** Reads "Friday", "mon, wed and fri", "Mon-Fri" or "weekdays" at `index`. */
+export function readWeekdayList(tokens: IToken[], index: number): IWeekdayList | null {
+  const first = readName(tokens, index);
+  if (!first) return null;
+
+  let { weekdays, endIndex } = first;
+  let hasRangeWord = false;
+  while (endIndex < tokens.length) {
+    const separator = matchOptional(tokens, endIndex, SEPARATORS);
+    const name = readName(tokens, separator.endIndex);
+    if (!name) break;
+    hasRangeWord ||= 'to' in separator.values;
+    weekdays = [...weekdays, ...name.weekdays];
+    endIndex = name.endIndex;
+  }
+
+  // "Mon-Wed-Fri" is a list.
+  if (hasRangeWord && weekdays.length === 2) {
+    const week = orderWeekdays(weekdays[0]);
+    weekdays = week.slice(0, week.indexOf(weekdays[1]) + 1);
+  }
+  return { weekdays: [...new Set(weekdays)].sort(), endIndex, values: first.values };
+}

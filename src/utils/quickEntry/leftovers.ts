@@ -1,0 +1,75 @@
+import { type IPhrase, isTitleIndex } from '@/utils/quickEntry/grammar/phrase';
+import { areLinked, isLabelled } from '@/utils/quickEntry/selectPhrases';
+import { hasRole, isWordPrefix, type IToken } from '@/utils/quickEntry/tokens/token';
+
+/** A spelled-out "one" is excluded, because it is also an article in most languages. */
+function isNumber(token: IToken | undefined): boolean {
+  return hasRole(token, 'digits', 'fraction') || (token?.roles.count ?? 0) > 1;
+}
+
+/** Tells whether `joiner` ties a phrase to a number or a day: "3 or 4pm", "9am to 25". */
+function isJoinedToValue(joiner: IToken | undefined, value: IToken | undefined): boolean {
+  return (
+    hasRole(joiner, 'to', 'and', 'or', 'minus', 'minutesPast', 'minutesTo') &&
+    (isNumber(value) || hasRole(value, 'namedTime', 'weekday', 'shortWeekday', 'relativeDay'))
+  );
+}
+
+function hasLeftoverBefore(tokens: IToken[], index: number): boolean {
+  const [outer, neighbor, first] = [tokens[index - 2], tokens[index - 1], tokens[index]];
+  if (hasRole(neighbor, 'unsupported', 'unsupportedPrefix', 'every', 'until', 'between'))
+    return true;
+  if (isJoinedToValue(neighbor, outer)) return true;
+  // An impossible time: "25時30分", "25 Uhr morgen".
+  if (hasRole(neighbor, 'hourMark') && isNumber(outer)) return true;
+  if (!isNumber(neighbor) || isLabelled(tokens, index - 1)) return false;
+
+  // A preposition separates a phrase from a title that ends in an integer: "Bus 42 at 3pm".
+  const isInteger = hasRole(neighbor, 'count') && !hasRole(neighbor, 'ordinal');
+  const couldStartRange = hasRole(neighbor, 'hour') && hasRole(first, 'to');
+  return !isInteger || couldStartRange || !hasRole(first, 'at', 'from', 'for', 'on', 'in', 'every');
+}
+
+function hasLeftoverAfter(tokens: IToken[], index: number): boolean {
+  const [neighbor, outer] = [tokens[index], tokens[index + 1]];
+  if (hasRole(neighbor, 'unsupported', 'unsupportedSuffix', 'everySuffix', 'untilSuffix'))
+    return true;
+  if (isNumber(neighbor)) return neighbor.isAttached || !isWordPrefix(tokens, index);
+  // "9am till late" is half a range, while "5pm to catch the train" is not.
+  if (hasRole(neighbor, 'to') && hasRole(neighbor, 'until')) return true;
+  if (!outer) return hasRole(neighbor, 'to', 'plus', 'minus');
+  return isJoinedToValue(neighbor, hasRole(outer, 'at') ? tokens[index + 2] : outer);
+}
+
+/** Tells whether a line with no readable time still tries to state one after a phrase. */
+function hasUnreadTime(tokens: IToken[], { endIndex }: IPhrase): boolean {
+  return (
+    hasRole(tokens[endIndex], 'dayPartNoun', 'dayPartPrefix', 'namedTime') ||
+    (hasRole(tokens[endIndex], 'at', 'from', 'between') && isNumber(tokens[endIndex + 1]))
+  );
+}
+
+/** Tells whether the title names a weekday that could be the line's: "Vet Friday annual check 3pm". */
+function hasLooseWeekday(tokens: IToken[], phrases: IPhrase[]): boolean {
+  return tokens.some(
+    (token, index) =>
+      hasRole(token, 'weekday') &&
+      isTitleIndex(phrases, index) &&
+      !hasRole(tokens[index - 1], 'owner', 'on', 'next') &&
+      !hasRole(tokens[index + 1], 'possessive')
+  );
+}
+
+/** Tells whether a word that was not understood touches a phrase and could change its meaning. */
+export function hasLeftovers(tokens: IToken[], phrases: IPhrase[]): boolean {
+  if (hasLooseWeekday(tokens, phrases)) return true;
+  const hasTime = phrases.some(({ fields }) => fields.start ?? fields.end ?? fields.delayMin);
+  return phrases.some(
+    (phrase, index) =>
+      (!areLinked(tokens, phrases[index - 1], phrase) &&
+        hasLeftoverBefore(tokens, phrase.startIndex)) ||
+      (!areLinked(tokens, phrase, phrases[index + 1]) &&
+        hasLeftoverAfter(tokens, phrase.endIndex)) ||
+      (!hasTime && hasUnreadTime(tokens, phrase))
+  );
+}

@@ -1,0 +1,33 @@
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/lib/constants/time';
+import { EDayPart } from '@/lib/enums/EDayPart';
+import { roundUpToStep } from '@/utils/numbers';
+import type { ITimePoint } from '@/utils/quickEntry/grammar/phrase';
+
+export const HALF_DAY_MIN = MINUTES_PER_DAY / 2;
+
+/** The night ends here. */
+export const DAWN_MIN = 6 * MINUTES_PER_HOUR;
+
+/** The first hour of each part and the hour after its last. From 24, hours are on the next day. */
+const DAY_PART_HOURS: Record<EDayPart, [number, number]> = {
+  [EDayPart.AM]: [0, 12],
+  [EDayPart.PM]: [12, 24],
+  [EDayPart.MORNING]: [1, 13],
+  [EDayPart.MIDDAY]: [10, 18],
+  [EDayPart.AFTERNOON]: [12, 22],
+  [EDayPart.EVENING]: [16, 28],
+  [EDayPart.NIGHT]: [18, 30]
+};
+
+/** Returns the minute that `point` means within `dayPart`, or null if they contradict each other. */
+export function findMinuteInDayPart(point: ITimePoint, dayPart: EDayPart): number | null {
+  const [firstMin, endMin] = DAY_PART_HOURS[dayPart].map((hour) => hour * MINUTES_PER_HOUR);
+  const stepMin = point.notation === 'unambiguous' ? MINUTES_PER_DAY : HALF_DAY_MIN;
+  const minute = getNextOccurrence(point.minute, stepMin, firstMin);
+  return minute < endMin ? minute : null;
+}
+
+/** Returns the first value from `firstMin` on that differs from `minute` by whole steps. */
+export function getNextOccurrence(minute: number, stepMin: number, firstMin: number): number {
+  return minute + roundUpToStep(firstMin - minute, stepMin);
+}

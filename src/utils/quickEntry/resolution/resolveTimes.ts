@@ -1,0 +1,105 @@
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/lib/constants/time';
+import { EDayPart } from '@/lib/enums/EDayPart';
+import type { IPhraseFields, ITimePoint } from '@/utils/quickEntry/grammar/phrase';
+import {
+  DAWN_MIN,
+  findMinuteInDayPart,
+  getNextOccurrence,
+  HALF_DAY_MIN
+} from '@/utils/quickEntry/resolution/dayParts';
+import type { ITitleHints } from '@/utils/quickEntry/resolution/titleHints';
+
+interface ITimeContext {
+  uses24HourClock: boolean;
+  hints: ITitleHints;
+  /** The current minute, or null if the line is for another day or repeats. */
+  nowMin: number | null;
+}
+
+/** Minutes from the start of the line's day, which can pass 1440. */
+export interface IResolvedTimes {
+  startMin?: number;
+  endMin?: number;
+}
+
+// "Work 9-5" typed at 10:00 is not a night shift, while "Party 10 to 2" can be tonight.
+const LATEST_ASSUMED_END_MIN = 27 * MINUTES_PER_HOUR;
+
+const EARLIEST_OVERNIGHT_START_MIN = 16 * MINUTES_PER_HOUR;
+const EARLIEST_HINTED_MIN = 4 * MINUTES_PER_HOUR;
+
+function isFixedNotation({ notation }: ITimePoint): boolean {
+  return notation === 'unambiguous' || notation === 'padded';
+}
+
+function resolveEnd(end: ITimePoint, start: ITimePoint, startMin: number): number | null {
+  const statedMin = end.dayPart ? findMinuteInDayPart(end, end.dayPart) : end.minute;
+  if (statedMin === null) return null;
+  // "18:00-7:00" ends in the morning.
+  const isOvernight = start.minute >= EARLIEST_OVERNIGHT_START_MIN;
+  const isFixed = end.dayPart || isFixedNotation(end) || isOvernight;
+  return getNextOccurrence(statedMin, isFixed ? MINUTES_PER_DAY : HALF_DAY_MIN, startMin + 1);
+}
+
+/** Chooses the half of the day for an hour from 1 to 12 that nothing in the line decides. */
+function guessMinute(
+  point: ITimePoint,
+  end: ITimePoint | undefined,
+  context: ITimeContext
+): number | null {
+  const { nowMin, hints } = context;
+  const daytimeMin = getNextOccurrence(point.minute, HALF_DAY_MIN, DAWN_MIN);
+  if (end?.notation === 'unambiguous' && end.minute < MINUTES_PER_DAY)
+    return daytimeMin < end.minute ? daytimeMin : point.minute;
+
+  if (nowMin !== null) {
+    const nextMin = getNextOccurrence(point.minute, HALF_DAY_MIN, nowMin);
+    const endMin = (end && resolveEnd(end, point, nextMin)) ?? nextMin;
+    if (nextMin < MINUTES_PER_DAY && endMin <= LATEST_ASSUMED_END_MIN) return nextMin;
+  }
+  const isEvening = hints.isEveningActivity && (nowMin !== null || daytimeMin < HALF_DAY_MIN);
+  return isEvening ? findMinuteInDayPart(point, EDayPart.EVENING) : daytimeMin;
+}
+
+/** Resolves the line's first time. `fields.end` is absent unless `point` starts a range. */
+function resolvePoint(
+  point: ITimePoint,
+  fields: IPhraseFields,
+  context: ITimeContext
+): number | null {
+  const { end } = fields;
+  const dayPart = point.dayPart ?? fields.dayPart;
+  if (dayPart) return findMinuteInDayPart(point, dayPart);
+  if (isFixedNotation(point)) return point.minute;
+
+  // The end decides the start in "11-1pm", "10-2am" and "10-midnight".
+  const isLiteral = point.notation === 'digital' && context.uses24HourClock;
+  if (end && (end.dayPart || (end.minute === MINUTES_PER_DAY && !isLiteral))) {
+    const endMin = findMinuteInDayPart(end, end.dayPart ?? EDayPart.NIGHT);
+    if (endMin === null) return null;
+    const startMin = getNextOccurrence(point.minute, HALF_DAY_MIN, endMin - HALF_DAY_MIN);
+    return startMin < 0 ? startMin + MINUTES_PER_DAY : startMin;
+  }
+
+  // A title never moves a time into the small hours: "Plan date night at 3".
+  const hintedMin = context.hints.dayPart && findMinuteInDayPart(point, context.hints.dayPart);
+  if (hintedMin && hintedMin >= EARLIEST_HINTED_MIN && hintedMin < MINUTES_PER_DAY)
+    return hintedMin;
+  return isLiteral ? point.minute : guessMinute(point, end, context);
+}
+
+/** Returns null if the times contradict themselves, or a part of the day has no hour. */
+export function resolveTimes(fields: IPhraseFields, context: ITimeContext): IResolvedTimes | null {
+  const { start, end, dayPart } = fields;
+  if (!start) {
+    if (!end) return dayPart ? null : {};
+    const endMin = resolvePoint(end, { dayPart }, context);
+    return endMin === null || endMin < 0 ? null : { endMin };
+  }
+
+  const startMin = resolvePoint(start, fields, context);
+  if (startMin === null || startMin < 0) return null;
+  if (!end) return { startMin };
+  const endMin = resolveEnd(end, start, startMin);
+  return endMin === null || endMin - startMin === MINUTES_PER_DAY ? null : { startMin, endMin };
+}

@@ -1,0 +1,24 @@
+import type { EDayPart } from '@/lib/enums/EDayPart';
+import { type IPhrase, isTitleIndex } from '@/utils/quickEntry/grammar/phrase';
+import { hasRole, type IToken } from '@/utils/quickEntry/tokens/token';
+
+/** What the words that stay in the title say about the hour. */
+export interface ITitleHints {
+  /** As in "Evening walk at 7" and "Movie night at 8". */
+  dayPart?: EDayPart;
+  /** As in "Dinner". */
+  isEveningActivity: boolean;
+}
+
+export function findTitleHints(tokens: IToken[], phrases: IPhrase[]): ITitleHints {
+  const titleTokens = tokens.filter((_, index) => isTitleIndex(phrases, index));
+  // "mañana" and "morgen" in a title are more often tomorrow than the morning.
+  const word = [titleTokens.at(0), titleTokens.at(-1)].find(
+    (token) =>
+      hasRole(token, 'dayPartNoun', 'dayPartPrefix') && !hasRole(token, 'relativeDay', 'meridiem')
+  );
+  return {
+    dayPart: word?.roles.dayPartNoun ?? word?.roles.dayPartPrefix,
+    isEveningActivity: titleTokens.some((token) => hasRole(token, 'eveningActivity'))
+  };
+}

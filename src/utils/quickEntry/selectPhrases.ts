@@ -1,0 +1,68 @@
+import { EPlacement } from '@/lib/enums/EPlacement';
+import { hasSharedField, type IPhrase } from '@/utils/quickEntry/grammar/phrase';
+import { hasRole, isLatinWord, isUnknownWord, type IToken } from '@/utils/quickEntry/tokens/token';
+
+// Chinese, Japanese and Korean characters, and emoji.
+const FIRST_WIDE_CHARACTER = '\u2600';
+
+/** Tells whether the word before `index` claims the number there: "page 12", "for 2", "B12". */
+export function isLabelled(tokens: IToken[], index: number): boolean {
+  const previous = tokens[index - 1];
+  if (hasRole(previous, 'label', 'owner')) return hasRole(tokens[index], 'digits', 'count');
+  return tokens[index].isAttached && isLatinWord(previous) && isUnknownWord(previous);
+}
+
+/** Tells whether two phrases complete each other, with at most one linking word between them. */
+export function areLinked(tokens: IToken[], first?: IPhrase, second?: IPhrase): boolean {
+  if (!first || !second || hasSharedField(first, second)) return false;
+  const gap = second.startIndex - first.endIndex;
+  return gap === 0 || (gap === 1 && hasRole(tokens[first.endIndex], 'link'));
+}
+
+function isBreak(tokens: IToken[], index: number): boolean {
+  const token: IToken | undefined = tokens[index];
+  if (!token || hasRole(token, 'connective') || hasRole(tokens[index - 1], 'particle')) return true;
+  return !token.isAttached && token.text >= FIRST_WIDE_CHARACTER;
+}
+
+function isWellPlaced(tokens: IToken[], phrases: IPhrase[], index: number): boolean {
+  const { startIndex, endIndex, placement, fields } = phrases[index];
+  const [previous, next] = [phrases[index - 1], phrases[index + 1]];
+  const followsPhrase = areLinked(tokens, previous, phrases[index]);
+  const precedesPhrase = areLinked(tokens, phrases[index], next);
+
+  // The day in "pack for tomorrow" and "tomorrow's trip" belongs to the title.
+  const isDay = !(fields.start || fields.end || fields.durationMin || fields.delayMin);
+  if (isDay && !followsPhrase && hasRole(tokens[startIndex - 1], 'owner')) return false;
+  if (isDay && !precedesPhrase && hasRole(tokens[endIndex - 1], 'possessive')) return false;
+
+  if (placement === EPlacement.ANYWHERE) return true;
+  if (!followsPhrase && isLabelled(tokens, startIndex)) return false;
+
+  const precedesBreak = precedesPhrase || isBreak(tokens, endIndex);
+  switch (placement) {
+    case EPlacement.AT_EDGE: {
+      // With no time in the line, "Sunday roast" is a title.
+      const isLoneWeekday = 'weekdays' in fields && phrases.length === 1;
+      return precedesBreak || followsPhrase || (startIndex === 0 && !isLoneWeekday);
+    }
+    case EPlacement.BEFORE_BREAK:
+      return precedesBreak || (isDay && followsPhrase && 'period' in previous.fields);
+    case EPlacement.BESIDE_PHRASE:
+      return (
+        precedesPhrase ||
+        (followsPhrase && (precedesBreak || (isDay && 'period' in previous.fields)))
+      );
+    default:
+      return (
+        (precedesPhrase && 'dayPart' in next.fields) ||
+        (followsPhrase && precedesBreak && 'dayPart' in previous.fields)
+      );
+  }
+}
+
+/** Drops the candidates that only look like phrases, and then those that depended on them. */
+export function selectPhrases(tokens: IToken[], candidates: IPhrase[]): IPhrase[] {
+  const phrases = candidates.filter((_, index) => isWellPlaced(tokens, candidates, index));
+  return phrases.length === candidates.length ? phrases : selectPhrases(tokens, phrases);
+}
