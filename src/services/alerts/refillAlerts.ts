@@ -43,17 +43,24 @@ export const refillAlerts = defineExclusiveTask(async (runtime) => {
       doneAction: getText('item.done')
     });
     permission = await platform.notifier.permission();
-    const alerts = permission === 'granted' ? planRuntimeAlerts(runtime) : [];
+    const upcomingAlerts = planRuntimeAlerts(runtime);
+    const alerts = permission === 'granted' ? upcomingAlerts : [];
     await applyDifference(platform.notifier, alerts);
 
     const lastAlert = alerts.findLast((alert) => alert.id !== REFILL_ALERT_ID);
     store.set(alertStatusAtom, {
       permission,
+      hasItemAlerts: upcomingAlerts.some(({ id }) => id.startsWith('items')),
       scheduledUntilMs: lastAlert?.fireAt.getTime() ?? null,
       hasFailed: false
     });
   } catch (error) {
     platform.logger.logError('refillAlerts', error);
-    store.set(alertStatusAtom, { permission, scheduledUntilMs: null, hasFailed: true });
+    store.set(alertStatusAtom, {
+      permission,
+      hasItemAlerts: false,
+      scheduledUntilMs: null,
+      hasFailed: true
+    });
   }
 });
