@@ -2,6 +2,7 @@
 export enum EDayPart {
   AM = 1,
   PM,
+  SMALL_HOURS,
   MORNING,
   MIDDAY,
   AFTERNOON,

@@ -1,4 +1,4 @@
-import { type IPhrase, isTitleIndex } from '@/utils/quickEntry/grammar/phrase';
+import { type IPhrase, isRepeating, isTitleIndex } from '@/utils/quickEntry/grammar/phrase';
 import { areLinked, isLabelled } from '@/utils/quickEntry/selectPhrases';
 import { hasRole, isWordPrefix, type IToken } from '@/utils/quickEntry/tokens/token';
 
@@ -20,6 +20,7 @@ function hasLeftoverBefore(tokens: IToken[], index: number): boolean {
   if (hasRole(neighbor, 'unsupported', 'unsupportedPrefix', 'every', 'until', 'between'))
     return true;
   if (isJoinedToValue(neighbor, outer)) return true;
+  if (hasRole(neighbor, 'month') && hasRole(outer, 'in')) return true;
   // An impossible time: "25時30分", "25 Uhr morgen".
   if (hasRole(neighbor, 'hourMark') && isNumber(outer)) return true;
   if (!isNumber(neighbor) || isLabelled(tokens, index - 1)) return false;
@@ -35,8 +36,8 @@ function hasLeftoverAfter(tokens: IToken[], index: number): boolean {
   if (hasRole(neighbor, 'unsupported', 'unsupportedSuffix', 'everySuffix', 'untilSuffix'))
     return true;
   if (isNumber(neighbor)) return neighbor.isAttached || !isWordPrefix(tokens, index);
-  // "9am till late" is half a range, while "5pm to catch the train" is not.
-  if (hasRole(neighbor, 'to') && hasRole(neighbor, 'until')) return true;
+  // "9am till late" is half a range, while "5pm to catch the train" and 3点到公司 are not.
+  if (hasRole(neighbor, 'to') && hasRole(neighbor, 'until')) return !isWordPrefix(tokens, index);
   if (!outer) return hasRole(neighbor, 'to', 'plus', 'minus');
   return isJoinedToValue(neighbor, hasRole(outer, 'at') ? tokens[index + 2] : outer);
 }
@@ -60,9 +61,22 @@ function hasLooseWeekday(tokens: IToken[], phrases: IPhrase[]): boolean {
   );
 }
 
+/** Tells whether a repeat has a limit that was not read: "every day for 10 days". */
+function hasRepeatLimit(tokens: IToken[], phrases: IPhrase[]): boolean {
+  return (
+    phrases.some(({ fields }) => isRepeating(fields)) &&
+    tokens.some(
+      (token, index) =>
+        hasRole(token, 'amount') &&
+        hasRole(tokens[index + 1], 'period') &&
+        isTitleIndex(phrases, index)
+    )
+  );
+}
+
 /** Tells whether a word that was not understood touches a phrase and could change its meaning. */
 export function hasLeftovers(tokens: IToken[], phrases: IPhrase[]): boolean {
-  if (hasLooseWeekday(tokens, phrases)) return true;
+  if (hasLooseWeekday(tokens, phrases) || hasRepeatLimit(tokens, phrases)) return true;
   const hasTime = phrases.some(({ fields }) => fields.start ?? fields.end ?? fields.delayMin);
   return phrases.some(
     (phrase, index) =>

@@ -19,9 +19,11 @@ export function areLinked(tokens: IToken[], first?: IPhrase, second?: IPhrase): 
   return gap === 0 || (gap === 1 && hasRole(tokens[first.endIndex], 'link'));
 }
 
-function isBreak(tokens: IToken[], index: number): boolean {
-  const token: IToken | undefined = tokens[index];
-  if (!token || hasRole(token, 'connective') || hasRole(tokens[index - 1], 'particle')) return true;
+function isBeforeBreak(tokens: IToken[], { endIndex, fields }: IPhrase): boolean {
+  const token: IToken | undefined = tokens[endIndex];
+  if (!token || hasRole(token, 'connective')) return true;
+  // A length takes no particle: 十分に means "enough".
+  if (hasRole(tokens[endIndex - 1], 'particle')) return !fields.durationMin;
   return !token.isAttached && token.text >= FIRST_WIDE_CHARACTER;
 }
 
@@ -39,7 +41,9 @@ function isWellPlaced(tokens: IToken[], phrases: IPhrase[], index: number): bool
   if (placement === EPlacement.ANYWHERE) return true;
   if (!followsPhrase && isLabelled(tokens, startIndex)) return false;
 
-  const precedesBreak = precedesPhrase || isBreak(tokens, endIndex);
+  // A day is expected after "every month" or "every week", whatever follows it.
+  const completesRepeat = isDay && followsPhrase && 'period' in previous.fields;
+  const precedesBreak = precedesPhrase || completesRepeat || isBeforeBreak(tokens, phrases[index]);
   switch (placement) {
     case EPlacement.AT_EDGE: {
       // With no time in the line, "Sunday roast" is a title.
@@ -47,12 +51,9 @@ function isWellPlaced(tokens: IToken[], phrases: IPhrase[], index: number): bool
       return precedesBreak || followsPhrase || (startIndex === 0 && !isLoneWeekday);
     }
     case EPlacement.BEFORE_BREAK:
-      return precedesBreak || (isDay && followsPhrase && 'period' in previous.fields);
+      return precedesBreak;
     case EPlacement.BESIDE_PHRASE:
-      return (
-        precedesPhrase ||
-        (followsPhrase && (precedesBreak || (isDay && 'period' in previous.fields)))
-      );
+      return precedesPhrase || (followsPhrase && precedesBreak);
     default:
       return (
         (precedesPhrase && 'dayPart' in next.fields) ||

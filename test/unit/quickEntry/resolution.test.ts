@@ -50,6 +50,13 @@ it('puts dinner on another day in the evening', () => {
   expect(describeLine('Dinner Friday at 7')).toBe('Dinner | 01-15 | 19:00');
 });
 
+it.each([
+  ['Make bed tomorrow at 8', 'Make bed | 01-12 | 08:00'],
+  ['Sleep tomorrow till 9', 'Sleep | 01-12 | -09:00']
+])('leaves "%s" in the morning', (line, expected) => {
+  expect(describeLine(line)).toBe(expected);
+});
+
 it('reads an early hour with minutes as the afternoon on a 12-hour clock', () => {
   expect(describeLine('Pickup 3:30', { uses24HourClock: false })).toBe('Pickup | 15:30');
 });

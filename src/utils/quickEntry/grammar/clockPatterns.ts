@@ -14,7 +14,11 @@ export const LEADING_MINUTES: TPattern[] = [
   ['hourOffset'] // halb
 ];
 
-export const WHOLE_HOURS: TPattern[] = [['namedTime'], ['hour', 'hourMark?']];
+export const WHOLE_HOURS: TPattern[] = [
+  ['namedTime'],
+  ['hour', 'hourMark'],
+  ['hour', '!minuteUnit', '!hourUnit', '!period']
+];
 
 /** What can follow the hour. */
 export const TRAILING_MINUTES: TPattern[] = [
@@ -27,6 +31,12 @@ export const TRAILING_MINUTES: TPattern[] = [
   ['plus', 'minute', ...NO_UNIT],
   ['minus', 'article?', 'fraction'], // menos cuarto
   ['minus', 'minute', 'minuteUnit?', 'minuteMark?']
+];
+
+/** Adds "14h30min" and "14 heures 30 minutes". In "21h 45 min" the minutes are a length. */
+export const TRAILING_MINUTES_WITH_UNIT: TPattern[] = [
+  ...TRAILING_MINUTES,
+  ['minute', 'minuteUnit']
 ];
 
 /** Times that hold their minutes. */

@@ -4,6 +4,7 @@ import {
   DIGITAL_CLOCKS,
   LEADING_MINUTES,
   TRAILING_MINUTES,
+  TRAILING_MINUTES_WITH_UNIT,
   WHOLE_HOURS
 } from '@/utils/quickEntry/grammar/clockPatterns';
 import { type IMatch, matchLongest } from '@/utils/quickEntry/grammar/patterns';
@@ -84,7 +85,10 @@ function readHourThenMinutes(tokens: IToken[], index: number): ITimeMatch[] {
   const match = matchLongest(tokens, index, WHOLE_HOURS);
   if (!match) return [];
   const hour = buildTime(tokens, index, match);
-  const minutes = matchLongest(tokens, hour.endIndex, TRAILING_MINUTES);
+  const [mark, next] = tokens.slice(hour.endIndex - 1);
+  const allowsUnit = hasRole(mark, 'hourUnit') && (mark.text !== 'h' || next?.isAttached);
+  const patterns = allowsUnit ? TRAILING_MINUTES_WITH_UNIT : TRAILING_MINUTES;
+  const minutes = matchLongest(tokens, hour.endIndex, patterns);
   if (!minutes) return [hour];
 
   // Two bare numbers, as in "3 15" or "3 y 4", are a time only after a preposition.

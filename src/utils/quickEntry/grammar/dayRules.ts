@@ -24,7 +24,8 @@ function getNumericDateFields(_values: TRoleValues, tokens: IToken[]): IPhraseFi
 
 export const DAY_RULES: IRule[] = [
   {
-    patterns: [['on?', 'relativeDay', 'dayPartNoun?']],
+    // "ab morgen" has a preposition, and "put the oven on tomorrow" does not.
+    patterns: [['!connective', 'on?', 'relativeDay', 'dayPartNoun?']],
     placement: EPlacement.ANYWHERE,
     getFields: ({ relativeDay, dayPartNoun }) => ({
       dayOffset: relativeDay,

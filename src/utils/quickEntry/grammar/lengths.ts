@@ -1,7 +1,12 @@
 import { MIN_TASK_DURATION_MIN } from '@/lib/constants/limits';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/lib/constants/time';
 import { EPlacement } from '@/lib/enums/EPlacement';
-import { matchLongest, matchOptional, type TPattern } from '@/utils/quickEntry/grammar/patterns';
+import {
+  matchLongest,
+  matchOptional,
+  matchPattern,
+  type TPattern
+} from '@/utils/quickEntry/grammar/patterns';
 import type { IPhrase } from '@/utils/quickEntry/grammar/phrase';
 import { hasRole, type IToken, type TRoleValues } from '@/utils/quickEntry/tokens/token';
 
@@ -57,6 +62,13 @@ export function readLength(tokens: IToken[], startIndex: number): IPhrase | null
   const prefix = matchOptional(tokens, startIndex, PREFIXES);
   const length = matchLongest(tokens, prefix.endIndex, LENGTHS);
   if (!length) return null;
+
+  // "ore" introduces the time in "aula 3 ore 15".
+  if (
+    matchPattern(tokens, prefix.endIndex, ['count', 'at', 'digits', '!minuteUnit']) &&
+    !tokens[prefix.endIndex + 1].isAttached
+  )
+    return null;
 
   const lengthTokens = tokens.slice(prefix.endIndex, length.endIndex);
   const lengthMin = getLengthMin(length.values);

@@ -65,3 +65,7 @@ export function hasSharedField(first: IPhrase, second: IPhrase): boolean {
 export function isTitleIndex(phrases: IPhrase[], index: number): boolean {
   return phrases.every(({ startIndex, endIndex }) => index < startIndex || index >= endIndex);
 }
+
+export function isRepeating({ period, isRecurring, isMonthly }: IPhraseFields): boolean {
+  return Boolean(period || isRecurring || isMonthly);
+}

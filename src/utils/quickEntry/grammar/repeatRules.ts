@@ -61,6 +61,11 @@ export const REPEAT_RULES: IRule[] = [
     getFields: ({ ordinal, dayOfMonth = ordinal }) => ({ dayOfMonth, isMonthly: true })
   },
   {
+    patterns: [['ordinal', 'of', 'every', 'period']],
+    placement: EPlacement.ANYWHERE,
+    getFields: ({ ordinal, period }) => ({ dayOfMonth: ordinal, period })
+  },
+  {
     patterns: [['on?', 'the?', 'every?', 'lastDay', 'ofMonth']],
     placement: EPlacement.ANYWHERE,
     getFields: () => ({ dayOfMonth: LAST_DAY_OF_MONTH, isMonthly: true })

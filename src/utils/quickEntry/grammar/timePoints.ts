@@ -41,10 +41,13 @@ function getPlacementAfterDayPart({ placement }: ITimeMatch): EPlacement {
 export function readTimePoints(tokens: IToken[], index: number): ITimeMatch[] {
   const { endIndex, values } = matchOptional(tokens, index, LEADING_DAY_PARTS);
   const dayPart = values.dayPartPrefix ?? values.dayPart;
-  return readClockTimes(tokens, endIndex).map((time) =>
-    addTrailingDayPart(
-      tokens,
-      dayPart ? { ...time, dayPart, placement: getPlacementAfterDayPart(time) } : time
-    )
+  const timesAfterDayPart = (dayPart ? readClockTimes(tokens, endIndex) : []).map((time) => ({
+    ...time,
+    dayPart,
+    placement: getPlacementAfterDayPart(time)
+  }));
+  // 中午 is both a part of the day and noon.
+  return [...timesAfterDayPart, ...readClockTimes(tokens, index)].map((time) =>
+    addTrailingDayPart(tokens, time)
   );
 }

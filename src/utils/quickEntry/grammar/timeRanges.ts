@@ -27,6 +27,9 @@ function isShift(start: ITimeMatch, end: ITimeMatch): boolean {
 }
 
 function getPlacement(prefix: TRoleValues, start: ITimeMatch, end: ITimeMatch): EPlacement {
+  // The last number of "7pm - 2 tablets" counts the next word.
+  if (end.placement === EPlacement.NOWHERE && start.placement === EPlacement.ANYWHERE)
+    return EPlacement.BEFORE_BREAK;
   return Math.max(
     start.placement,
     end.placement,

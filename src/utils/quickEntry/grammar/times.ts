@@ -48,10 +48,10 @@ function readSingleTime(
 ): IPhrase | null {
   if (prefix.values.between) return null;
   const { endIndex, values } = matchOptional(tokens, time.endIndex, SUFFIXES);
-  const placement = getPlacement(
-    tokens.slice(prefix.endIndex, time.endIndex),
-    tokens.slice(startIndex, prefix.endIndex),
-    time
+  const timeTokens = tokens.slice(prefix.endIndex, time.endIndex);
+  const placement = Math.max(
+    getPlacement(timeTokens, tokens.slice(startIndex, prefix.endIndex), time),
+    values.timeSuffix ? EPlacement.BESIDE_PHRASE : 0
   );
   if (placement === EPlacement.NOWHERE) return null;
   const isEnd = prefix.values.until || values.untilSuffix;

@@ -12,6 +12,7 @@ export const DAWN_MIN = 6 * MINUTES_PER_HOUR;
 const DAY_PART_HOURS: Record<EDayPart, [number, number]> = {
   [EDayPart.AM]: [0, 12],
   [EDayPart.PM]: [12, 24],
+  [EDayPart.SMALL_HOURS]: [0, 8],
   [EDayPart.MORNING]: [1, 13],
   [EDayPart.MIDDAY]: [10, 18],
   [EDayPart.AFTERNOON]: [12, 22],

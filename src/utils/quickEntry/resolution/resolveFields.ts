@@ -1,18 +1,12 @@
-import {
-  DAYS_PER_WEEK,
-  MINUTES_PER_DAY,
-  MINUTES_PER_HOUR,
-  MS_PER_MINUTE
-} from '@/lib/constants/time';
-import { EDayPart } from '@/lib/enums/EDayPart';
+import { DAYS_PER_WEEK, MINUTES_PER_DAY, MS_PER_MINUTE } from '@/lib/constants/time';
 import type { IClockReading } from '@/lib/types/calendar';
 import type { IQuickEntry, IQuickEntryOptions } from '@/lib/types/quickEntry';
 import { addDays } from '@/utils/dayKeys';
-import type { IPhraseFields } from '@/utils/quickEntry/grammar/phrase';
-import { DAWN_MIN } from '@/utils/quickEntry/resolution/dayParts';
+import { type IPhraseFields, isRepeating } from '@/utils/quickEntry/grammar/phrase';
 import { resolveDay } from '@/utils/quickEntry/resolution/resolveDay';
 import { resolveRepeat } from '@/utils/quickEntry/resolution/resolveRepeat';
 import { type IResolvedTimes, resolveTimes } from '@/utils/quickEntry/resolution/resolveTimes';
+import { countDaysToStart, isAfterMidnight } from '@/utils/quickEntry/resolution/startDays';
 import type { ITitleHints } from '@/utils/quickEntry/resolution/titleHints';
 import { getClockReading } from '@/utils/wallClock';
 
@@ -24,46 +18,11 @@ interface ILineContext {
   hints: ITitleHints;
 }
 
-const DUSK_MIN = 18 * MINUTES_PER_HOUR;
-
 function wrapTimes({ startMin, endMin }: IResolvedTimes): TSchedule {
   return {
     ...(startMin !== undefined && { startMin: startMin % MINUTES_PER_DAY }),
     ...(endMin !== undefined && { endMin: endMin % MINUTES_PER_DAY || MINUTES_PER_DAY })
   };
-}
-
-/** Tells whether `startMin` is in the night that follows the line's day: "Friday night at 1am". */
-function isAfterMidnight(startMin: number, { dayPart }: IPhraseFields): boolean {
-  const isNight = dayPart === EDayPart.EVENING || dayPart === EDayPart.NIGHT;
-  return startMin >= MINUTES_PER_DAY || (isNight && startMin < DAWN_MIN);
-}
-
-/** Counts the days from the line's day to its start. `nowMin` is null unless that day is today. */
-function countDaysToStart(
-  startMin: number,
-  fields: IPhraseFields,
-  nowMin: number | null,
-  isDayStated: boolean
-): number {
-  const minuteOfDay = startMin % MINUTES_PER_DAY;
-  if (nowMin === null) {
-    // "Friday at 3 at night" is on Friday's date.
-    const isOnDate =
-      isDayStated &&
-      !fields.dayPart &&
-      fields.start?.isDayPartTrailing &&
-      minuteOfDay >= MINUTES_PER_HOUR;
-    return isAfterMidnight(startMin, fields) && !isOnDate ? 1 : 0;
-  }
-
-  if (minuteOfDay >= nowMin) return 0;
-  if (isAfterMidnight(startMin, fields)) return 1;
-  if (!isDayStated) return startMin === 0 || (nowMin >= DUSK_MIN && startMin < DAWN_MIN) ? 1 : 0;
-
-  // "Monday 9am", typed on a Monday afternoon, is next week.
-  const { dayOffset, weekOffset, numericDate, dayOfMonth } = fields;
-  return (dayOffset ?? weekOffset ?? numericDate ?? dayOfMonth) === undefined ? DAYS_PER_WEEK : 0;
 }
 
 function resolveOneOff(
@@ -106,9 +65,9 @@ function resolveRepeating(
 }
 
 function resolveStart(fields: IPhraseFields, context: ILineContext): TSchedule | null {
-  const { delayMin, period, isRecurring, isMonthly } = fields;
+  const { delayMin } = fields;
   if (delayMin === undefined)
-    return (period || isRecurring || isMonthly ? resolveRepeating : resolveOneOff)(fields, context);
+    return isRepeating(fields) ? resolveRepeating(fields, context) : resolveOneOff(fields, context);
 
   // A delay sets both the day and the time, so nothing else may.
   if (Object.keys(fields).length > 1) return null;

@@ -6,7 +6,7 @@ import { hasRole, type IToken } from '@/utils/quickEntry/tokens/token';
 export interface ITitleHints {
   /** As in "Evening walk at 7" and "Movie night at 8". */
   dayPart?: EDayPart;
-  /** As in "Dinner". */
+  /** True in "Bed at 11", and false in "Make bed at 11" and "Sleep till 11". */
   isEveningActivity: boolean;
 }
 
@@ -19,6 +19,7 @@ export function findTitleHints(tokens: IToken[], phrases: IPhrase[]): ITitleHint
   );
   return {
     dayPart: word?.roles.dayPartNoun ?? word?.roles.dayPartPrefix,
-    isEveningActivity: titleTokens.some((token) => hasRole(token, 'eveningActivity'))
+    isEveningActivity:
+      hasRole(titleTokens.at(0), 'eveningActivity') && phrases.some(({ fields }) => fields.start)
   };
 }

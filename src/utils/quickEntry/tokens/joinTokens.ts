@@ -2,9 +2,12 @@ import { getIntegerRoles } from '@/utils/quickEntry/tokens/numberRoles';
 import {
   getEndOffset,
   hasRole,
+  isWordPrefix,
   type IToken,
   type TRoleValues
 } from '@/utils/quickEntry/tokens/token';
+
+const CHINESE_CHARACTER = /^[\u4e00-\u9fff]$/;
 
 /** Adjacent tokens that act as one. */
 export interface IJoin {
@@ -71,4 +74,12 @@ export function findSuffixedWord(tokens: IToken[], index: number): IJoin | null 
   return isFullStop && hasRole(tokens[index], 'shortWeekday', 'month', 'hourUnit', 'minuteUnit')
     ? { tokenCount: 2, roles }
     : null;
+}
+
+/** Finds a Chinese character that starts an unknown word, such as 前 in "10時 前田さん". */
+export function findUnknownWord(tokens: IToken[], index: number): IJoin | null {
+  const { text, isAttached, roles } = tokens[index];
+  // 朝食 still hints at the morning.
+  if (isAttached || roles.dayPartPrefix || !CHINESE_CHARACTER.test(text)) return null;
+  return isWordPrefix(tokens, index) ? { tokenCount: 2, roles: {} } : null;
 }

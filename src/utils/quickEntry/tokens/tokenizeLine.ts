@@ -2,6 +2,7 @@ import type { TLanguage } from '@/lib/constants/languages';
 import {
   findSpelledNumber,
   findSuffixedWord,
+  findUnknownWord,
   type IJoin,
   joinTokens
 } from '@/utils/quickEntry/tokens/joinTokens';
@@ -67,7 +68,7 @@ export function tokenizeLine(line: string, language: TLanguage): IToken[] {
     return null;
   }
 
-  return [findEntry, findSpelledNumber, findSuffixedWord].reduce(
+  return [findEntry, findSpelledNumber, findSuffixedWord, findUnknownWord].reduce(
     (tokens, findJoin) => joinTokens(tokens, text, findJoin),
     splitSegments(text, lexicon, MIN_COMPOUND_PART_LENGTHS[language])
   );

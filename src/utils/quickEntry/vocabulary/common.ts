@@ -42,5 +42,5 @@ export const COMMON: TVocabulary = {
   comma: ',|、|・|·|/',
   link: ',|、|-',
   connective: ',|.|;|:|!|?|-|(|)|、|。|@',
-  unsupportedSuffix: 'utc|gmt|bst|cet|cest|edt|cst|cdt|mst|mdt|pst|pdt|jst|kst|aest'
+  unsupportedSuffix: '%|°|€|km|kg|utc|gmt|bst|cet|cest|edt|cst|cdt|mst|mdt|pst|pdt|jst|kst|aest'
 };

@@ -90,6 +90,6 @@ export const DE: TVocabulary = {
   unsupported: `gestern|vorgestern|letzte woche|nächsten monat|nächstes jahr|am wochenende|
     jährlich|stündlich|außer|ausser|so um`,
   unsupportedPrefix: 'seit|nicht|zweimal|dreimal|mal täglich|übernächsten',
-  unsupportedSuffix: 'später|früher|vorher|mez|mesz',
+  unsupportedSuffix: 'prozent|grad|euro|später|früher|vorher|mez|mesz',
   plain: 'guten morgen|gute nacht'
 };

@@ -9,7 +9,7 @@ export const EN: TVocabulary = {
   tens: ', twenty, thirty, forty, fifty, sixty, seventy, eighty, ninety',
   numberJoiner: '-',
   zero: 'oh|o',
-  amount: 'a|an, a couple|a couple of|couple of',
+  amount: { 0.5: '.5', 1: 'a|an', 2: 'a couple|a couple of|couple of' },
   fraction: { 15: 'one quarter', 45: 'three quarters|three quarter|three-quarters' },
   ordinal: 'first, second, third, fourth, fifth, sixth, seventh, eighth, ninth, tenth',
   ordinalMark: 'st|nd|rd|th',
@@ -17,7 +17,10 @@ export const EN: TVocabulary = {
     problems|exercises|slides|steps|step|unit|part|level|episode|episodes|season|room|gate|
     platform|number|no.|version|size|ages|aged|grade|year|week|score|won|lost|reps`,
 
-  namedTime: { 720: 'mid day|mid-day' },
+  namedTime: {
+    720: 'mid day|mid-day|twelve noon|12:00 noon',
+    1440: 'twelve midnight|12:00 midnight'
+  },
   hourOffset: { 30: 'half' },
   minutesPast: 'after',
   minutesTo: 'before|till|til',
@@ -43,17 +46,19 @@ export const EN: TVocabulary = {
   to: "til|'til|through|thru|but before",
   between: 'between',
   until: "til|'til|up to|up until|before",
-  timeSuffix: 'sharp|ish|-ish|onwards|on the dot',
+  timeSuffix: 'sharp|ish|-ish|onwards|on the dot|approximately|or so',
   eveningActivity: 'dinner|supper|drinks|bed|bedtime|sleep',
 
-  hourUnit: { 12: 'h' },
+  hourUnit: { 12: 'h|-hour' },
+  minuteUnit: '-minute|-min',
   in: 'in',
   laterSuffix: 'from now',
 
   relativeDay: {
     0: 'today',
     1: 'tomorrow|tmrw|tmr|tomorow|tommorow|tommorrow',
-    2: 'day after tomorrow|the day after tomorrow'
+    2: 'day after tomorrow|the day after tomorrow',
+    7: 'a week from now|a week from today|a week today'
   },
   relativeWeek: { 0: 'this week', 1: 'next week' },
   weekday: 'monday, tuesday, wednesday, thursday, friday, saturday, sunday',
@@ -88,8 +93,9 @@ export const EN: TVocabulary = {
   owner: 'for|of|from|about|the|a|my|our',
   possessive: "'s",
   unsupported: `yesterday|last night|last week|next month|next year|this weekend|next weekend|
-    yearly|annually|every hour|twice a day|times a day|twice a week|times a week|except`,
+    yearly|annually|every hour|twice a day|times a day|twice a week|times a week|except|
+    at the weekend|on the weekend|after next|a week from`,
   unsupportedPrefix: 'by|since|not|no|than|within|twice|times|a week',
-  unsupportedSuffix: 'ago|later|earlier|early|late|est|et|pt|ist|eastern|pacific|after next',
-  plain: 'black friday|good friday|cyber monday|good morning|good night'
+  unsupportedSuffix: 'ago|later|earlier|early|late|est|et|pt|ist|eastern|pacific',
+  plain: '7-eleven|black friday|good friday|cyber monday|good morning|good night'
 };

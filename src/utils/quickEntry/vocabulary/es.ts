@@ -22,7 +22,7 @@ export const ES: TVocabulary = {
   plus: 'y|con',
   minus: 'menos',
   dayPart: {
-    [EDayPart.AM]: 'de la madrugada|de madrugada|por la madrugada|en la madrugada',
+    [EDayPart.SMALL_HOURS]: 'de la madrugada|de madrugada|por la madrugada|en la madrugada',
     [EDayPart.MORNING]: 'de la mañana|por la mañana|en la mañana|a la mañana|por las mañanas',
     [EDayPart.MIDDAY]: 'del mediodía|del medio día|del día',
     [EDayPart.AFTERNOON]: 'de la tarde|por la tarde|en la tarde|a la tarde|por las tardes',

@@ -17,7 +17,8 @@ export const FR: TVocabulary = {
 
   namedTime: { 720: 'midi', 1440: 'minuit' },
   hourMark: 'heure|heures',
-  plus: 'et',
+  fractionSuffix: { 45: 'trois quarts' },
+  plus: 'et|passé de|passées de',
   minus: 'moins|moins le',
   dayPart: {
     [EDayPart.AM]: 'du matin|du mat|le matin|au matin|dans la matinée|en matinée',

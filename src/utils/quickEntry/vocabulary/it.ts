@@ -65,7 +65,8 @@ export const IT: TVocabulary = {
     0: 'questa settimana',
     1: 'la prossima settimana|la settimana prossima|prossima settimana|settimana prossima'
   },
-  weekday: 'lunedì, martedì, mercoledì, giovedì, venerdì, sabato, domenica',
+  weekday: `lunedì|lunedi', martedì|martedi', mercoledì|mercoledi', giovedì|giovedi',
+    venerdì|venerdi', sabato, domenica`,
   shortWeekday: 'lun, mar, mer, gio, ven, sab, dom',
   month: `gennaio|gen, febbraio|feb, marzo|mar, aprile|apr, maggio|mag, giugno|giu, luglio|lug,
     agosto|ago, settembre|sett, ottobre|ott, novembre|nov, dicembre|dic`,

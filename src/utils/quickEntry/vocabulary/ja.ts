@@ -14,7 +14,8 @@ export const JA: TVocabulary = {
   fractionSuffix: { 30: '半' },
   minusSuffix: '前',
   dayPartPrefix: {
-    [EDayPart.AM]: '午前|早朝|明け方|未明|am',
+    [EDayPart.AM]: '午前|早朝|am',
+    [EDayPart.SMALL_HOURS]: '明け方|未明',
     [EDayPart.PM]: '午後|pm',
     [EDayPart.MORNING]: '朝|午前中',
     [EDayPart.MIDDAY]: '昼|お昼',
@@ -32,6 +33,7 @@ export const JA: TVocabulary = {
 
   hourUnit: '時間',
   minuteUnit: '分|分間',
+  lengthPrefix: '今から',
   lengthSuffix: 'ほど|くらい|ぐらい|程度|だけ',
   laterSuffix: '後',
 
@@ -57,7 +59,7 @@ export const JA: TVocabulary = {
   weekdaySet: { 2: '週末' },
   pluralWeekdaySet: '平日',
   last: '最終|最後の',
-  lastDay: '末日|月末|最終日',
+  lastDay: '末日|月末|月末日|最終日',
   dutyOn: '勤|勤務|出勤',
   dutyOff: '休|休み',
 
@@ -68,7 +70,7 @@ export const JA: TVocabulary = {
   weakParticle: 'は|で',
   possessive: 'の',
   unsupported: '昨日|昨夜|一昨日|先週|来月|来年|今週末|おき|おきに|以外',
-  unsupportedPrefix: '直近',
+  unsupportedPrefix: '直近|週末|百',
   unsupportedSuffix: '前|以内|以前|以降|目',
-  plain: 'おきる|にんじん|のり|のむ|からあげ|きょうだい|半休|半額|日記|日本|時計|時代|分別|後輩'
+  plain: 'おきる|にんじん|のり|のむ|からあげ|きょうだい|半休|半額|日記|日本|時計|時代|前田|後輩'
 };

@@ -1,9 +1,16 @@
 import { EDayPart } from '@/lib/enums/EDayPart';
 import type { TVocabulary } from '@/utils/quickEntry/vocabulary/roles';
 
+const SINO_KOREAN_ONES = ['', '일', '이', '삼', '사', '오', '육', '칠', '팔', '구'];
+
+// 10 to 59. On their own, most of the ones are everyday words.
+const SINO_KOREAN_NUMBERS = ['십', '이십', '삼십', '사십', '오십'].flatMap((tens) =>
+  SINO_KOREAN_ONES.map((ones) => tens + ones)
+);
+
 export const KO: TVocabulary = {
-  number: '한, 두, 세, 네, 다섯|오, 여섯, 일곱, 여덟, 아홉',
-  tens: '열|십, 스물|스무|이십, 삼십, 사십, 오십, 육십, 칠십, 팔십, 구십',
+  number: `한, 두, 세, 네, 다섯|오, 여섯, 일곱, 여덟, 아홉, ${SINO_KOREAN_NUMBERS.join(', ')}`,
+  tens: '열, 스물|스무',
   fraction: { 30: '반' },
   ordinal: `첫째|첫째 주|첫째주|첫 번째|첫번째, 둘째|둘째 주|둘째주|두 번째|두번째,
     셋째|셋째 주|셋째주|세 번째|세번째, 넷째|넷째 주|넷째주|네 번째|네번째`,
@@ -15,7 +22,8 @@ export const KO: TVocabulary = {
   fractionSuffix: { 30: '반' },
   minusSuffix: '전',
   dayPartPrefix: {
-    [EDayPart.AM]: '오전|새벽',
+    [EDayPart.AM]: '오전',
+    [EDayPart.SMALL_HOURS]: '새벽',
     [EDayPart.PM]: '오후',
     [EDayPart.MORNING]: '아침',
     [EDayPart.MIDDAY]: '낮',
@@ -61,5 +69,6 @@ export const KO: TVocabulary = {
   possessive: '의',
   unsupported: '어제|그제|엊그제|지난주|지난 주|다음 달|다음달|내년|제외|빼고',
   unsupportedPrefix: '지난|저번|주말',
-  unsupportedSuffix: '전|이내|안에'
+  unsupportedSuffix: '전|이내|안에',
+  plain: '세일|네일|오일|열일|수화|목수'
 };

@@ -18,7 +18,7 @@ export const PT_BR: TVocabulary = {
   minutesTo: 'para as|para a|para o|para|pras|pra|pro',
   plus: 'e',
   dayPart: {
-    [EDayPart.AM]: 'da madrugada|de madrugada',
+    [EDayPart.SMALL_HOURS]: 'da madrugada|de madrugada',
     [EDayPart.MORNING]: 'da manhã|de manhã|pela manhã',
     [EDayPart.AFTERNOON]: 'da tarde|de tarde|à tarde|pela tarde',
     [EDayPart.NIGHT]: 'da noite|de noite|à noite|pela noite'

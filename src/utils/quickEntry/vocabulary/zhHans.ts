@@ -19,7 +19,7 @@ export const ZH_HANS: TVocabulary = {
   number: '一, 二|两|兩, 三, 四, 五, 六, 七, 八, 九',
   tens: '十, 二十|廿, 三十|卅, 四十, 五十, 六十, 七十, 八十, 九十',
   zero: '零',
-  fraction: { 30: '半' },
+  fraction: { 15: '一刻', 30: '半', 45: '三刻' },
   ordinal: '第一个|第1个, 第二个|第2个, 第三个|第3个, 第四个|第4个',
   label: '第|会议室|房间',
 
@@ -30,7 +30,7 @@ export const ZH_HANS: TVocabulary = {
   plus: '过|過',
   minus: '差',
   dayPartPrefix: {
-    [EDayPart.AM]: '凌晨',
+    [EDayPart.SMALL_HOURS]: '凌晨',
     [EDayPart.PM]: '下午|午后|晏晝',
     [EDayPart.MORNING]: '上午|早上|早晨|清晨|早|朝早',
     [EDayPart.MIDDAY]: '中午',
@@ -49,8 +49,8 @@ export const ZH_HANS: TVocabulary = {
   timeSuffix: '左右|整|之间|的时候',
   eveningActivity: '晚饭|晚餐|睡觉',
 
-  hourUnit: '小时|小時|个小时|個小時|钟头|个钟头|個鐘|鐘',
-  minuteUnit: { 1: '分钟|分鐘', 5: '個字', 15: '刻钟|刻鐘' },
+  hourUnit: '小时|小時|个小时|個小時|钟头|个钟头|个钟|個鐘|钟|鐘',
+  minuteUnit: { 1: '分钟|分鐘', 5: '個字' },
   for: '持续',
   lengthSuffix: '左右',
   laterSuffix: '后|後|之后|之後|以后|以後',
@@ -80,7 +80,8 @@ export const ZH_HANS: TVocabulary = {
   or: '或|或者',
   possessive: '的',
   unsupported: '昨天|昨晚|前天|上周|上週|明年|除了|除外',
-  unsupportedPrefix: '周末|週末|個',
+  unsupportedPrefix: '周末|週末|個|百',
   unsupportedSuffix: '多|内|以内|踏|搭一|搭二|搭三|搭四|搭五|搭七|搭八|搭九|搭十',
-  plain: '一下|一起|一点点|一点儿|点心|点外卖|整理|前往|前台|分享|分析|日记|多喝|现在'
+  plain: `早一点|晚一点|点建议|点意见|前端|后端|后台|
+    一下|一起|一点点|一点儿|点心|点外卖|整理|前往|前台|分享|分析|日记|多喝|现在`
 };

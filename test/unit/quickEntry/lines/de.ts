@@ -41,6 +41,7 @@ export const DE = [
     'Schicht 4 Tage Arbeit 4 Tage frei 19-7 Uhr',
     'Schicht | 19:00-07:00 | cycle/8 0,1,2,3 from 01-11'
   ],
+  ['Preis um 10 Prozent senken', null],
   ['Yoga am Morgen', null],
   ['Seiten 10-12 lesen', null]
 ];

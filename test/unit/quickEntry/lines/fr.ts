@@ -22,6 +22,8 @@ export const FR = [
   ['Marché samedi 16 à 9h', 'Marché | 01-16 | 09:00'],
   ['Rendez-vous 14h à Paris', 'Rendez-vous à Paris | 14:00'],
   ['Sac pour demain 22h', 'Sac pour demain | 22:00'],
+  ["Footing 40'", 'Footing | 40 min'],
+  ['Cours à 15 heures 30 minutes', 'Cours | 15:30'],
   ['Médicaments tous les jours à 8h', 'Médicaments | 08:00 | weekly/1 1234567 from 01-11'],
   ['Travail du lundi au vendredi 9h-17h', 'Travail | 09:00-17:00 | weekly/1 12345 from 01-11'],
   ['Sport les lundis et mercredis 18h', 'Sport | 18:00 | weekly/1 13 from 01-11'],

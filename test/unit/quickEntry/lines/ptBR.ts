@@ -19,6 +19,7 @@ export const PT_BR = [
   ['Café da manhã às 7', 'Café da manhã | 07:00'],
   ['Reunião sala 3 às 15h', 'Reunião sala 3 | 15:00'],
   ['Mochila para amanhã 22h', 'Mochila para amanhã | 22:00'],
+  ['Reunião 14h30min', 'Reunião | 14:30'],
   ['Remédio todo dia 8h', 'Remédio | 08:00 | weekly/1 1234567 from 01-11'],
   ['Trabalho de segunda a sexta das 9 às 17', 'Trabalho | 09:00-17:00 | weekly/1 12345 from 01-11'],
   ['Treino toda segunda, quarta e sexta 18h', 'Treino | 18:00 | weekly/1 135 from 01-11'],

@@ -1,0 +1,42 @@
+import { DAYS_PER_WEEK, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/lib/constants/time';
+import { EDayPart } from '@/lib/enums/EDayPart';
+import type { IPhraseFields } from '@/utils/quickEntry/grammar/phrase';
+import { DAWN_MIN } from '@/utils/quickEntry/resolution/dayParts';
+
+const DUSK_MIN = 18 * MINUTES_PER_HOUR;
+
+/** Tells whether `startMin` is in the night that follows the line's day: "Friday night at 1am". */
+export function isAfterMidnight(startMin: number, { dayPart }: IPhraseFields): boolean {
+  const isNight = dayPart === EDayPart.EVENING || dayPart === EDayPart.NIGHT;
+  return startMin >= MINUTES_PER_DAY || (isNight && startMin < DAWN_MIN);
+}
+
+/** Counts the days from the line's day to its start. `nowMin` is null unless that day is today. */
+export function countDaysToStart(
+  startMin: number,
+  fields: IPhraseFields,
+  nowMin: number | null,
+  isDayStated: boolean
+): number {
+  const minuteOfDay = startMin % MINUTES_PER_DAY;
+  if (nowMin === null) {
+    // "Friday at 3 at night" is on Friday's date.
+    const isOnDate =
+      isDayStated &&
+      !fields.dayPart &&
+      fields.start?.isDayPartTrailing &&
+      minuteOfDay >= MINUTES_PER_HOUR;
+    return isAfterMidnight(startMin, fields) && !isOnDate ? 1 : 0;
+  }
+
+  if (minuteOfDay >= nowMin) return 0;
+  if (isAfterMidnight(startMin, fields)) return 1;
+  if (!isDayStated) {
+    const isNightStated = startMin === 0 || fields.start?.dayPart === EDayPart.SMALL_HOURS;
+    return isNightStated || (nowMin >= DUSK_MIN && startMin < DAWN_MIN) ? 1 : 0;
+  }
+
+  // "Monday 9am", typed on a Monday afternoon, is next week.
+  const { dayOffset, weekOffset, numericDate, dayOfMonth } = fields;
+  return (dayOffset ?? weekOffset ?? numericDate ?? dayOfMonth) === undefined ? DAYS_PER_WEEK : 0;
+}
