@@ -1,78 +1,69 @@
 import { useAtomValue } from 'jotai';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { todayKeyAtom } from '@/atoms/clock';
+import { getItemAtom } from '@/atoms/days';
 import { PillButton } from '@/components/buttons/PillButton';
 import { SheetFrame } from '@/components/modals/SheetFrame/SheetFrame';
-import { TaskActions } from '@/components/replanning/TaskActions';
+import { AnytimeActions } from '@/components/replanning/AnytimeActions';
+import { TimedActions } from '@/components/replanning/TimedActions';
+import { Row } from '@/components/rows/Row';
 import { AppText } from '@/components/text/AppText';
-import { useDay } from '@/hooks/useDay';
 import { useEditAndClose } from '@/hooks/useEditAndClose';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useScreens } from '@/hooks/useScreens';
 import type { ERoute } from '@/lib/enums/ERoute';
-import type { IOccurrence } from '@/lib/types/occurrences';
 import type { IScreenProps } from '@/lib/types/routes';
-import { isEditAccepted } from '@/services/edits/commitEdit';
 import { setItemDone } from '@/services/items/itemEdits';
-import { applyReplan, moveItemsToNextDay, planReplan } from '@/services/replanning/replanEdits';
-import { isTask } from '@/utils/items/itemTimes';
-import type { TReplanAction } from '@/utils/replanning/replanDay';
+import { isTimed } from '@/utils/items/itemTimes';
+import { describeWhen } from '@/utils/replanning/describeWhen';
 
 export function ItemActionsSheet({
   route
 }: IScreenProps<ERoute.ITEM_ACTIONS>): ReactElement | null {
-  const task = useDay(useAtomValue(todayKeyAtom))
-    .filter(isTask)
-    .find(({ id }) => id === route.params.itemId);
+  const item = useAtomValue(getItemAtom(route.params.itemId));
+  const todayKey = useAtomValue(todayKeyAtom);
   const runtime = useRuntime();
-  const { getText, formatTitles } = useLocalizer();
+  const localizer = useLocalizer();
   const { openItem, closeScreen } = useScreens();
   const editAndClose = useEditAndClose();
-  const [unfitTasks, setUnfitTasks] = useState<IOccurrence[]>([]);
 
-  if (!task) return null;
+  // Another device can delete the item while this sheet is open.
+  useEffect(() => {
+    if (!item) closeScreen();
+  }, [item, closeScreen]);
 
-  const handleReplan = (action: TReplanAction): void => {
-    const replan = planReplan(runtime, task, action);
-    if (replan.unfitTasks.length === 0) editAndClose(() => applyReplan(runtime, replan));
-    else if (isEditAccepted(applyReplan(runtime, replan))) setUnfitTasks(replan.unfitTasks);
-  };
+  if (!item) return null;
 
   const handleEdit = (): void => {
     closeScreen();
-    openItem(task);
+    openItem(item);
   };
-
-  if (unfitTasks.length > 0) {
-    return (
-      <SheetFrame title={getText('replan.unfitTitle')}>
-        <View className="gap-2">
-          <AppText role="status" variant="message" color="secondary" className="px-4 pb-4">
-            {getText('replan.unfitDetail', { titles: formatTitles(unfitTasks) })}
-          </AppText>
-          <PillButton
-            tone="primary"
-            label={getText('replan.moveToTomorrow')}
-            onPress={() => editAndClose(() => moveItemsToNextDay(runtime, unfitTasks))}
-          />
-          <PillButton label={getText('replan.keepToday')} onPress={closeScreen} />
-        </View>
-      </SheetFrame>
-    );
-  }
+  const editRow = (
+    <Row label={localizer.getText('replan.edit')} icon="chevronRight" onPress={handleEdit} />
+  );
 
   return (
-    <SheetFrame title={task.title}>
-      <TaskActions
-        task={task}
-        onDone={() => editAndClose(() => setItemDone(runtime, task, true))}
-        onReplan={handleReplan}
-        onMoveToTomorrow={() => editAndClose(() => moveItemsToNextDay(runtime, [task]))}
-        onEdit={handleEdit}
-      />
+    <SheetFrame title={item.title}>
+      <View className="gap-4">
+        <AppText variant="heading" color={item.color} className="text-center">
+          {describeWhen(item.when, todayKey, localizer)}
+        </AppText>
+        <PillButton
+          tone="primary"
+          label={localizer.getText('replan.done')}
+          onPress={() => editAndClose(() => setItemDone(runtime, item, true))}
+        />
+        {isTimed(item.when) ? (
+          <TimedActions item={item} onDone={closeScreen}>
+            {editRow}
+          </TimedActions>
+        ) : (
+          <AnytimeActions item={item}>{editRow}</AnytimeActions>
+        )}
+      </View>
     </SheetFrame>
   );
 }

@@ -1,37 +1,44 @@
-import type { EEditResult } from '@/lib/enums/EEditResult';
+import { localizerAtom } from '@/atoms/locale';
+import { EEditResult } from '@/lib/enums/EEditResult';
 import type { IRuntime } from '@/lib/types/IRuntime';
-import type { Item, TItemChange } from '@/lib/types/Item';
-import { readDay } from '@/services/days';
-import { applyItemChanges } from '@/services/items/itemEdits';
-import { addDays } from '@/utils/dayKeys';
-import { buildTimedWhen, isTask } from '@/utils/items/itemTimes';
-import { type IReplan, replanDay, type TReplanAction } from '@/utils/replanning/replanDay';
+import type { TTask } from '@/lib/types/occurrences';
+import { createDayReader, findItem } from '@/services/days';
+import { commitPlacements } from '@/services/replanning/commitPlacements';
+import { buildTimedWhen } from '@/utils/items/itemTimes';
+import { describeMoves } from '@/utils/replanning/moveDescriptions';
+import { replanDay, type TReplanAction } from '@/utils/replanning/replanDay';
+import { findReplanTarget } from '@/utils/replanning/timeline';
 import { readClock } from '@/utils/wallClock';
 
-export function moveItemsToNextDay(runtime: IRuntime, items: Item[]): EEditResult {
-  const changes = items.map((item): TItemChange => ({
-    type: 'update',
-    item,
-    fields: { when: { ...item.when, dayKey: addDays(item.when.dayKey, 1) } }
-  }));
-  return applyItemChanges(runtime, changes, 'notice.movedToTomorrow');
+interface IReplanOutcome {
+  result: EEditResult;
+  unfitTasks: TTask[];
 }
 
-/** Replans around the task's current record. A task that is gone, or no longer today's, moves nothing. */
-export function planReplan(runtime: IRuntime, { id }: Item, action: TReplanAction): IReplan {
-  const { todayKey, minuteOfDay } = readClock(runtime.platform.clock);
-  const items = readDay(runtime, todayKey);
-  const target = items.find((item) => item.id === id);
-  if (!target || !isTask(target)) return { moves: [], unfitTasks: [] };
-  return replanDay(items, target, action, minuteOfDay);
+/** Replans around a task, as one write with one Undo. A deleted or ticked task moves nothing. */
+export function replanTask(
+  runtime: IRuntime,
+  itemId: string,
+  action: TReplanAction
+): IReplanOutcome {
+  const item = findItem(runtime, itemId);
+  const clock = readClock(runtime.platform.clock);
+  const target = item && findReplanTarget(itemId, item.when.dayKey, createDayReader(runtime), clock);
+  if (!target) return { result: EEditResult.UNCHANGED, unfitTasks: [] };
+
+  const { moves, unfitTasks } = replanDay(target, action);
+  const placements = moves.map((move) => ({
+    item: move.entry.task,
+    when: buildTimedWhen(target.timeline.firstDayKey, move)
+  }));
+  const noticeText = describeMoves(moves, runtime.store.get(localizerAtom));
+  return { result: commitPlacements(runtime, placements, noticeText), unfitTasks };
 }
 
-/** Saves all the moves as one write with one Undo. */
-export function applyReplan(runtime: IRuntime, { moves }: IReplan): EEditResult {
-  const changes = moves.map(({ task, slot }): TItemChange => ({
-    type: 'update',
-    item: task,
-    fields: { when: buildTimedWhen(task.dayKey, slot) }
-  }));
-  return applyItemChanges(runtime, changes, 'notice.replanned');
+/**
+ * Lets a task that has started run `extraMin` past its end, or past now if it has ended. The
+ * result is UNCHANGED when a fixed task or midnight leaves no room.
+ */
+export function extendTask(runtime: IRuntime, itemId: string, extraMin: number): EEditResult {
+  return replanTask(runtime, itemId, { type: 'delay', delayMin: extraMin }).result;
 }

@@ -1,0 +1,52 @@
+import { useAtomValue } from 'jotai';
+import { memo, type ReactElement, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { getAnytimeSummaryAtom } from '@/atoms/replanning';
+import { Chip } from '@/components/buttons/Chip';
+import { AppText, MAX_FONT_SCALE, TYPOGRAPHY } from '@/components/text/AppText';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import type { TDayKey } from '@/lib/types/calendar';
+import { countVisibleChips } from '@/utils/replanning/chipLayout';
+
+import { AnytimeChip } from './parts/AnytimeChip';
+
+// The line's width is estimated from the window until it has been measured.
+const PAGE_MARGINS = 48;
+
+/** One line of the items that are open on `dayKey` and have no time. Absent when there are none. */
+export const AnytimeChips = memo(function AnytimeChips({
+  dayKey
+}: {
+  dayKey: TDayKey;
+}): ReactElement | null {
+  const { getText } = useLocalizer();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const { firstItems, totalCount } = useAtomValue(getAnytimeSummaryAtom(dayKey));
+  const [width, setWidth] = useState(windowWidth - PAGE_MARGINS);
+  if (totalCount === 0) return null;
+
+  const heading = getText('anytime.title');
+  const visibleCount = countVisibleChips({
+    heading,
+    titles: firstItems.map(({ title }) => title),
+    totalCount,
+    width,
+    fontSize: TYPOGRAPHY.chip.fontSize * Math.min(fontScale, MAX_FONT_SCALE)
+  });
+
+  return (
+    <View
+      className="h-11 flex-row items-center gap-1.5"
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      <AppText variant="chip" color="secondary">
+        {heading}
+      </AppText>
+      {firstItems.slice(0, visibleCount).map((item) => (
+        <AnytimeChip key={item.id} item={item} />
+      ))}
+      {totalCount > visibleCount && <Chip label={`+${totalCount - visibleCount}`} />}
+    </View>
+  );
+});

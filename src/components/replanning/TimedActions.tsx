@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import type { IRuntime } from '@/lib/types/IRuntime';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { Row } from '@/components/rows/Row';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { useReplanTarget } from '@/hooks/replanning/useReplanTarget';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { useRuntime } from '@/hooks/useRuntime';
+import type { EEditResult } from '@/lib/enums/EEditResult';
+import type { Item } from '@/lib/types/Item';
+import { isEditAccepted } from '@/services/edits/commitEdit';
+import { replanTask } from '@/services/replanning/replanEdits';
+import {
+  canMoveToTomorrow,
+  makeItemsAnytime,
+  moveItemsToTomorrow
+} from '@/services/replanning/rescheduleEdits';
+import type { TReplanAction } from '@/utils/replanning/replanDay';
+
+import { ReplanButtons } from './parts/ReplanButtons';
+import { UnfitDialog } from './parts/UnfitDialog';
+
+export interface ITimedActionsProps {
+  item: Item;
+  /** Further rows for the last group. */
+  children?: ReactNode;
+  /** Called once an action is complete, to close the sheet. */
+  onDone: () => void;
+}
+
+/** The ways to give a task or a reminder another time. */
+export function TimedActions({ item, children, onDone }: ITimedActionsProps): ReactElement {
+  const runtime = useRuntime();
+  const navigation = useNavigation();
+  const { getText } = useLocalizer();
+  const target = useReplanTarget(item);
+  const [unfitTasks, setUnfitTasks] = useState<Item[]>([]);
+  const isDialogOpen = unfitTasks.length > 0;
+
+  // A closing sheet has lost focus, so a double tap edits once.
+  function handleReplan(action: TReplanAction): void {
+    if (!navigation.isFocused()) return;
+    const outcome = replanTask(runtime, item.id, action);
+    if (!isEditAccepted(outcome.result)) return;
+    if (outcome.unfitTasks.length > 0) setUnfitTasks(outcome.unfitTasks);
+    else onDone();
+  }
+
+  function handleMove(moveItems: (runtime: IRuntime, items: Item[]) => EEditResult): void {
+    if (navigation.isFocused() && isEditAccepted(moveItems(runtime, [item]))) onDone();
+  }
+
+  function handleDialogClose(): void {
+    setUnfitTasks([]);
+    onDone();
+  }
+
+  return (
+    <View className="gap-4">
+      {target && <ReplanButtons target={target} onReplan={handleReplan} />}
+      <RowGroup>
+        {!isDialogOpen && canMoveToTomorrow(runtime, item) && (
+          <Row
+            label={getText('replan.moveToTomorrow')}
+            labelColor="accent"
+            onPress={() => handleMove(moveItemsToTomorrow)}
+          />
+        )}
+        <Row
+          label={getText('replan.makeAnytime')}
+          labelColor="accent"
+          onPress={() => handleMove(makeItemsAnytime)}
+        />
+        {children}
+      </RowGroup>
+      {isDialogOpen && <UnfitDialog tasks={unfitTasks} onClose={handleDialogClose} />}
+    </View>
+  );
+}

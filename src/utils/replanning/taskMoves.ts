@@ -1,0 +1,69 @@
+import { MIN_TASK_DURATION_MIN } from '@/lib/constants/limits';
+import { MINUTES_PER_DAY } from '@/lib/constants/time';
+import type { TTask } from '@/lib/types/occurrences';
+import { getDurationMin, isSplit } from '@/utils/items/itemTimes';
+import type { ITimeSlot } from '@/utils/replanning/freeTime';
+import {
+  doSlotsOverlap,
+  getDayEndMin,
+  type ITimeline,
+  type ITimelineEntry
+} from '@/utils/replanning/timeline';
+
+/** The new times of `entry`, on its timeline. */
+export interface ITaskMove extends ITimeSlot {
+  entry: ITimelineEntry;
+  /** The fixed task that delayed the start. */
+  precedingFixedTask?: TTask;
+  /** The fixed task that limited the end. */
+  followingFixedTask?: TTask;
+}
+
+// An overlap that the user planned, such as lunch within fixed working hours, is no obstacle.
+function listObstacles({ entries }: ITimeline, entry: ITimelineEntry): ITimelineEntry[] {
+  return entries.filter((other) => other.task.fixed && !doSlotsOverlap(entry, other));
+}
+
+/**
+ * Moves `entry` to `startMin`, or to after the fixed tasks that it would overlap there. A split
+ * task ends at a later fixed one instead, because a night must not move into the next day.
+ */
+export function slideTask(timeline: ITimeline, entry: ITimelineEntry, startMin: number): ITaskMove {
+  const durationMin = getDurationMin(entry);
+  let move: ITaskMove = { entry, startMin, endMin: startMin + durationMin };
+
+  for (const obstacle of listObstacles(timeline, entry)) {
+    if (isSplit(entry.task.when) && obstacle.startMin >= entry.endMin)
+      return endAtObstacle(move, obstacle);
+    if (!doSlotsOverlap(move, obstacle)) continue;
+    const { endMin, task } = obstacle;
+    move = { entry, startMin: endMin, endMin: endMin + durationMin, precedingFixedTask: task };
+  }
+  return move;
+}
+
+function endAtObstacle(move: ITaskMove, obstacle: ITimelineEntry | undefined): ITaskMove {
+  if (!obstacle || move.endMin <= obstacle.startMin) return move;
+  return { ...move, endMin: obstacle.startMin, followingFixedTask: obstacle.task };
+}
+
+/** Adds `extraMin` to the end of `entry`, or to now if it has ended, up to the next fixed task. */
+export function stretchTask(
+  timeline: ITimeline,
+  entry: ITimelineEntry,
+  extraMin: number
+): ITaskMove {
+  const { startMin } = entry;
+  const endMin = Math.min(
+    Math.max(entry.endMin, timeline.nowMin) + extraMin,
+    startMin + MINUTES_PER_DAY
+  );
+  const obstacle = listObstacles(timeline, entry).find((other) => other.startMin >= entry.endMin);
+  return endAtObstacle({ entry, startMin, endMin }, obstacle);
+}
+
+/** Only a task that is already split may cross midnight or move to the next day. */
+export function isValidMove(move: ITaskMove): boolean {
+  if (isSplit(move.entry.task.when)) return getDurationMin(move) >= MIN_TASK_DURATION_MIN;
+  return move.endMin <= Math.min(getDayEndMin(move), getDayEndMin(move.entry));
+}
