@@ -21,6 +21,8 @@ function hasLeftoverBefore(tokens: IToken[], index: number): boolean {
     return true;
   if (isJoinedToValue(neighbor, outer)) return true;
   if (hasRole(neighbor, 'month') && hasRole(outer, 'in')) return true;
+  // "de 8 em 8 horas" is an interval.
+  if (isNumber(neighbor) && hasRole(first, 'in')) return true;
   // An impossible time: "25時30分", "25 Uhr morgen".
   if (hasRole(neighbor, 'hourMark') && isNumber(outer)) return true;
   if (!isNumber(neighbor) || isLabelled(tokens, index - 1)) return false;
@@ -28,7 +30,7 @@ function hasLeftoverBefore(tokens: IToken[], index: number): boolean {
   // A preposition separates a phrase from a title that ends in an integer: "Bus 42 at 3pm".
   const isInteger = hasRole(neighbor, 'count') && !hasRole(neighbor, 'ordinal');
   const couldStartRange = hasRole(neighbor, 'hour') && hasRole(first, 'to');
-  return !isInteger || couldStartRange || !hasRole(first, 'at', 'from', 'for', 'on', 'in', 'every');
+  return !isInteger || couldStartRange || !hasRole(first, 'at', 'from', 'for', 'on', 'every');
 }
 
 function hasLeftoverAfter(tokens: IToken[], index: number): boolean {

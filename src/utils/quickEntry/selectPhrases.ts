@@ -16,7 +16,13 @@ export function isLabelled(tokens: IToken[], index: number): boolean {
 export function areLinked(tokens: IToken[], first?: IPhrase, second?: IPhrase): boolean {
   if (!first || !second || hasSharedField(first, second)) return false;
   const gap = second.startIndex - first.endIndex;
-  return gap === 0 || (gap === 1 && hasRole(tokens[first.endIndex], 'link'));
+  if (gap !== 1) return gap === 0;
+
+  // The dash in "May 12-1pm" could also make a range.
+  const [last, link] = tokens.slice(first.endIndex - 1);
+  return (
+    hasRole(link, 'link') && !(hasRole(link, 'to') && link.isAttached && hasRole(last, 'hour'))
+  );
 }
 
 function isBeforeBreak(tokens: IToken[], { endIndex, fields }: IPhrase): boolean {
@@ -57,7 +63,9 @@ function isWellPlaced(tokens: IToken[], phrases: IPhrase[], index: number): bool
     default:
       return (
         (precedesPhrase && 'dayPart' in next.fields) ||
-        (followsPhrase && precedesBreak && 'dayPart' in previous.fields)
+        (followsPhrase &&
+          precedesBreak &&
+          ('dayPart' in previous.fields || 'dayOffset' in previous.fields))
       );
   }
 }

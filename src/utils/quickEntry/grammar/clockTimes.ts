@@ -77,6 +77,10 @@ function readMinutesThenHour(tokens: IToken[], index: number): ITimeMatch[] {
   const isBareNumber = minute !== undefined && !minuteUnit;
   if (isBareNumber && (isHourAbove12 || !isMinuteCount(tokens, index, minute))) return [];
 
+  // "30 min alle 22" is a length and a start.
+  const { at, to } = tokens[minutes.endIndex - 1].roles;
+  if (minuteUnit && at && to) return [];
+
   const placement = Math.max(hour.placement, EPlacement.AT_EDGE);
   return [{ ...hour, minute: hour.minute + getOffsetMin(minutes.values), placement }];
 }

@@ -41,8 +41,13 @@ export const DAY_RULES: IRule[] = [
     })
   },
   {
-    patterns: [['dayPart']],
+    patterns: [['!homonym', 'dayPart']],
     placement: EPlacement.ANYWHERE,
+    getFields: ({ dayPart }) => ({ dayPart })
+  },
+  {
+    patterns: [['dayPart']],
+    placement: EPlacement.BESIDE_PHRASE,
     getFields: ({ dayPart }) => ({ dayPart })
   },
   {

@@ -19,7 +19,7 @@ const LENGTHS: TPattern[] = [
   ['count', 'minuteUnit'],
   ['article?', 'fraction', 'of?', 'article?', 'hourUnit'], // half an hour
   ['amount', 'hourUnit'],
-  ['amount', 'hourUnit', 'and?', 'count', 'minuteUnit'],
+  ['amount', 'hourUnit', 'and?', 'zero?', 'count', 'minuteUnit'],
   ['amount', 'hourUnit', 'count', 'minuteMark'], // 两小时十分
   ['amount', 'hourUnit', 'and?', 'twoDigitMinute', '!meridiem', '!hourMark', '!month'], // 1h30
   ['amount', 'hourUnit', 'fraction', '!hour', '!minutesPast', '!minutesTo'], // 1時間半

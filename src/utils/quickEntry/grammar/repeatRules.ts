@@ -73,6 +73,8 @@ export const REPEAT_RULES: IRule[] = [
   {
     patterns: [
       ['on?', 'the?', 'lastDay', 'of', 'every', 'count?', 'period'],
+      ['periodAdjective', 'on?', 'the?', 'lastDay'],
+      ['periodAdverb', 'on?', 'the?', 'lastDay'],
       ['every', 'count?', 'period?', 'of?', 'on?', 'the?', 'lastDay']
     ],
     placement: EPlacement.ANYWHERE,

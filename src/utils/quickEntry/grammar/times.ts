@@ -13,6 +13,7 @@ import { hasRole, type IToken } from '@/utils/quickEntry/tokens/token';
 
 const PREFIXES: TPattern[] = [
   ['from?', 'at?', 'approximately?'],
+  ['!at', '!owner', 'approximately', 'at'], // "etwa um 3", but not "walk around at 3"
   ['between', 'at?', 'approximately?'],
   ['until', 'at?', 'approximately?']
 ];

@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK } from '@/lib/constants/time';
 import type { TWeekday } from '@/lib/types/calendar';
 import { orderWeekdays } from '@/utils/dayKeys';
 import { matchLongest, matchOptional, type TPattern } from '@/utils/quickEntry/grammar/patterns';
@@ -39,10 +40,12 @@ export function readWeekdayList(tokens: IToken[], index: number): IWeekdayList |
 
   let { weekdays, endIndex } = first;
   let hasRangeWord = false;
-  while (endIndex < tokens.length) {
+  while (weekdays.length < DAYS_PER_WEEK) {
     const separator = matchOptional(tokens, endIndex, SEPARATORS);
     const name = readName(tokens, separator.endIndex);
-    if (!name) break;
+    // "Friday weekend shop" and "Friday sun cream" are not lists.
+    if (!name || name.values.weekdaySet || (name.values.shortWeekday && first.values.weekday))
+      break;
     hasRangeWord ||= 'to' in separator.values;
     weekdays = [...weekdays, ...name.weekdays];
     endIndex = name.endIndex;

@@ -12,10 +12,8 @@ export interface ITitleHints {
 
 export function findTitleHints(tokens: IToken[], phrases: IPhrase[]): ITitleHints {
   const titleTokens = tokens.filter((_, index) => isTitleIndex(phrases, index));
-  // "mañana" and "morgen" in a title are more often tomorrow than the morning.
   const word = [titleTokens.at(0), titleTokens.at(-1)].find(
-    (token) =>
-      hasRole(token, 'dayPartNoun', 'dayPartPrefix') && !hasRole(token, 'relativeDay', 'meridiem')
+    (token) => hasRole(token, 'dayPartNoun', 'dayPartPrefix') && !hasRole(token, 'homonym')
   );
   return {
     dayPart: word?.roles.dayPartNoun ?? word?.roles.dayPartPrefix,

@@ -41,14 +41,15 @@ export const DE: TVocabulary = {
   at: {
     [EPlacement.NOWHERE]: 'für|fuer|nach',
     [EPlacement.BEFORE_BREAK]: 'ab',
-    [EPlacement.AT_EDGE]: 'gegen|so gegen|etwa gegen',
-    [EPlacement.ANYWHERE]: 'um|etwa um|ungefähr um|circa um|ca. um|genau um|pünktlich um'
+    [EPlacement.AT_EDGE]: 'gegen|so gegen',
+    [EPlacement.ANYWHERE]: 'um'
   },
   approximately: 'etwa|ungefähr|circa|zirka|ca|ca.|genau|exakt|pünktlich',
   from: 'von',
   to: 'bis|bis um',
   between: 'zwischen',
   until: 'bis|bis um|bis zum|vor|spätestens|bis spätestens|spätestens um',
+  timeSuffix: 'pünktlich|ungefähr|circa',
   eveningActivity: 'abendessen|abendbrot|bett|schlafen',
 
   hourUnit: 'stunde|stunden|std',
@@ -86,10 +87,11 @@ export const DE: TVocabulary = {
   and: 'und',
   or: 'oder',
   connective: 'mit|bei|beim|im|in|am|an|auf|zum|zur|zu|für|und|dann|wegen',
-  owner: 'für|fuer|von|vom|der|den|das',
+  owner: 'mit|für|fuer|von|vom|der|den|das',
   unsupported: `gestern|vorgestern|letzte woche|nächsten monat|nächstes jahr|am wochenende|
     jährlich|stündlich|außer|ausser|so um`,
   unsupportedPrefix: 'seit|nicht|zweimal|dreimal|mal täglich|übernächsten',
   unsupportedSuffix: 'prozent|grad|euro|später|früher|vorher|mez|mesz',
+  homonym: 'früh|frueh|morgen',
   plain: 'guten morgen|gute nacht'
 };

@@ -49,8 +49,8 @@ export const EN: TVocabulary = {
   timeSuffix: 'sharp|ish|-ish|onwards|on the dot|approximately|or so',
   eveningActivity: 'dinner|supper|drinks|bed|bedtime|sleep',
 
-  hourUnit: { 12: 'h|-hour' },
-  minuteUnit: '-minute|-min',
+  hourUnit: { 12: 'h|-hour|more hour|more hours|extra hour|extra hours' },
+  minuteUnit: '-minute|-min|more minutes|extra minutes|additional minutes',
   in: 'in',
   laterSuffix: 'from now',
 
@@ -90,7 +90,7 @@ export const EN: TVocabulary = {
   link: 'of|for|from',
   connective: `with|w|at|in|on|for|to|and|then|about|re|near|by|outside|via|from|before|after|if|
     so|but|please`,
-  owner: 'for|of|from|about|the|a|my|our',
+  owner: 'with|for|of|from|about|the|a|my|our',
   possessive: "'s",
   unsupported: `yesterday|last night|last week|next month|next year|this weekend|next weekend|
     yearly|annually|every hour|twice a day|times a day|twice a week|times a week|except|

@@ -92,10 +92,11 @@ export const ES: TVocabulary = {
   or: 'o|u',
   link: 'de|del|para',
   connective: 'con|en|a|al|para|por|y|sobre',
-  owner: 'para|de|del|al|la',
+  owner: 'con|para|de|del|al|la',
   unsupported: `ayer|anoche|anteayer|el mes que viene|el próximo mes|este fin de semana|
     veces al día|veces por semana|excepto|salvo`,
   unsupportedPrefix: 'hace|pasado|pasados|últimos|últimas|próximos|próximas',
   unsupportedSuffix: 'pasado|y pico',
+  homonym: 'tarde|mañana',
   plain: 'el mar|viernes santo|santo domingo'
 };

@@ -96,7 +96,7 @@ export const IT: TVocabulary = {
   or: 'o|oppure',
   link: 'di|del|della|per|da|dal',
   connective: 'con|a|al|alla|in|da|dal|per|su|e|poi|presso',
-  owner: 'per|di|del|della|da|al',
+  owner: 'con|per|di|del|della|da|al',
   unsupported: `ieri|il mese prossimo|il prossimo mese|questo weekend|questo fine settimana|
     volte al giorno|volte a settimana|tranne|eccetto`,
   unsupportedPrefix: 'scorso|scorsa|scorsi|scorse|ultimi|ultime|prossimi|prossime',

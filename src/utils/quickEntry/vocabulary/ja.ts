@@ -25,10 +25,11 @@ export const JA: TVocabulary = {
   todayPart: { [EDayPart.AM]: '今朝', [EDayPart.EVENING]: '今夜|今晩' },
   tomorrowPart: { [EDayPart.AM]: '明朝', [EDayPart.EVENING]: '明晩' },
 
-  approximately: '約',
+  approximately: '約|およそ|だいたい|大体|ちょうど|きっかり',
   to: 'から|より|ー',
   untilSuffix: 'まで|迄',
-  timeSuffix: '頃|ごろ|ころ|くらい|ぐらい|ちょうど|きっかり|過ぎ|すぎ|の間',
+  timeSuffix:
+    '頃|ごろ|ころ|くらい|ぐらい|ちょうど|きっかり|ぴったり|丁度|前後|あたり|過ぎ|すぎ|の間',
   eveningActivity: '夕食|夕飯|ディナー|飲み会|就寝|寝る',
 
   hourUnit: '時間',
@@ -72,5 +73,6 @@ export const JA: TVocabulary = {
   unsupported: '昨日|昨夜|一昨日|先週|来月|来年|今週末|おき|おきに|以外',
   unsupportedPrefix: '直近|週末|百',
   unsupportedSuffix: '前|以内|以前|以降|目',
+  homonym: 'am|pm',
   plain: 'おきる|にんじん|のり|のむ|からあげ|きょうだい|半休|半額|日記|日本|時計|時代|前田|後輩'
 };

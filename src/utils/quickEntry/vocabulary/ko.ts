@@ -9,7 +9,7 @@ const SINO_KOREAN_NUMBERS = ['십', '이십', '삼십', '사십', '오십'].flat
 );
 
 export const KO: TVocabulary = {
-  number: `한, 두, 세, 네, 다섯|오, 여섯, 일곱, 여덟, 아홉, ${SINO_KOREAN_NUMBERS.join(', ')}`,
+  number: `한, 두, 세|삼, 네, 다섯|오, 여섯, 일곱|칠, 여덟, 아홉, ${SINO_KOREAN_NUMBERS.join(', ')}`,
   tens: '열, 스물|스무',
   fraction: { 30: '반' },
   ordinal: `첫째|첫째 주|첫째주|첫 번째|첫번째, 둘째|둘째 주|둘째주|두 번째|두번째,
@@ -31,15 +31,17 @@ export const KO: TVocabulary = {
     [EDayPart.NIGHT]: '밤'
   },
 
+  approximately: '대략|정각|정확히',
   to: '부터|에서',
   untilSuffix: '까지|이전',
-  timeSuffix: '쯤|경|정각|사이|이후',
+  timeSuffix: '쯤|경|께|무렵|즈음|정각|사이|이후',
   eveningActivity: '저녁식사|회식|취침',
 
   hourUnit: '시간',
   minuteUnit: '분|분간|분 동안|분동안',
   lengthSuffix: '동안|정도|쯤',
-  laterSuffix: '후|뒤',
+  lengthPrefix: '지금부터',
+  laterSuffix: '후|뒤|이후|있다가|안에|내에|이내',
 
   relativeDay: { 0: '오늘|금일', 1: '내일', 2: '모레|내일모레|내일 모레' },
   relativeWeek: { 0: '이번 주|이번주', 1: '다음 주|다음주', 2: '다다음 주|다다음주' },
@@ -69,6 +71,6 @@ export const KO: TVocabulary = {
   possessive: '의',
   unsupported: '어제|그제|엊그제|지난주|지난 주|다음 달|다음달|내년|제외|빼고',
   unsupportedPrefix: '지난|저번|주말',
-  unsupportedSuffix: '전|이내|안에',
+  unsupportedSuffix: '전',
   plain: '세일|네일|오일|열일|수화|목수'
 };

@@ -91,10 +91,11 @@ export const PT_BR: TVocabulary = {
   or: 'ou',
   link: 'de|da|do|para',
   connective: 'com|em|na|no|para|pra|por|e|sobre',
-  owner: 'para|pra|de|da|do|a|o',
+  owner: 'com|para|pra|de|da|do|a|o',
   unsupported: `ontem|anteontem|mês que vem|próximo mês|este fim de semana|vezes ao dia|
     vezes por dia|vezes por semana|exceto`,
   unsupportedPrefix: 'há|faz|fazem|que|últimos|últimas|próximos|próximas',
   unsupportedSuffix: 'atrás|passada|passado',
+  homonym: 'tarde|cedo',
   plain: 'café da manhã|café da tarde|lanche da tarde|segunda via|sexta-feira santa'
 };

@@ -103,6 +103,7 @@ type TContextRole =
   | 'unsupported' // Changes a phrase beside it in a way that is not read: yesterday.
   | 'unsupportedPrefix' // [since] Monday
   | 'unsupportedSuffix' // 2 hours [ago]
+  | 'homonym' // A part of the day only beside a day or a time: früh also means early.
   | 'plain'; // Only looks like a phrase: Black Friday.
 
 export type TWordRole =

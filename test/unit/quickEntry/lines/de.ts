@@ -30,6 +30,8 @@ export const DE = [
   ['Bett um Mitternacht', 'Bett | 01-12 | 00:00'],
   ['Wandern zweieinhalb Stunden', 'Wandern | 150 min'],
   ['Tasche packen für morgen 22 Uhr', 'Tasche packen für morgen | 22:00'],
+  ['Kaffee ungefähr gegen 4', 'Kaffee | 16:00'],
+  ['Früh ins Bett 21 Uhr', 'Früh ins Bett | 21:00'],
   ['Tabletten täglich um 8', 'Tabletten | 08:00 | weekly/1 1234567 from 01-11'],
   ['Pendeln Mo-Fr 8:15-9', 'Pendeln | 08:15-09:00 | weekly/1 12345 from 01-11'],
   ['Sport montags und mittwochs 18 Uhr', 'Sport | 18:00 | weekly/1 13 from 01-11'],

@@ -27,6 +27,8 @@ export const ES = [
   ['Mesa para 2 a las 21:00', 'Mesa para 2 | 21:00'],
   ['Mochila para mañana 22:00', 'Mochila para mañana | 22:00'],
   ['Taxi a las 2 de la madrugada', 'Taxi | 01-12 | 02:00'],
+  ['Entrar tarde a las 9', 'Entrar tarde | 09:00'],
+  ['Comida con Domingo a las 2', 'Comida con Domingo | 14:00'],
   ['Pastillas todos los días a las 8', 'Pastillas | 08:00 | weekly/1 1234567 from 01-11'],
   ['Trabajo de lunes a viernes de 9 a 5', 'Trabajo | 09:00-17:00 | weekly/1 12345 from 01-11'],
   ['Gimnasio los lunes y miércoles 18:00', 'Gimnasio | 18:00 | weekly/1 13 from 01-11'],

@@ -21,6 +21,7 @@ export const IT = [
   ["Tè tra mezz'ora", 'Tè | 01-11 | 06:30'],
   ['Zaino per domani alle 22', 'Zaino per domani | 22:00'],
   ['Lezione aula 3 ore 15', 'Lezione aula 3 | 15:00'],
+  ['Leggere 30 min alle 22', 'Leggere | 22:00 | 30 min'],
   ['Pillola ogni giorno alle 8', 'Pillola | 08:00 | weekly/1 1234567 from 01-11'],
   ['Lavoro dal lunedì al venerdì 9-17', 'Lavoro | 09:00-17:00 | weekly/1 12345 from 01-11'],
   ['Palestra lun mer ven alle 18', 'Palestra | 18:00 | weekly/1 135 from 01-11'],

@@ -28,6 +28,7 @@ export const PT_BR = [
   ['Clube toda segunda terça do mês 19h', 'Clube | 19:00 | monthly/1 2#2 from 01-12'],
   ['Regar a cada 5 dias 18h', 'Regar | 18:00 | cycle/5 0 from 01-11'],
   ['Plantão 4 dias sim 4 dias não 19h-7h', 'Plantão | 19:00-07:00 | cycle/8 0,1,2,3 from 01-11'],
+  ['Remédio de 8 em 8 horas', null],
   ['Ler páginas 10-12', null],
   ['Comprar as 3 caixas', null]
 ];
