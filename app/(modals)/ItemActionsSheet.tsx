@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { todayKeyAtom } from '@/atoms/clock';
@@ -9,7 +9,9 @@ import { SheetFrame } from '@/components/modals/SheetFrame/SheetFrame';
 import { AnytimeActions } from '@/components/replanning/AnytimeActions';
 import { TimedActions } from '@/components/replanning/TimedActions';
 import { Row } from '@/components/rows/Row';
+import { RowGroup } from '@/components/rows/RowGroup';
 import { AppText } from '@/components/text/AppText';
+import { useAutoClose } from '@/hooks/replanning/useAutoClose';
 import { useEditAndClose } from '@/hooks/useEditAndClose';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -31,10 +33,7 @@ export function ItemActionsSheet({
   const editAndClose = useEditAndClose();
 
   // Another device can delete the item while this sheet is open.
-  useEffect(() => {
-    if (!item) closeScreen();
-  }, [item, closeScreen]);
-
+  useAutoClose(!item);
   if (!item) return null;
 
   const handleEdit = (): void => {
@@ -61,7 +60,10 @@ export function ItemActionsSheet({
             {editRow}
           </TimedActions>
         ) : (
-          <AnytimeActions item={item}>{editRow}</AnytimeActions>
+          <>
+            <AnytimeActions item={item} />
+            <RowGroup>{editRow}</RowGroup>
+          </>
         )}
       </View>
     </SheetFrame>

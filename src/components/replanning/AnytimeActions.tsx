@@ -1,10 +1,11 @@
 import { useAtomValue } from 'jotai';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { clockAtom } from '@/atoms/clock';
 import { selectedDayKeyAtom } from '@/atoms/selectedDay';
-import { Row } from '@/components/rows/Row';
-import { RowGroup } from '@/components/rows/RowGroup';
+import { PillButton } from '@/components/buttons/PillButton';
+import { Section } from '@/components/views/Section';
 import { useDay } from '@/hooks/useDay';
 import { useEditAndClose } from '@/hooks/useEditAndClose';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -16,39 +17,39 @@ import {
   moveItemsToTomorrow
 } from '@/services/replanning/rescheduleEdits';
 import { getLaterDayKey } from '@/utils/dayKeys';
+import { describeWhen } from '@/utils/replanning/describeWhen';
 import { fitItems } from '@/utils/replanning/fitItems';
 
-interface IAnytimeActionsProps {
-  item: Item;
-  /** Further rows. */
-  children: ReactNode;
-}
-
 /** Fit in uses the day on the dial, or today when that day has passed. */
-export function AnytimeActions({ item, children }: IAnytimeActionsProps): ReactElement {
+export function AnytimeActions({ item }: { item: Item }): ReactElement {
   const runtime = useRuntime();
-  const { getText, formatTimes } = useLocalizer();
+  const localizer = useLocalizer();
+  const { getText } = localizer;
   const editAndClose = useEditAndClose();
   const clock = useAtomValue(clockAtom);
   const dayKey = getLaterDayKey(useAtomValue(selectedDayKeyAtom), clock.todayKey);
   const placement = fitItems([item], useDay(dayKey), dayKey, clock).placements.at(0);
 
+  const caption = placement
+    ? getText('anytime.nextGap', { times: describeWhen(placement.when, clock.todayKey, localizer) })
+    : getText('anytime.noRoom');
+
   return (
-    <RowGroup>
-      <Row
-        label={getText('anytime.fitIn')}
-        labelColor={placement ? 'accent' : 'secondary'}
-        value={placement ? formatTimes(placement.when) : getText('anytime.noRoom')}
-        onPress={() => editAndClose(() => fitItemsIn(runtime, [item], dayKey))}
-      />
-      {canMoveToTomorrow(runtime, item) && (
-        <Row
-          label={getText('time.tomorrow')}
-          labelColor="accent"
-          onPress={() => editAndClose(() => moveItemsToTomorrow(runtime, [item]))}
+    <Section caption={caption}>
+      <View className="flex-row flex-wrap gap-2">
+        <PillButton
+          className="grow"
+          label={getText('anytime.fitIn')}
+          onPress={() => editAndClose(() => fitItemsIn(runtime, [item], dayKey))}
         />
-      )}
-      {children}
-    </RowGroup>
+        {canMoveToTomorrow(runtime, item) && (
+          <PillButton
+            className="grow"
+            label={getText('time.tomorrow')}
+            onPress={() => editAndClose(() => moveItemsToTomorrow(runtime, [item]))}
+          />
+        )}
+      </View>
+    </Section>
   );
 }
