@@ -33,8 +33,8 @@ export interface IBrowserPlatform extends IPlatformServices {
 }
 
 // The browser's offline state stands in for airplane mode.
-function createBrowserSyncStore(): IMemorySyncStore {
-  const syncStore = createMemorySyncStore(createBrowserCloud());
+function createBrowserSyncStore(deviceName: string): IMemorySyncStore {
+  const syncStore = createMemorySyncStore(createBrowserCloud(deviceName));
   const updateConnectivity = (): void => syncStore.setOffline(!navigator.onLine);
   addEventListener('online', updateConnectivity);
   addEventListener('offline', updateConnectivity);
@@ -51,7 +51,7 @@ export function createBrowserPlatform(deviceName: string): IBrowserPlatform {
     keyValueStore: createFailableKeyValueStore(openKeyValueStore(`halora-${deviceName}`)),
     clock,
     logger: createErrorLog(openKeyValueStore(`halora-log-${deviceName}`), clock),
-    syncStore: createBrowserSyncStore(),
+    syncStore: createBrowserSyncStore(deviceName),
     notifier: createRecordingNotifier(clock),
     billing: createStandInBilling(clock, sharedStore),
     widgets,

@@ -1,8 +1,11 @@
 import type { ILocalePreferences } from '@/i18n/localePreferences';
 import { createTranslator, type TGetText } from '@/i18n/translator';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR, MS_PER_MINUTE } from '@/lib/constants/time';
+import { memoizeByKey } from '@/lib/memoize';
 import type { TDayKey, TWeekday } from '@/lib/types/calendar';
 import type { IItemTimes } from '@/lib/types/Item';
+
+const MAX_CACHED_TEXTS = 512;
 
 const DATE_FORMATS = {
   weekday: { weekday: 'long' },
@@ -12,6 +15,7 @@ const DATE_FORMATS = {
   dayMonthYear: { day: 'numeric', month: 'long', year: 'numeric' },
   monthYear: { month: 'long', year: 'numeric' },
   short: { weekday: 'short', day: 'numeric', month: 'short' },
+  shortWithYear: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
   full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
   time12: { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' }
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
@@ -33,18 +37,24 @@ export interface ILocalizer extends ILocalePreferences {
   formatWeekday(weekday: TWeekday, format: Extract<TDateFormat, `weekday${string}`>): string;
 }
 
+// Floating dates and times are formatted as UTC instants, so the device's zone has no effect.
+// Each `Intl` call is a native call on a phone, hence the cache.
+function createFormatter(locale: string, format: TDateFormat): (epochMs: number) => string {
+  const formatter = new Intl.DateTimeFormat(locale, {
+    ...DATE_FORMATS[format],
+    calendar: 'gregory',
+    timeZone: 'UTC'
+  });
+  return memoizeByKey(MAX_CACHED_TEXTS, (epochMs) => formatter.format(epochMs));
+}
+
 export function createLocalizer(preferences: ILocalePreferences): ILocalizer {
   const getText = createTranslator(preferences.language);
-  const formatters: Partial<Record<TDateFormat, Intl.DateTimeFormat>> = {};
+  const formatters: Partial<Record<TDateFormat, (epochMs: number) => string>> = {};
 
-  // Floating dates and times are formatted as UTC instants, so the device's zone has no effect.
   function formatUtc(epochMs: number, format: TDateFormat): string {
-    formatters[format] ??= new Intl.DateTimeFormat(preferences.formatLocale, {
-      ...DATE_FORMATS[format],
-      calendar: 'gregory',
-      timeZone: 'UTC'
-    });
-    return formatters[format].format(epochMs);
+    formatters[format] ??= createFormatter(preferences.formatLocale, format);
+    return formatters[format](epochMs);
   }
 
   function formatTime(minuteOfDay: number): string {

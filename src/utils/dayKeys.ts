@@ -1,14 +1,21 @@
 import { DateTime } from 'luxon';
 
 import { DAYS_PER_WEEK, MS_PER_DAY, WEEKDAYS } from '@/lib/constants/time';
+import { memoizeByKey } from '@/lib/memoize';
 import type { TDayKey, TWeekday } from '@/lib/types/calendar';
 
 // UTC has no clock changes. A fixed locale skips luxon's system locale lookup.
 const DAY_KEY_OPTIONS = { zone: 'utc', locale: 'en-US' };
 
-export function parseDayKey(dayKey: TDayKey): DateTime {
-  return DateTime.fromMillis(Date.parse(dayKey), DAY_KEY_OPTIONS);
-}
+const MAX_CACHED_DAYS = 1024;
+
+export const parseDayKey = memoizeByKey(MAX_CACHED_DAYS, (dayKey: TDayKey): DateTime =>
+  DateTime.fromMillis(Date.parse(dayKey), DAY_KEY_OPTIONS)
+);
+
+const formatEpochDay = memoizeByKey(MAX_CACHED_DAYS, (epochDay: number) =>
+  formatDayKey(DateTime.fromMillis(epochDay * MS_PER_DAY, DAY_KEY_OPTIONS))
+);
 
 /** Returns the `YYYY-MM-DD` date of `dateTime` in its own zone. */
 export function formatDayKey(dateTime: DateTime): TDayKey {
@@ -19,11 +26,14 @@ export function formatDayKey(dateTime: DateTime): TDayKey {
 
 /** Tells whether `value` is a `YYYY-MM-DD` date that exists. */
 export function isDayKey(value: string): boolean {
-  return /^\d{4}-\d{2}-\d{2}$/.test(value) && parseDayKey(value).toISODate() === value;
+  const epochMs = Date.parse(value);
+  return (
+    /^\d{4}-\d{2}-\d{2}$/.test(value) && !Number.isNaN(epochMs) && getUtcDayKey(epochMs) === value
+  );
 }
 
 export function getUtcDayKey(epochMs: number): TDayKey {
-  return formatDayKey(DateTime.fromMillis(epochMs, DAY_KEY_OPTIONS));
+  return formatEpochDay(Math.floor(epochMs / MS_PER_DAY));
 }
 
 export function addDays(dayKey: TDayKey, dayCount: number): TDayKey {

@@ -1,8 +1,10 @@
 export function clampNumber(value: number, min: number, max: number): number {
+  'worklet';
   return Math.min(Math.max(value, min), max);
 }
 
 export function roundToStep(value: number, step: number): number {
+  'worklet';
   return Math.round(value / step) * step;
 }
 

@@ -1,64 +1,56 @@
-import { DateTime, Info } from 'luxon';
-
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR, MS_PER_DAY, MS_PER_MINUTE } from '@/lib/constants/time';
+import { MS_PER_DAY, MS_PER_MINUTE } from '@/lib/constants/time';
 import type { IClockReading, TDayKey } from '@/lib/types/calendar';
 import type { IClock } from '@/lib/types/IClock';
-import { addDays, formatDayKey } from '@/utils/dayKeys';
-
-function getMinuteOfDay(dateTime: DateTime): number {
-  return dateTime.hour * MINUTES_PER_HOUR + dateTime.minute;
-}
-
-function resolveNearClockChange(dayKey: TDayKey, minuteOfDay: number, zone: string): number {
-  if (minuteOfDay >= MINUTES_PER_DAY)
-    return resolveNearClockChange(addDays(dayKey, 1), minuteOfDay - MINUTES_PER_DAY, zone);
-
-  const [year, month, day] = dayKey.split('-').map(Number);
-  const hour = Math.floor(minuteOfDay / MINUTES_PER_HOUR);
-  const minute = minuteOfDay % MINUTES_PER_HOUR;
-  const dateTime = DateTime.fromObject(
-    { year, month, day, hour, minute },
-    { zone, locale: 'en-US' }
-  );
-  if (!dateTime.isValid) {
-    throw new RangeError(
-      `Invalid time: dayKey=${dayKey}, minuteOfDay=${minuteOfDay}, zone=${zone}`
-    );
-  }
-
-  const isSkipped = getMinuteOfDay(dateTime) !== minuteOfDay;
-  if (isSkipped) return resolveNearClockChange(dayKey, minuteOfDay + 1, zone);
-  return Math.min(...dateTime.getPossibleOffsets().map((occurrence) => occurrence.toMillis()));
-}
+import { getUtcDayKey } from '@/utils/dayKeys';
+import { getOffsetMin } from '@/utils/zones';
 
 export function getClockReading(nowMs: number, zone: string): IClockReading {
-  const now = DateTime.fromMillis(nowMs, { zone, locale: 'en-US' });
-  return { nowMs, zone, todayKey: formatDayKey(now), minuteOfDay: getMinuteOfDay(now) };
+  const wallClockMs = nowMs + getOffsetMin(zone, nowMs) * MS_PER_MINUTE;
+  const todayKey = getUtcDayKey(wallClockMs);
+  const minuteOfDay = Math.floor((wallClockMs - Date.parse(todayKey)) / MS_PER_MINUTE);
+  return { nowMs, zone, todayKey, minuteOfDay };
 }
 
 export function readClock(clock: IClock): IClockReading {
   return getClockReading(clock.getNowMs(), clock.getZone());
 }
 
-/** Returns `getInstantMs` for one day. Zone lookups are slow, and this does them once. */
+/** Returns `getInstantMs` for one day. It looks the zone up once. */
 export function createInstantResolver(
   dayKey: TDayKey,
-  zone: string
+  zone: string,
+  nowMs = -Infinity
 ): (minuteOfDay: number) => number {
   const utcMidnightMs = Date.parse(dayKey);
-  const [offsetBefore, offsetAfter] = [-1, 2].map((dayOffset) =>
-    Info.normalizeZone(zone).offset(utcMidnightMs + dayOffset * MS_PER_DAY)
+  const offsets = [-1, 3].map((dayOffset) =>
+    getOffsetMin(zone, utcMidnightMs + dayOffset * MS_PER_DAY)
   );
-  if (offsetBefore !== offsetAfter)
-    return (minuteOfDay) => resolveNearClockChange(dayKey, minuteOfDay, zone);
-  return (minuteOfDay) => utcMidnightMs + (minuteOfDay - offsetBefore) * MS_PER_MINUTE;
+  const applyOffset = (minuteOfDay: number, offsetMin: number): number =>
+    utcMidnightMs + (minuteOfDay - offsetMin) * MS_PER_MINUTE;
+
+  function resolveNearClockChange(minuteOfDay: number): number {
+    const instants = offsets
+      .filter((offsetMin) => getOffsetMin(zone, applyOffset(minuteOfDay, offsetMin)) === offsetMin)
+      .map((offsetMin) => applyOffset(minuteOfDay, offsetMin));
+    if (instants.length === 0) return resolveNearClockChange(minuteOfDay + 1);
+    return instants.find((instantMs) => instantMs > nowMs) ?? instants[0];
+  }
+
+  return offsets[0] === offsets[1]
+    ? (minuteOfDay) => applyOffset(minuteOfDay, offsets[0])
+    : resolveNearClockChange;
 }
 
 /**
  * Converts a floating time to epoch milliseconds in `zone`. Minute 1440 is 00:00 of the next day.
- * A time skipped by a clock change maps to the first valid instant, and a repeated time to its
- * first occurrence.
+ * A time skipped by a clock change maps to the first valid instant. A repeated time maps to its
+ * first occurrence, or with `nowMs` to the first that is still ahead.
  */
-export function getInstantMs(dayKey: TDayKey, minuteOfDay: number, zone: string): number {
-  return createInstantResolver(dayKey, zone)(minuteOfDay);
+export function getInstantMs(
+  dayKey: TDayKey,
+  minuteOfDay: number,
+  zone: string,
+  nowMs?: number
+): number {
+  return createInstantResolver(dayKey, zone, nowMs)(minuteOfDay);
 }

@@ -1,3 +1,5 @@
+import { getCloudValueKey } from '@/utils/sync/cloudCopies';
+
 const PAGE_SIZE = 150;
 const FAILURE_CODES = { offline: 'networkUnavailable', signedOut: 'notAuthenticated' };
 
@@ -62,6 +64,10 @@ export function createScriptedCloudKit() {
     },
     setCondition: (nextCondition) => (condition = nextCondition),
     eraseData: () => (zone = null),
+    addRawRecord(value) {
+      zone ??= { records: new Map() };
+      storeRecord(getCloudValueKey(value), JSON.stringify(value));
+    },
     addMalformedData: () => storeRecord('malformed', '{"type":')
   };
 }

@@ -1,5 +1,8 @@
 import { createHash } from 'node:crypto';
 
+import { parseRecord } from '@/utils/records/parseRecord';
+import { getPartitionKey } from '@/utils/records/recordTypes';
+
 // Drive may return fewer files than `pageSize`.
 const PAGE_SIZE = 5;
 
@@ -92,6 +95,15 @@ export function createScriptedDrive() {
     },
     setCondition: (nextCondition) => (condition = nextCondition),
     eraseData: () => files.clear(),
+    addRawRecord(value) {
+      const name = `${getPartitionKey(parseRecord(value) ?? value)}.json`;
+      const id = `other-release-${name}`;
+      const values = [...JSON.parse(files.get(id)?.content ?? '[]'), value];
+      storeFile(
+        { id, name, appProperties: { installId: 'other-release' } },
+        JSON.stringify(values)
+      );
+    },
     addMalformedData: () => storeFile({ id: 'malformed', name: '2027-01.json' }, '[{"type":')
   };
 }

@@ -5,7 +5,10 @@ import { createMemorySyncStore } from '../fakes/memorySyncStore';
 import { createScriptedCloudKit } from '../fakes/scriptedCloudKit';
 import { createScriptedDrive } from '../fakes/scriptedDrive';
 
-/** Each factory creates one cloud account. A condition is `offline`, `signedOut` or `full`. */
+/**
+ * Each factory creates one cloud account. A condition is `offline`, `signedOut` or `full`.
+ * `addRawRecord` stores a value as a device with another release would.
+ */
 export const CLOUD_FACTORIES = {
   memory() {
     const cloud = createMemoryCloud();
@@ -20,6 +23,7 @@ export const CLOUD_FACTORIES = {
           condition === 'offline' ? store.setOffline(true) : store.setMode(condition)
         ),
       eraseData: cloud.eraseRecords,
+      addRawRecord: (value) => cloud.appendRecords([value]),
       addMalformedData: () => cloud.appendRecords([{ type: 'unknown' }])
     };
   },

@@ -35,6 +35,15 @@ export function restartDevice(device) {
   Object.assign(device, createRuntime(device.platform));
 }
 
+/** Replaces all that the device has stored with `valuesByKey`, then launches the app. */
+export function loadStorage(device, valuesByKey) {
+  const { keyValueStore } = device.platform;
+  keyValueStore.getAllKeys().forEach(keyValueStore.remove);
+  for (const [key, value] of Object.entries(valuesByKey))
+    keyValueStore.set(key, JSON.stringify(value));
+  restartDevice(device);
+}
+
 export function setTime(device, isoInstant) {
   device.platform.clock.nowMs = Date.parse(isoInstant);
   applyTimeChange(device);

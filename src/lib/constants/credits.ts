@@ -12,7 +12,6 @@ export const CREDITS_BY_LICENSE: Record<string, string[]> = {
     '@react-native-community/datetimepicker',
     '@react-navigation/native',
     '@react-navigation/stack',
-    'chrono-node',
     'expo',
     'expo-background-task',
     'expo-blur',

@@ -1,10 +1,11 @@
 import type { IClockReading } from '@/lib/types/calendar';
 import type { TRecord } from '@/lib/types/records';
+import { addDays } from '@/utils/dayKeys';
 import { areValuesEqual } from '@/utils/json';
 import { composeNote } from '@/utils/notes/noteVersions';
 import { isLiveRecord, mergeDuplicates, mergeRecords } from '@/utils/records/recordTypes';
 import { applyRecordEdit, buildRecord } from '@/utils/records/stampedFields';
-import { buildRoutineHistories, listRoutines } from '@/utils/routines/histories';
+import { buildRoutineHistories, findStateOnDay, getFinalState } from '@/utils/routines/histories';
 import { buildRevisionFields, getFirstUpcomingDayKey } from '@/utils/routines/revisions';
 
 // A backup merges like another device, except that it removes nothing.
@@ -26,8 +27,14 @@ export function restoreRecord(
     : mergedRecord;
 }
 
+// A routine counts if no deletion covers any day after today.
 function listLiveRoutineIds(revisions: TRecord[], { todayKey }: IClockReading): string[] {
-  return listRoutines(buildRoutineHistories(revisions), todayKey).map(({ id }) => id);
+  return [...buildRoutineHistories(revisions)]
+    .filter(
+      ([, history]) =>
+        !findStateOnDay(history, addDays(todayKey, 1))?.deletion && !getFinalState(history).deletion
+    )
+    .map(([routineId]) => routineId);
 }
 
 /** Returns the revisions to write. A routine that is live on either side is live afterwards. */

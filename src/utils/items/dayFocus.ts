@@ -38,10 +38,6 @@ export function findNextItem<TItem extends TFocusCandidate>(
 
 /** Counts elapsed minutes, which differ from wall-clock minutes across a clock change. */
 export function countMinutesUntil(time: IFloatingTime, clock: IClockReading): number {
-  const remainingMs = getInstantMs(time.dayKey, time.minuteOfDay, clock.zone) - clock.nowMs;
-
-  // In the second pass of a repeated hour, the first occurrence of `time` has already passed.
-  return remainingMs > 0
-    ? Math.ceil(remainingMs / MS_PER_MINUTE)
-    : time.minuteOfDay - clock.minuteOfDay;
+  const instantMs = getInstantMs(time.dayKey, time.minuteOfDay, clock.zone, clock.nowMs);
+  return Math.ceil((instantMs - clock.nowMs) / MS_PER_MINUTE);
 }

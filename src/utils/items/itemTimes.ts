@@ -19,10 +19,12 @@ export function isTask(occurrence: IOccurrence): occurrence is TTask {
 
 /** A reminder ends at its start. */
 export function getEndMin({ startMin, endMin }: IItemTimes): number {
+  'worklet';
   return endMin ?? startMin;
 }
 
 export function getDurationMin(times: IItemTimes): number {
+  'worklet';
   return getEndMin(times) - times.startMin;
 }
 
@@ -41,6 +43,7 @@ export function isFirstHalf(occurrence: Pick<IOccurrence, 'dayKey' | 'when'>): b
 }
 
 export function shiftTimes({ startMin, endMin }: IItemTimes, offsetMin: number): IItemTimes {
+  'worklet';
   return { startMin: startMin + offsetMin, endMin: endMin === null ? null : endMin + offsetMin };
 }
 

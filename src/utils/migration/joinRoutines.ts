@@ -4,83 +4,75 @@ import type { IRoutineState } from '@/lib/types/Routine';
 import { addDays } from '@/utils/dayKeys';
 import { areValuesEqual } from '@/utils/json';
 import {
+  findHalf,
   type IRoutineHalf,
   type IRoutinePair,
   listRoutinePairs
 } from '@/utils/migration/routineHalves';
 import { buildRecord } from '@/utils/records/stampedFields';
-import { findStateOnDay, type TRoutineHistories } from '@/utils/routines/histories';
+import type { TRoutineHistories } from '@/utils/routines/histories';
 import { buildWeeklyRepeat } from '@/utils/routines/repeats';
 
-interface IRoutineUpdate {
-  routineId: string;
-  fromDayKey: TDayKey;
-  changes: Partial<IRoutineState>;
-}
-
-function removePairedWeekdays(
-  { id, unpairedWeekdays }: IRoutineHalf,
-  fromDayKey: TDayKey
-): IRoutineUpdate {
-  const repeat = buildWeeklyRepeat(unpairedWeekdays, fromDayKey, 1);
-  return {
-    routineId: id,
-    fromDayKey,
-    changes: unpairedWeekdays.length > 0 ? { repeat, deletion: null } : { deletion: 'keepDetached' }
+// A revision sorts directly after the ones that it derives from, so any later edit wins.
+function buildRevision(
+  routineId: string,
+  changes: Partial<IRoutineState>,
+  sources: IRoutineHalf[]
+): TRecord {
+  const fromDayKey = sources[0].dayKey;
+  const createdAt = Math.max(...sources.map(({ revisedAt }) => revisedAt)) + 1;
+  const fields: IRevisionFields = {
+    routineId,
+    createdAt,
+    dates: { createdDayKey: fromDayKey, fromDayKey },
+    changes
   };
+  return buildRecord(
+    { type: 'routine', id: `${routineId}-${createdAt}-${fromDayKey}` },
+    fields,
+    createdAt
+  );
 }
 
-function beginPair(
-  { id, evening, morning, times, weekdays }: IRoutinePair,
-  dayKey: TDayKey
-): IRoutineUpdate[] {
-  const changes = { ...evening.state, times, repeat: buildWeeklyRepeat(weekdays, dayKey, 1) };
-  return [
-    { routineId: id, fromDayKey: dayKey, changes },
-    removePairedWeekdays(evening, dayKey),
-    removePairedWeekdays(morning, addDays(dayKey, 1))
-  ];
+function removePairedWeekdays(half: IRoutineHalf): TRecord {
+  const { id, dayKey, unpairedWeekdays } = half;
+  if (unpairedWeekdays.length === 0) return buildRevision(id, { deletion: 'keepDetached' }, [half]);
+  return buildRevision(
+    id,
+    { repeat: buildWeeklyRepeat(unpairedWeekdays, dayKey, 1), deletion: null },
+    [half]
+  );
+}
+
+function restoreWeekdays(half: IRoutineHalf): TRecord {
+  const { repeat, deletion } = half.state;
+  return buildRevision(half.id, { repeat, deletion }, [half]);
+}
+
+function beginPair({ id, evening, morning, times, weekdays }: IRoutinePair): TRecord[] {
+  const changes = {
+    ...evening.state,
+    times,
+    repeat: buildWeeklyRepeat(weekdays, evening.dayKey, 1)
+  };
+  const halves = [evening, morning];
+  return [buildRevision(id, changes, halves), ...halves.map(removePairedWeekdays)];
 }
 
 function endPair(
   { id, evening, morning }: IRoutinePair,
   dayKey: TDayKey,
   histories: TRoutineHistories
-): IRoutineUpdate[] {
-  function restoreHalf(half: IRoutineHalf, fromDayKey: TDayKey): IRoutineUpdate {
-    const { repeat, deletion } = findStateOnDay(histories.get(half.id), fromDayKey) ?? half.state;
-    return { routineId: half.id, fromDayKey, changes: { repeat, deletion } };
-  }
-  return [
-    { routineId: id, fromDayKey: dayKey, changes: { deletion: 'keepDetached' } },
-    restoreHalf(evening, dayKey),
-    restoreHalf(morning, addDays(dayKey, 1))
-  ];
+): TRecord[] {
+  const halves = [
+    findHalf(histories, evening.id, dayKey),
+    findHalf(histories, morning.id, addDays(dayKey, 1))
+  ].filter((half) => half !== undefined);
+  return [buildRevision(id, { deletion: 'keepDetached' }, halves), ...halves.map(restoreWeekdays)];
 }
 
-// The revisions sort directly after the ones that they derive from, so any later edit wins.
-function buildRevisions(updates: IRoutineUpdate[], histories: TRoutineHistories): TRecord[] {
-  const sourceStamps = updates.flatMap(({ routineId, fromDayKey }) =>
-    (histories.get(routineId)?.revisions ?? [])
-      .filter(({ fields }) => fields.dates.fromDayKey <= fromDayKey)
-      .map(({ fields }) => fields.createdAt)
-  );
-  const createdAt = Math.max(...sourceStamps) + 1;
-  const lastUpdates = new Map(updates.map((update) => [update.routineId, update])).values();
-
-  return [...lastUpdates].map(({ routineId, fromDayKey, changes }) => {
-    const fields: IRevisionFields = {
-      routineId,
-      createdAt,
-      dates: { createdDayKey: fromDayKey, fromDayKey },
-      changes
-    };
-    return buildRecord(
-      { type: 'routine', id: `${routineId}-${createdAt}-${fromDayKey}` },
-      fields,
-      createdAt
-    );
-  });
+function getPairVersion({ id, weekdays, evening, morning }: IRoutinePair): unknown[] {
+  return [id, weekdays, evening.revisedAt, morning.revisedAt];
 }
 
 /** Returns the revisions that replace each pair of version 1 routines with one, while they match. */
@@ -89,17 +81,19 @@ export function joinRoutines(histories: TRoutineHistories): TRecord[] {
     .flatMap(({ periods }) => periods)
     .flatMap(({ fromDayKey }) => [addDays(fromDayKey, -1), fromDayKey]);
 
-  const revisions: TRecord[] = [];
+  const revisionsById = new Map<string, TRecord>();
   let previousPairs: IRoutinePair[] = [];
   for (const dayKey of [...new Set(changeDayKeys)].sort()) {
     const pairs = listRoutinePairs(histories, dayKey);
-    if (areValuesEqual(pairs, previousPairs)) continue;
-    const updates = [
+    if (areValuesEqual(pairs.map(getPairVersion), previousPairs.map(getPairVersion))) continue;
+
+    // Where a pair continues, the revisions that begin it replace those that end it.
+    const revisions = [
       ...previousPairs.flatMap((pair) => endPair(pair, dayKey, histories)),
-      ...pairs.flatMap((pair) => beginPair(pair, dayKey))
+      ...pairs.flatMap(beginPair)
     ];
-    revisions.push(...buildRevisions(updates, histories));
+    for (const revision of revisions) revisionsById.set(revision.id, revision);
     previousPairs = pairs;
   }
-  return revisions;
+  return [...revisionsById.values()];
 }

@@ -15,7 +15,10 @@ import {
 
 export interface IRoutineHalf {
   id: string;
+  dayKey: TDayKey;
   state: IRoutineState;
+  /** When the newest revision in effect on `dayKey` was created. */
+  revisedAt: number;
   /** The weekdays on which it has no partner. */
   unpairedWeekdays: TWeekday[];
 }
@@ -50,13 +53,31 @@ function getNextWeekday(weekday: TWeekday): TWeekday {
   return ((weekday % DAYS_PER_WEEK) + 1) as TWeekday;
 }
 
+/** Returns undefined before the routine's first day. */
+export function findHalf(
+  histories: TRoutineHistories,
+  id: string,
+  dayKey: TDayKey
+): IRoutineHalf | undefined {
+  const history = histories.get(id);
+  const state = findStateOnDay(history, dayKey);
+  const revision = history?.revisions.findLast(({ fields }) => fields.dates.fromDayKey <= dayKey);
+  if (!revision || state?.repeat.type !== 'weekly') return undefined;
+  return {
+    id,
+    dayKey,
+    state,
+    revisedAt: revision.fields.createdAt,
+    unpairedWeekdays: state.repeat.weekdays
+  };
+}
+
 // Newest first, because each edit of a night added one more morning routine.
 function listHalves(histories: TRoutineHistories, dayKey: TDayKey): IRoutineHalf[] {
-  return [...histories].reverse().flatMap(([id, history]) => {
-    const state = findStateOnDay(history, dayKey);
-    if (state?.deletion !== null || state.repeat.type !== 'weekly') return [];
-    return { id, state, unpairedWeekdays: state.repeat.weekdays };
-  });
+  return [...histories.keys()]
+    .reverse()
+    .flatMap((id) => findHalf(histories, id, dayKey) ?? [])
+    .filter(({ state }) => state.deletion === null);
 }
 
 /** Pairs the routines that are in effect for the night that starts on `dayKey`. */

@@ -2,13 +2,16 @@ import { EEditResult } from '@/lib/enums/EEditResult';
 import { undoLastEdit } from '@/services/edits/commitEdit';
 import { discardFailedWrites, retryFailedWrites } from '@/services/edits/failedWrites';
 
+import { buildWhen } from '../../support/builders';
 import {
   addItem,
   addRoutine,
+  advanceDays,
   createTestDevice,
   deleteItem,
   getItem,
   listDay,
+  moveItem,
   restartDevice,
   TOMORROW,
   updateItem
@@ -28,15 +31,17 @@ describe('the write path', () => {
     expect(listDay(device)).toEqual(['Run 07:00-07:45']);
   });
 
-  it.each([{ endMin: 360 }, { endMin: 423 }, { endMin: 1445 }, { endMin: null }, { title: ' ' }])(
-    'rejects %j',
-    (fields) => {
-      expect(updateItem(device, run, fields)).toBe(EEditResult.INVALID);
-    }
-  );
+  it.each([
+    ...[360, 423, 1865].map((endMin) => ({ when: { ...buildWhen('07:00'), endMin } })),
+    { color: 'teal' },
+    { title: ' ' },
+    { title: `e${'\u0301'.repeat(2000)}` }
+  ])('rejects the invalid fields at index %#', (fields) => {
+    expect(updateItem(device, run, fields)).toBe(EEditResult.INVALID);
+  });
 
   it('applies an edit from a stale copy onto the current record', () => {
-    updateItem(device, run, { endMin: 480 });
+    updateItem(device, run, { when: buildWhen('07:00', '08:00') });
     updateItem(device, run, { title: 'Jog' });
     expect(listDay(device)).toEqual(['Jog 07:00-08:00']);
   });
@@ -60,7 +65,7 @@ describe('the write path', () => {
   });
 
   it('undoes a move to another day', () => {
-    updateItem(device, run, {}, TOMORROW);
+    moveItem(device, run, TOMORROW);
     undoLastEdit(device);
     expect([listDay(device), listDay(device, TOMORROW)]).toEqual([['Run 07:00-07:45'], []]);
   });
@@ -92,4 +97,10 @@ describe('after two failed writes', () => {
     discardFailedWrites(device);
     expect(listDay(device)).toEqual(['Run 07:00-07:45']);
   });
+});
+
+it("reports no failure when a write that is not the user's fails", () => {
+  device.platform.keyValueStore.shouldFailWrites = true;
+  advanceDays(device, 1);
+  expect(device.database.hasFailedWrites()).toBe(false);
 });

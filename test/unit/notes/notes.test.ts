@@ -1,16 +1,17 @@
-import { commitNoteDrafts, readEditableNote, storeNoteDraft } from '@/services/notes/noteEdits';
+import { commitNoteDrafts, readEditableNote } from '@/services/notes/noteEdits';
 
 import {
   advanceDays,
   createTestDevice,
-  getDayPlan,
+  readNote,
   restartDevice,
-  TODAY
+  TODAY,
+  typeNote
 } from '../../support/testDevice';
 
 it('saves a draft to its own day on a launch two days later', () => {
   const device = createTestDevice();
-  storeNoteDraft(device, TODAY, 'Bring the folder ');
+  typeNote(device, 'Bring the folder ');
   advanceDays(device, 2);
   restartDevice(device);
   commitNoteDrafts(device);
@@ -19,7 +20,7 @@ it('saves a draft to its own day on a launch two days later', () => {
 
 it('keeps a draft that is over the limit, whole', () => {
   const device = createTestDevice();
-  storeNoteDraft(device, TODAY, 'a'.repeat(281));
+  typeNote(device, 'a'.repeat(281));
   commitNoteDrafts(device);
-  expect(readEditableNote(device, TODAY)).toHaveLength(281);
+  expect(readEditableNote(device, TODAY).text).toHaveLength(281);
 });

@@ -8,7 +8,7 @@ import { undoLastEdit } from '@/services/edits/commitEdit';
 import { updateSettings } from '@/services/edits/settingEdits';
 import { setItemDone } from '@/services/items/itemEdits';
 import { copyDay } from '@/services/month/copyDay';
-import { commitNoteDrafts, storeNoteDraft } from '@/services/notes/noteEdits';
+import { commitNoteDrafts } from '@/services/notes/noteEdits';
 import {
   purchaseProduct,
   recheckEntitlement,
@@ -24,6 +24,7 @@ import {
   flushPromises,
   getItem,
   getItems,
+  typeNote,
   updateItem
 } from '../../support/testDevice';
 
@@ -126,7 +127,7 @@ describe('when read-only', () => {
     [
       'a note',
       () => {
-        storeNoteDraft(device, DAY, 'Note');
+        typeNote(device, 'Note', DAY);
         commitNoteDrafts(device);
       }
     ]

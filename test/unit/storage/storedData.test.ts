@@ -1,16 +1,19 @@
 import { entitlementAtom } from '@/atoms/access';
-import { hasQuarantineNoticeAtom } from '@/atoms/database';
+import { quarantineNoticeAtom } from '@/atoms/quarantine';
+import { routinesAtom } from '@/atoms/routines';
 import { settingsAtom } from '@/atoms/settings';
 import { syncStateAtom } from '@/atoms/sync';
 
 import storedVersion1 from '../../fixtures/storageVersion1.json';
 import {
   addItem,
+  addRoutine,
   createTestDevice,
   flushPromises,
-  getDayPlan,
   getItem,
   listDay,
+  loadStorage,
+  readNote,
   restartDevice,
   syncDevices,
   TODAY,
@@ -33,9 +36,7 @@ function rewriteValue(key, transformText) {
 }
 
 it('opens data stored in format version 1', () => {
-  for (const [key, value] of Object.entries(storedVersion1))
-    keyValueStore.set(key, JSON.stringify(value));
-  restartDevice(device);
+  loadStorage(device, storedVersion1);
 
   expect({
     days: [TODAY, TOMORROW, '2027-01-11'].map((dayKey) => listDay(device, dayKey)),
@@ -52,19 +53,22 @@ it('opens data stored in format version 1', () => {
   });
 });
 
-it('reads no other day when it opens one', () => {
+it('reads only a day and the one before it', () => {
   addItem(device, 'Run', '07:00', '07:45', { dayKey: TOMORROW });
   const getString = jest.spyOn(keyValueStore, 'getString');
   restartDevice(device);
   listDay(device);
-  expect(getString.mock.calls.flat().filter((key) => key.startsWith('day/'))).toEqual([DAY_KEY]);
+  expect(getString.mock.calls.flat().filter((key) => key.startsWith('day/'))).toEqual([
+    'day/2027-01-06',
+    DAY_KEY
+  ]);
 });
 
 it('keeps a field from a newer version through an edit', () => {
   addItem(device, 'Run', '07:00', '07:45');
   rewriteValue(DAY_KEY, (text) => text.replace('"title"', '"location":"Park","title"'));
   updateItem(device, getItem(device, 'Run'), { title: 'Jog' });
-  expect(JSON.parse(keyValueStore.getString(DAY_KEY))[0].record).toMatchObject({
+  expect(JSON.parse(keyValueStore.getString(DAY_KEY))[0].record.fields).toMatchObject({
     title: 'Jog',
     location: 'Park'
   });
@@ -82,11 +86,11 @@ describe('an unreadable value', () => {
     expect(keyValueStore.getString(`quarantine/${DAY_KEY}/0`)).toBe('[{"rec');
   });
 
-  it('is reported to the user', async () => {
+  it('is reported by its day', async () => {
     rewriteValue(DAY_KEY, () => '[{"rec');
     listDay(device);
     await flushPromises();
-    expect(device.store.get(hasQuarantineNoticeAtom)).toBe(true);
+    expect(device.store.get(quarantineNoticeAtom)).toContain('7 January 2027');
   });
 
   it('keeps its valid records', () => {
@@ -109,4 +113,25 @@ describe('an unreadable value', () => {
     await flushPromises();
     expect(device.store.get(syncStateAtom).pendingCount).toBe(2);
   });
+});
+
+it('shows a title and a color that the editor would refuse', () => {
+  addItem(device, 'Run', '07:00');
+  rewriteValue(DAY_KEY, (text) => text.replace('Run', 'a'.repeat(100)).replace('green', 'teal'));
+  expect(getItem(device, 'a'.repeat(100)).color).toBe('cyan');
+});
+
+it.each([
+  ['its last byte is cut', (text) => text.slice(0, -1), ['Coffee', 'Tea', 'Walk']],
+  ['its last revision is cut', (text) => text.slice(0, -40), ['Coffee', 'Tea']],
+  ['a quote is lost in the middle', (text) => text.replace('"Tea"', '"Tea'), ['Coffee', 'Walk']]
+])('keeps the other revisions in the routines value when %s', (_, damageText, expected) => {
+  for (const title of ['Coffee', 'Tea', 'Walk']) addRoutine(device, { title });
+  rewriteValue('routines', damageText);
+  expect(
+    device.store
+      .get(routinesAtom)
+      .map(({ title }) => title)
+      .sort()
+  ).toEqual(expected);
 });

@@ -67,3 +67,24 @@ describe('getInstantMs', () => {
     );
   });
 });
+
+it.each(['GMT+03:00', 'GMT+0300', 'GMT+3'])('reads the clock in the zone %s', (zone) => {
+  expect(getClockReading(Date.parse('2027-01-07T22:30:00Z'), zone)).toMatchObject({
+    todayKey: '2027-01-08',
+    minuteOfDay: 90
+  });
+});
+
+it("reads the clock in the engine's zone when a zone id is unknown", () => {
+  const now = new Date('2027-01-07T22:30:00Z');
+  expect(getClockReading(now.getTime(), 'Nowhere/Unknown').minuteOfDay).toBe(
+    now.getHours() * 60 + now.getMinutes()
+  );
+});
+
+it('maps a repeated time to its second occurrence once the first has passed', () => {
+  const nowMs = Date.parse('2027-10-31T01:10:00Z');
+  expect(getInstantMs('2027-10-31', parseTime('01:30'), 'Europe/London', nowMs)).toBe(
+    Date.parse('2027-10-31T01:30:00Z')
+  );
+});

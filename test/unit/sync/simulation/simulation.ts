@@ -1,23 +1,29 @@
 import assert from 'node:assert/strict';
 
-import { MS_PER_DAY } from '@/lib/constants/time';
+import { isUpdateNeededAtom } from '@/atoms/database';
+import { routinesAtom } from '@/atoms/routines';
+import { MS_PER_DAY, MS_PER_HOUR } from '@/lib/constants/time';
 import { SyncError } from '@/lib/errors/SyncError';
 import { applyTimeChange } from '@/services/clock';
 import { readDay } from '@/services/days';
-import { listAllBucketKeys, listRecords, readBucket } from '@/storage/buckets';
+import { listRecords, readAllEntries } from '@/storage/buckets';
 import { countUnsentRecords } from '@/storage/partitionIndex';
 import { addDays } from '@/utils/dayKeys';
 
+import { buildWhen } from '../../../support/builders';
 import { createSeededRandom } from '../../../support/seededRandom';
 import {
   createTestDevice,
-  getDayPlan,
   restartDevice,
   syncDevices,
-  TODAY
+  TODAY,
+  TOMORROW
 } from '../../../support/testDevice';
-import { runRandomOperation } from './operations';
-import { createOracle, getAllowedNotes, getAllowedTitles } from './oracle';
+import { buildVersion1Item } from '../../../support/version1';
+import { runAtomicEdit } from './atomicEdits';
+import { runCompoundEdit } from './compoundEdits';
+import { createOracle } from './oracle';
+import { verifyDevices } from './verification';
 
 const STEP_COUNT = 60;
 const DEVICE_COUNT = 3;
@@ -54,9 +60,7 @@ function createSimulatedDevice(random, syncStore) {
 }
 
 function serializeRecords({ database }) {
-  return JSON.stringify(
-    listAllBucketKeys(database).flatMap((bucketKey) => listRecords(readBucket(database, bucketKey)))
-  );
+  return JSON.stringify(listRecords(readAllEntries(database)));
 }
 
 function restartIfCrashed(device) {
@@ -65,9 +69,10 @@ function restartIfCrashed(device) {
   if (hasCrashed) restartDevice(device);
 }
 
-function runEdit(device, random, oracle, title) {
+function runEditUntilCrash(step) {
+  const { device, oracle, title } = step;
   const recordsBefore = serializeRecords(device);
-  const writes = runRandomOperation(device, random, EDITED_DAY_KEYS, title);
+  const writes = runAtomicEdit(step);
   const recordsAfter = serializeRecords(device);
   restartIfCrashed(device);
 
@@ -77,67 +82,73 @@ function runEdit(device, random, oracle, title) {
   else assert.ok(survivingRecords === recordsBefore, `"${title}" was applied partially`);
 }
 
-function verifyDay(devices, oracle, dayKey) {
-  const [plan, ...otherPlans] = devices.map((device) => ({
-    items: readDay(device, dayKey),
-    noteText: readNote(device, dayKey)
-  }));
-  for (const otherPlan of otherPlans)
-    assert.deepEqual(otherPlan, plan, `devices diverge on ${dayKey}`);
-
-  assert.ok(getAllowedNotes(oracle, dayKey).includes(plan.noteText), `wrong note on ${dayKey}`);
-  const allowedTitlesById = getAllowedTitles(oracle, dayKey);
-  for (const id of new Set([...allowedTitlesById.keys(), ...plan.items.map((item) => item.id)])) {
-    const title = plan.items.find((item) => item.id === id)?.title ?? null;
-    const allowedTitles = allowedTitlesById.get(id) ?? [null];
-    assert.ok(
-      allowedTitles.includes(title),
-      `wrong item on ${dayKey}: got ${title}, expected ${JSON.stringify(allowedTitles)}`
-    );
-  }
+function uploadVersion1Night(cloud, oracle) {
+  const evening = buildVersion1Item('Shift', '22:00', '24:00');
+  cloud.addRawRecord(evening);
+  cloud.addRawRecord(
+    buildVersion1Item('Shift', '00:00', '06:00', { id: 'morning', dayKey: TOMORROW })
+  );
+  const fields = { title: 'Shift', when: buildWhen('22:00', '06:00'), color: 'green', done: false };
+  oracle.itemWrites.push({ id: `${TODAY}.Shift`, fields, stamp: evening.updatedAt });
 }
 
-/** Runs three devices through random edits and faults. Throws if a plan is lost, doubled or revived. */
-export async function runSimulation(seed, connectDevice) {
+async function runStep(context, trueTimeMs) {
+  const { device, random } = context;
+  const { faults } = device;
+  device.platform.clock.nowMs = trueTimeMs + faults.clockErrorMs;
+  applyTimeChange(device);
+  if (random.getChance(0.06))
+    faults.offlineUntilMs = trueTimeMs + random.getInteger(1, MAX_OFFLINE_DAYS) * MS_PER_DAY;
+
+  const pickOptional = (values) => (values.length > 0 ? random.pickValue(values) : null);
+  const step = {
+    ...context,
+    dayKey: random.pickValue(EDITED_DAY_KEYS),
+    item: pickOptional(readDay(device, random.pickValue(EDITED_DAY_KEYS))),
+    routine: pickOptional(device.store.get(routinesAtom))
+  };
+  if (random.getChance(0.2)) return runCompoundEdit(step);
+
+  if (random.getChance(0.25))
+    faults.writesUntilCrash = random.getInteger(0, random.pickValue([4, 20]));
+  if (trueTimeMs < faults.offlineUntilMs || random.getChance(0.55)) return runEditUntilCrash(step);
+  await syncDevices(device);
+  restartIfCrashed(device);
+}
+
+/** Runs three devices through random edits and faults. Throws if an edit is lost, doubled or revived. */
+export async function runSimulation(seed, cloud) {
   const random = createSeededRandom(seed);
-  const oracle = createOracle();
+  const context = { random, oracle: createOracle(), backups: [] };
   const devices = Array.from({ length: DEVICE_COUNT }, () =>
-    createSimulatedDevice(random, connectDevice())
+    createSimulatedDevice(random, cloud.connectDevice())
   );
+  const newerRecordStepIndex = random.getInteger(0, STEP_COUNT - 1);
   let trueTimeMs = Date.parse(TODAY);
 
+  uploadVersion1Night(cloud, context.oracle);
+  cloud.setFaultSource?.(random);
   for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) {
-    trueTimeMs += random.getInteger(1, random.getChance(0.12) ? 24 * MS_PER_DAY : MS_PER_DAY / 4);
-    const device = random.pickValue(devices);
-    const { faults } = device;
-    device.platform.clock.nowMs = trueTimeMs + faults.clockErrorMs;
-    applyTimeChange(device);
-
-    if (random.getChance(0.06))
-      faults.offlineUntilMs = trueTimeMs + random.getInteger(1, MAX_OFFLINE_DAYS) * MS_PER_DAY;
-    if (random.getChance(0.25))
-      faults.writesUntilCrash = random.getInteger(0, random.pickValue([4, 20]));
-
-    if (trueTimeMs >= faults.offlineUntilMs && random.getChance(0.5)) {
-      await syncDevices(device);
-      restartIfCrashed(device);
-    } else {
-      runEdit(device, random, oracle, `Step ${stepIndex}`);
-    }
+    if (stepIndex === newerRecordStepIndex)
+      cloud.addRawRecord({ version: 3, type: 'item', id: `${TODAY}.newer` });
+    trueTimeMs += random.getInteger(1, random.getChance(0.12) ? 24 * 24 : 6) * MS_PER_HOUR;
+    await runStep(
+      { ...context, device: random.pickValue(devices), title: `Step ${stepIndex}` },
+      trueTimeMs
+    );
   }
 
+  cloud.setFaultSource?.(null);
   devices.forEach(({ faults }) => (faults.lostReplyRate = 0));
-  await syncDevices(...devices, ...devices);
+  await syncDevices(...devices, ...devices, ...devices);
 
-  assert.deepEqual(
-    devices.map(({ database }) => countUnsentRecords(database)),
-    [0, 0, 0],
+  assert.ok(
+    devices.every(({ database }) => countUnsentRecords(database) === 0),
     'records are still unsent'
   );
-  const changedDayKeys = [
-    ...oracle.itemWrites.map(({ dayKey }) => dayKey),
-    ...oracle.routineWrites.flatMap(({ fromDayKey }) => [addDays(fromDayKey, -1), fromDayKey])
-  ];
-  for (const dayKey of new Set([...EDITED_DAY_KEYS, ...changedDayKeys]))
-    verifyDay(devices, oracle, dayKey);
+  assert.ok(
+    devices.every(({ store }) => store.get(isUpdateNeededAtom)),
+    'the newer record was dropped'
+  );
+  verifyDevices(devices, context.oracle, EDITED_DAY_KEYS);
 }

@@ -5,7 +5,7 @@ import { createScriptedCloudKit } from '../../../fakes/scriptedCloudKit';
 import { buildNoteRecord } from '../../../support/builders';
 
 const buildNotes = (count) =>
-  listDayKeys('2027-01-01', count).map((dayKey) => ({ ...buildNoteRecord('Note', 1), dayKey }));
+  listDayKeys('2027-01-01', count).map((dayKey) => buildNoteRecord('Note', 1, dayKey));
 
 let transport;
 let store;
