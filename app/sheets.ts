@@ -17,18 +17,21 @@ import { RoutineEditorSheet } from './(modals)/RoutineEditorSheet';
 import { RoutinesSheet } from './(modals)/RoutinesSheet';
 import { SettingsSheet } from './(modals)/SettingsSheet';
 
-export const SHEETS: { [TRoute in TSheetRoute]: ComponentType<IScreenProps<TRoute>> } = {
-  [ERoute.CALENDAR]: CalendarSheet,
-  [ERoute.DAY_NOTE]: DayNoteSheet,
-  [ERoute.DOCUMENT]: DocumentSheet,
-  [ERoute.DAYS_OFF]: DaysOffSheet,
-  [ERoute.EVENT]: EventSheet,
-  [ERoute.LEFTOVERS]: LeftoversSheet,
-  [ERoute.ITEM_CHOOSER]: ItemChooserSheet,
-  [ERoute.ITEM_EDITOR]: ItemEditorSheet,
-  [ERoute.PAYWALL]: PaywallSheet,
-  [ERoute.ROUTINE_EDITOR]: RoutineEditorSheet,
-  [ERoute.ROUTINES]: RoutinesSheet,
-  [ERoute.SETTINGS]: SettingsSheet,
-  [ERoute.ITEM_ACTIONS]: ItemActionsSheet
+type TSheetLoaders = { [TRoute in TSheetRoute]: () => ComponentType<IScreenProps<TRoute>> };
+
+/** With inline requires, a sheet's module is evaluated when its loader is first called. */
+export const SHEET_LOADERS: TSheetLoaders = {
+  [ERoute.CALENDAR]: () => CalendarSheet,
+  [ERoute.DAY_NOTE]: () => DayNoteSheet,
+  [ERoute.DOCUMENT]: () => DocumentSheet,
+  [ERoute.DAYS_OFF]: () => DaysOffSheet,
+  [ERoute.EVENT]: () => EventSheet,
+  [ERoute.LEFTOVERS]: () => LeftoversSheet,
+  [ERoute.ITEM_CHOOSER]: () => ItemChooserSheet,
+  [ERoute.ITEM_EDITOR]: () => ItemEditorSheet,
+  [ERoute.PAYWALL]: () => PaywallSheet,
+  [ERoute.ROUTINE_EDITOR]: () => RoutineEditorSheet,
+  [ERoute.ROUTINES]: () => RoutinesSheet,
+  [ERoute.SETTINGS]: () => SettingsSheet,
+  [ERoute.ITEM_ACTIONS]: () => ItemActionsSheet
 };

@@ -26,7 +26,7 @@ export function BrowserTimeInput({
   }
 
   return (
-    <View className="min-h-11 min-w-20 items-end justify-center">
+    <View className="min-h-11 min-w-11 items-end justify-center">
       <AppText aria-hidden variant="label" color="accent">
         {formatTime(minuteOfDay)}
       </AppText>

@@ -4,6 +4,11 @@
   overflow: clip;
 }
 
+/* On a device, `pointerEvents: 'none'` on a closing sheet's card applies to all its descendants. */
+[aria-hidden='true'] :is(:has([aria-modal]), [aria-modal], [aria-modal] *) {
+  pointer-events: none !important;
+}
+
 /* gluestack positions toasts against the window, in containers that take pointer events. */
 [data-testid='toast-layer'] {
   contain: layout;
@@ -33,6 +38,30 @@
 body {
   font-synthesis: none;
   -webkit-tap-highlight-color: transparent;
+}
+
+/* A browser has no system switch. These rules give react-native-web's the proportions of one. */
+[data-testid='switch'] {
+  width: 51px !important;
+  height: 44px !important;
+}
+
+[data-testid='switch'] > :nth-child(1) {
+  height: 31px;
+  border-radius: 16px !important;
+}
+
+[data-testid='switch'] > :nth-child(2) {
+  top: 8.5px;
+  left: 2px;
+  width: 27px !important;
+  height: 27px !important;
+  margin: 0 !important;
+  background: var(--color-switchThumb) !important;
+}
+
+[data-testid='switch'] > :nth-child(2):has(+ :checked) {
+  left: 22px;
 }
 
 /* The time input shows only while it has focus. Otherwise the app's own formatting shows. */

@@ -1,20 +1,22 @@
-import type { TKeyCommand } from '@/lib/types/keyCommands';
-import type { TUnsubscribe } from '@/lib/types/TUnsubscribe';
+import type { TKeyCommand, TSubscribeToKeyCommands } from '@/lib/types/keyCommands';
 
-export function subscribeToKeyCommands(listener: (command: TKeyCommand) => void): TUnsubscribe {
-  function handleKeyDown({ key, altKey, metaKey }: KeyboardEvent): void {
-    if (altKey || metaKey) return;
-    if (key === 'ArrowLeft') listener('left');
-    if (key === 'ArrowRight') listener('right');
-  }
+// react-native-web's Modal closes on Escape's keyup. On keydown, one press would close two layers.
+const COMMANDS_BY_EVENT: Partial<Record<string, TKeyCommand>> = {
+  'keydown ArrowLeft': 'left',
+  'keydown ArrowRight': 'right',
+  'keyup Escape': 'escape'
+};
 
-  // An open dialog handles Escape on key up and stops it there, so the sheet below stays open.
-  function handleKeyUp({ key }: KeyboardEvent): void {
-    if (key === 'Escape') listener('escape');
+export const subscribeToKeyCommands: TSubscribeToKeyCommands = (commands, listener) => {
+  function handleKeyEvent(event: KeyboardEvent): void {
+    const command = COMMANDS_BY_EVENT[`${event.type} ${event.key}`];
+    if (!command || !commands.includes(command) || event.altKey || event.metaKey) return;
+    event.preventDefault();
+    listener(command);
   }
 
   const controller = new AbortController();
-  addEventListener('keydown', handleKeyDown, { signal: controller.signal });
-  addEventListener('keyup', handleKeyUp, { signal: controller.signal });
+  addEventListener('keydown', handleKeyEvent, { signal: controller.signal });
+  addEventListener('keyup', handleKeyEvent, { signal: controller.signal });
   return () => controller.abort();
-}
+};

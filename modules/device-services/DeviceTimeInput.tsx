@@ -44,7 +44,7 @@ export function DeviceTimeInput({ label, minuteOfDay, onChange }: ITimeInputProp
     <Touchable
       aria-label={label}
       aria-valuetext={formatTime(minuteOfDay)}
-      className="min-h-11 min-w-24 items-end justify-center"
+      className="min-h-11 min-w-11 items-end justify-center"
       onPress={handleOpenDialog}
     >
       <AppText variant="label" color="accent">

@@ -1,5 +1,5 @@
 import { type NavigationAction, useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 
 export interface IDiscardGuard {
   isGuarding: boolean;
@@ -16,7 +16,7 @@ export function useDiscardGuard(isGuarding: boolean, onDiscard?: () => void): ID
   const isReleasedRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  useEffect(
+  useLayoutEffect(
     () =>
       navigation.addListener('beforeRemove', (event) => {
         if (!isGuarding || isReleasedRef.current) return;

@@ -1,23 +1,15 @@
-import { useEffect, useState } from 'react';
-import { Keyboard, Platform } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardHandler } from 'react-native-keyboard-controller';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
-/** Returns how much of the window's bottom the on-screen keyboard covers. */
-export function useKeyboardHeight(): number {
-  const { bottom: bottomInset } = useSafeAreaInsets();
-  const [height, setHeight] = useState(0);
-  const isIos = Platform.OS === 'ios';
+/** Returns how much of the window's bottom the keyboard covers, updated each frame on the UI thread. */
+export function useKeyboardHeight(): SharedValue<number> {
+  const keyboardHeight = useSharedValue(0);
 
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener(isIos ? 'keyboardWillShow' : 'keyboardDidShow', (event) =>
-        setHeight(event.endCoordinates.height)
-      ),
-      Keyboard.addListener(isIos ? 'keyboardWillHide' : 'keyboardDidHide', () => setHeight(0))
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, [isIos]);
+  function handleFrame({ height }: { height: number }): void {
+    'worklet';
+    keyboardHeight.set(height);
+  }
 
-  // Android reports the height without the navigation bar.
-  return height > 0 && !isIos ? height + bottomInset : height;
+  useKeyboardHandler({ onMove: handleFrame, onInteractive: handleFrame, onEnd: handleFrame }, []);
+  return keyboardHeight;
 }

@@ -1,25 +1,35 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
+import { atom } from 'jotai';
 import { useMemo } from 'react';
 
 import { noticeAtom } from '@/atoms/notice';
 import { selectedDayKeyAtom } from '@/atoms/selectedDay';
 import { useRuntime } from '@/hooks/useRuntime';
 import { ERoute } from '@/lib/enums/ERoute';
+import type { IRuntime } from '@/lib/types/IRuntime';
 import type { Item } from '@/lib/types/Item';
 import type { IOccurrence } from '@/lib/types/occurrences';
 import type { TRouteParams } from '@/lib/types/routes';
 import { hasEditAccess, requestPaywall } from '@/services/purchases/editAccess';
 import type { ITimeSlot } from '@/utils/replanning/freeTime';
 
-const UNGATED_ROUTES = [ERoute.PAYWALL, ERoute.DOCUMENT, ERoute.ITEM_CHOOSER];
+/** The routes that open without the paywall. Any other route joins them once it has shown it. */
+const ungatedRoutesAtom = atom([ERoute.PAYWALL, ERoute.DOCUMENT, ERoute.ITEM_CHOOSER]);
 
 interface IScreens {
-  /** When the app is read-only, the paywall opens on top and closes to the screen. */
+  /** When the app is read-only, the paywall opens on top, once for each route in a launch. */
   openScreen<TRoute extends ERoute>(route: TRoute, params?: TRouteParams[TRoute]): void;
   /** Opens an item's editor, a preview's routine, or the details of a calendar event. */
   openItem(item: Item | IOccurrence): void;
   openNewItem(slot?: ITimeSlot): void;
   closeScreen(): void;
+}
+
+function requestPaywallOnce(runtime: IRuntime, route: ERoute): void {
+  const ungatedRoutes = runtime.store.get(ungatedRoutesAtom);
+  if (ungatedRoutes.includes(route)) return;
+  runtime.store.set(ungatedRoutesAtom, [...ungatedRoutes, route]);
+  requestPaywall(runtime);
 }
 
 export function useScreens(): IScreens {
@@ -30,7 +40,7 @@ export function useScreens(): IScreens {
     const openScreen: IScreens['openScreen'] = (route, params) => {
       runtime.store.set(noticeAtom, null);
       navigation.dispatch(CommonActions.navigate(route, params));
-      if (!UNGATED_ROUTES.includes(route) && !hasEditAccess(runtime)) requestPaywall(runtime);
+      if (!hasEditAccess(runtime)) requestPaywallOnce(runtime, route);
     };
 
     return {

@@ -7,6 +7,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 );
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest')
+);
 
 // Without Nitro, MMKV uses its own in-memory implementation.
 jest.mock('react-native-nitro-modules', () => ({}));

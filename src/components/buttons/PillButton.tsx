@@ -18,6 +18,7 @@ export interface IPillButtonProps {
   tone?: Exclude<keyof typeof TONES, 'disabled'>;
   isDisabled?: boolean;
   isBusy?: boolean;
+  isLarge?: boolean;
   className?: string;
   onPress: () => void;
 }
@@ -27,6 +28,7 @@ export function PillButton({
   tone = 'secondary',
   isDisabled,
   isBusy,
+  isLarge,
   className = '',
   onPress
 }: IPillButtonProps): ReactElement {
@@ -36,7 +38,7 @@ export function PillButton({
     <Touchable
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      className={`min-h-[45px] flex-row items-center justify-center gap-2 rounded-3xl py-2 ${toneClassName} ${className}`}
+      className={`flex-row items-center justify-center gap-2 rounded-[26px] py-2 ${isLarge ? 'min-h-[52px]' : 'min-h-[45px]'} ${toneClassName} ${className}`}
       onPress={onPress}
     >
       {isBusy && <ActivityIndicator aria-hidden color={palette[textColor]} />}

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { AppIcon, type TIconName } from '@/components/AppIcon';
 import { type ITouchableProps, Touchable } from '@/components/buttons/Touchable';
 
+export const ROUND_BUTTON_SIZE = 45;
+
 const TONES = {
   plain: { className: '', iconColor: 'text' },
   quiet: { className: '', iconColor: 'secondary' },
@@ -15,6 +17,8 @@ interface IRoundButtonProps extends Pick<ITouchableProps, 'ref' | 'onPress'> {
   icon: TIconName;
   label: string;
   tone?: Exclude<keyof typeof TONES, 'disabled'>;
+  /** The diameter in points. */
+  size?: number;
   isDisabled?: boolean;
 }
 
@@ -22,6 +26,7 @@ export function RoundButton({
   icon,
   label,
   tone = 'plain',
+  size = ROUND_BUTTON_SIZE,
   isDisabled,
   ...touchableProps
 }: IRoundButtonProps): ReactElement {
@@ -30,7 +35,8 @@ export function RoundButton({
     <Touchable
       aria-label={label}
       disabled={isDisabled}
-      className={`h-[45px] w-[45px] items-center justify-center rounded-full ${className}`}
+      className={`items-center justify-center rounded-full ${className}`}
+      style={{ width: size, height: size }}
       {...touchableProps}
     >
       <AppIcon name={icon} color={iconColor} />

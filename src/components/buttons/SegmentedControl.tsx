@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Touchable } from '@/components/buttons/Touchable';
 import { AppText } from '@/components/text/AppText';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 export interface IChoiceProps<TValue> {
   label: string;
@@ -11,17 +12,24 @@ export interface IChoiceProps<TValue> {
   onChange: (value: TValue) => void;
 }
 
+interface ISegmentedControlProps<TValue> extends IChoiceProps<TValue> {
+  /** Takes the width of its labels instead of its parent's. */
+  isInline?: boolean;
+}
+
 export function SegmentedControl<TValue>({
   label,
   options,
   value,
+  isInline,
   onChange
-}: IChoiceProps<TValue>): ReactElement {
+}: ISegmentedControlProps<TValue>): ReactElement {
+  const { isNarrow } = useWindowLayout();
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      className="max-w-full flex-row flex-wrap rounded-3xl bg-field px-0.5"
+      className={`flex-row flex-wrap rounded-3xl bg-field ${isInline ? 'max-w-full' : 'w-full'}`}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -30,21 +38,19 @@ export function SegmentedControl<TValue>({
             key={String(option.value)}
             role="radio"
             aria-checked={isSelected}
-            className="min-h-11 grow px-0.5 py-1"
+            className="min-h-11 min-w-11 grow justify-center"
             onPress={() => onChange(option.value)}
           >
-            <View
-              className={`grow justify-center rounded-full px-3 ${isSelected ? 'bg-selection' : 'bg-field'}`}
+            {isSelected && <View className="absolute inset-[3px] rounded-full bg-selection" />}
+            <AppText
+              variant="label"
+              color={isSelected ? 'text' : 'secondary'}
+              maxFontSizeMultiplier={1.3}
+              className={`text-center ${isInline ? 'px-3.5' : 'px-1.5'}`}
+              style={{ fontSize: isNarrow ? 12 : 14 }}
             >
-              <AppText
-                variant="label"
-                color={isSelected ? 'text' : 'secondary'}
-                className="text-center"
-                style={{ fontSize: 14 }}
-              >
-                {option.label}
-              </AppText>
-            </View>
+              {option.label}
+            </AppText>
           </Touchable>
         );
       })}

@@ -24,7 +24,7 @@ export function Touchable({
 
   function handlePress(): void {
     if (gestureGuard?.isGestureActive()) return;
-    store.set(lastPressedControlAtom, viewRef);
+    store.set(lastPressedControlAtom, { viewRef });
     onPress();
   }
 

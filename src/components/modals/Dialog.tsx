@@ -1,12 +1,16 @@
 import { BlurView } from 'expo-blur';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 
 import { type IPillButtonProps, PillButton } from '@/components/buttons/PillButton';
 import { Scrim } from '@/components/modals/Scrim';
 import { AppText } from '@/components/text/AppText';
+import { TouchShieldArea } from '@/components/views/TouchShieldArea';
+import { useExclusiveKeyCommands } from '@/hooks/useKeyCommands';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { useRuntime } from '@/hooks/useRuntime';
 import { useTheme } from '@/hooks/useTheme';
+import { useTouchShield } from '@/hooks/useTouchShield';
 import { ThemeProvider } from '@/providers/ThemeProvider';
 
 interface IDialogProps {
@@ -29,6 +33,11 @@ export function Dialog({
 }: IDialogProps): ReactElement {
   const { getText } = useLocalizer();
   const { scheme } = useTheme();
+  const { events } = useRuntime();
+
+  useTouchShield();
+  useExclusiveKeyCommands({ escape: onClose });
+  useEffect(() => events.dialRequested.subscribe(onClose), [events, onClose]);
 
   function handleAction(runAction: () => void): void {
     onClose();
@@ -46,7 +55,7 @@ export function Dialog({
     >
       <ThemeProvider>
         <BlurView intensity={16} tint={scheme} style={StyleSheet.absoluteFill} />
-        <View className="flex-1 items-center justify-center px-2 py-6">
+        <TouchShieldArea className="flex-1 items-center justify-center px-2 py-6">
           <Scrim onPress={onClose} />
           <ScrollView
             className="w-full max-w-[348px] grow-0 rounded-3xl bg-sheet"
@@ -78,7 +87,7 @@ export function Dialog({
               onPress={onClose}
             />
           </ScrollView>
-        </View>
+        </TouchShieldArea>
       </ThemeProvider>
     </Modal>
   );

@@ -9,11 +9,11 @@ export function DiscardDialog({ guard }: { guard: IDiscardGuard }): ReactElement
   if (!guard.isQuestionOpen) return null;
   return (
     <Dialog
-      title={getText('item.discardQuestion')}
+      title={getText('discard.question')}
       actions={[
         { label: getText('common.discard'), tone: 'destructive', onPress: guard.confirmDiscard }
       ]}
-      cancelLabel={getText('item.keepEditing')}
+      cancelLabel={getText('discard.keepEditing')}
       onClose={guard.cancelDiscard}
     />
   );

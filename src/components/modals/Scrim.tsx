@@ -1,14 +1,18 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
+
+import { MotionView } from '@/components/views/MotionView';
+
+interface IScrimProps {
+  isClosing?: boolean;
+  onPress: () => void;
+}
 
 /** Dims what is behind a sheet or a dialog. Assistive technology uses the Close button instead. */
-export function Scrim({ onPress }: { onPress: () => void }): ReactElement {
+export function Scrim({ isClosing, onPress }: IScrimProps): ReactElement {
   return (
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
-      className="absolute inset-0 bg-scrim"
-      onPress={onPress}
-    />
+    <MotionView animation={isClosing ? 'fadeOut' : 'fadeIn'} style={StyleSheet.absoluteFill}>
+      <Pressable accessible={false} tabIndex={-1} className="flex-1 bg-scrim" onPress={onPress} />
+    </MotionView>
   );
 }

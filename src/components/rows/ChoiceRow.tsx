@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { type IChoiceProps, SegmentedControl } from '@/components/buttons/SegmentedControl';
 import { Row } from '@/components/rows/Row';
 import { AppText } from '@/components/text/AppText';
-import { FadeInView } from '@/components/views/FadeInView';
+import { Fold } from '@/components/views/Fold';
 
 const MAX_SEGMENT_COUNT = 3;
 
@@ -24,7 +24,7 @@ export function ChoiceRow<TValue>(props: IChoiceProps<TValue>): ReactElement {
         <AppText variant="row" className="py-3">
           {label}
         </AppText>
-        <SegmentedControl {...props} />
+        <SegmentedControl isInline {...props} />
       </View>
     );
   }
@@ -38,23 +38,21 @@ export function ChoiceRow<TValue>(props: IChoiceProps<TValue>): ReactElement {
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       />
-      {isExpanded && (
-        <FadeInView>
-          <View role="radiogroup" aria-label={label} className="pl-4">
-            {options.map((option) => (
-              <Row
-                key={String(option.value)}
-                role="radio"
-                aria-checked={option.value === value}
-                label={option.label}
-                labelColor={option.value === value ? 'accent' : 'text'}
-                icon={option.value === value ? 'check' : undefined}
-                onPress={() => handleSelect(option.value)}
-              />
-            ))}
-          </View>
-        </FadeInView>
-      )}
+      <Fold isOpen={isExpanded}>
+        <View role="radiogroup" aria-label={label} className="pl-4">
+          {options.map((option) => (
+            <Row
+              key={String(option.value)}
+              role="radio"
+              aria-checked={option.value === value}
+              label={option.label}
+              labelColor={option.value === value ? 'accent' : 'text'}
+              icon={option.value === value ? 'check' : undefined}
+              onPress={() => handleSelect(option.value)}
+            />
+          ))}
+        </View>
+      </Fold>
     </View>
   );
 }

@@ -3,36 +3,47 @@ import { View } from 'react-native';
 
 import { AppIcon, type TIconName } from '@/components/AppIcon';
 import { type ITouchableProps, Touchable } from '@/components/buttons/Touchable';
+import { type IRowLabelProps, RowLabel } from '@/components/rows/RowLabel';
 import { AppText } from '@/components/text/AppText';
 import type { TColorToken } from '@/lib/constants/palettes';
 
-interface IRowProps extends Partial<
-  Pick<ITouchableProps, 'role' | 'aria-checked' | 'aria-expanded' | 'disabled' | 'onPress'>
-> {
-  label: string;
-  labelColor?: TColorToken;
+type TPressProps = Pick<
+  ITouchableProps,
+  'role' | 'aria-label' | 'aria-checked' | 'aria-expanded' | 'disabled' | 'onPress'
+>;
+
+interface IRowProps extends IRowLabelProps, Partial<TPressProps> {
+  leading?: ReactNode;
   value?: string;
+  /** Also sets the value in heavy rounded type. */
+  valueColor?: TColorToken;
   icon?: TIconName;
   children?: ReactNode;
 }
 
 export function Row({
+  leading,
   label,
   labelColor,
+  detail,
   value,
+  valueColor,
   icon,
   children,
   onPress,
   ...touchableProps
 }: IRowProps): ReactElement {
-  const className = 'min-h-[50px] flex-row items-center gap-2 px-4';
+  const className = 'min-h-[50px] max-w-full grow flex-row items-center gap-2 px-4';
   const content = (
     <>
-      <AppText variant="row" color={labelColor} className="shrink grow py-3">
-        {label}
-      </AppText>
-      {value && (
-        <AppText variant="row" color="secondary" className="max-w-[60%] py-3 text-right">
+      {leading}
+      <RowLabel label={label} labelColor={labelColor} detail={detail} />
+      {Boolean(value) && (
+        <AppText
+          variant={valueColor ? 'label' : 'row'}
+          color={valueColor ?? 'secondary'}
+          className="max-w-[60%] py-3 text-right"
+        >
           {value}
         </AppText>
       )}

@@ -1,23 +1,37 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable, Switch, View } from 'react-native';
 
-import { Row } from '@/components/rows/Row';
+import { type IRowLabelProps, RowLabel } from '@/components/rows/RowLabel';
+import { useTheme } from '@/hooks/useTheme';
 
-interface ISwitchRowProps {
-  label: string;
+interface ISwitchRowProps extends IRowLabelProps {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }
 
-/** The whole row is the switch, so it is one large target and one screen reader stop. */
-export function SwitchRow({ label, isOn, onChange }: ISwitchRowProps): ReactElement {
+/** The system's switch. A tap on the label toggles it too, and a screen reader stops only once. */
+export function SwitchRow({ isOn, onChange, ...labelProps }: ISwitchRowProps): ReactElement {
+  const { palette } = useTheme();
   return (
-    <Row label={label} role="switch" aria-checked={isOn} onPress={() => onChange(!isOn)}>
-      <View
-        className={`w-[51px] rounded-full p-0.5 ${isOn ? 'items-end bg-green' : 'items-start bg-hairline'}`}
+    <View className="flex-row items-center pr-4">
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        className="min-h-[50px] flex-1 flex-row items-center pl-4 pr-2"
+        onPress={() => onChange(!isOn)}
       >
-        <View className="h-[27px] w-[27px] rounded-full bg-switchThumb" />
-      </View>
-    </Row>
+        <RowLabel {...labelProps} />
+      </Pressable>
+      <Switch
+        testID="switch"
+        aria-label={labelProps.label}
+        accessibilityHint={labelProps.detail}
+        value={isOn}
+        style={{ alignSelf: 'center' }}
+        thumbColor={palette.switchThumb}
+        trackColor={{ false: palette.hairline, true: palette.green }}
+        onValueChange={onChange}
+      />
+    </View>
   );
 }

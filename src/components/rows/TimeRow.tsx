@@ -7,11 +7,12 @@ import type { ITimeInputProps } from '@/lib/types/ITimeInputProps';
 
 export function TimeRow({
   hint,
+  detail,
   ...inputProps
-}: ITimeInputProps & { hint?: string }): ReactElement {
+}: ITimeInputProps & { hint?: string; detail?: string }): ReactElement {
   const { TimeInput } = useRuntime().platform;
   return (
-    <Row label={inputProps.label}>
+    <Row label={inputProps.label} detail={detail}>
       {hint && (
         <AppText variant="subtitle" color="secondary" className="shrink text-right">
           {hint}

@@ -21,7 +21,7 @@ export const TYPOGRAPHY = {
   },
   message: { ...roundedMedium, fontSize: 16, textAlign: 'center' },
   subtitle: { ...roundedMedium, fontSize: 14 },
-  chip: { ...roundedMedium, fontSize: 12 },
+  chip: { ...roundedMedium, fontSize: 12.5 },
   row: { ...plain, fontSize: 16 },
   paragraph: { ...plain, fontSize: 15, lineHeight: 22 },
   caption: { ...plain, fontSize: 13, lineHeight: 18 }

@@ -1,37 +1,83 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { PillButton } from '@/components/buttons/PillButton';
+import { RoundButton } from '@/components/buttons/RoundButton';
 import { Touchable } from '@/components/buttons/Touchable';
 import { AppText } from '@/components/text/AppText';
 import { FadeInView } from '@/components/views/FadeInView';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import type { IToastMessage } from '@/hooks/useToastMessages';
+import { useLocalizer } from '@/hooks/useLocalizer';
 
-export function ToastCard({ message }: { message: IToastMessage }): ReactElement {
-  const { text, action, onPress } = message;
-  useAnnouncement(text);
+// A toast takes its height from the screen's content, so its text scales less than other text.
+const MAX_FONT_SCALE = 1.3;
 
-  const label = (
-    <AppText variant="subtitle" className="shrink px-2 py-3">
-      {text}
-    </AppText>
+interface IToastCardProps {
+  text: string;
+  detail?: string;
+  action?: { label: string; onPress: () => void };
+  /** Marks the toast as a failure, whose text is the button that retries. */
+  onRetry?: () => void;
+  onDismiss?: () => void;
+}
+
+export function ToastCard({
+  text,
+  detail,
+  action,
+  onRetry,
+  onDismiss
+}: IToastCardProps): ReactElement {
+  const { getText } = useLocalizer();
+
+  useAnnouncement(detail ? `${text}\n${detail}` : text);
+
+  const messageClassName = 'min-h-11 shrink justify-center px-2 py-1.5';
+  const message = (
+    <>
+      <AppText variant="subtitle" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {text}
+      </AppText>
+      {detail !== undefined && (
+        <AppText variant="chip" color="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {detail}
+        </AppText>
+      )}
+    </>
   );
 
   return (
     <FadeInView style={{ maxWidth: '100%' }}>
       <View
-        role={onPress ? 'alert' : 'status'}
-        className={`flex-row items-center rounded-3xl border bg-field px-3 ${onPress ? 'border-red' : 'border-hairline'}`}
+        role={onRetry ? 'alert' : 'status'}
+        className={`flex-row items-center rounded-3xl border bg-field px-2 ${onRetry ? 'border-red' : 'border-hairline'}`}
       >
-        {onPress ? (
-          <Touchable className="min-h-11 shrink justify-center" onPress={onPress}>
-            {label}
+        {onRetry ? (
+          <Touchable
+            aria-label={text}
+            accessibilityHint={detail}
+            className={messageClassName}
+            onPress={onRetry}
+          >
+            {message}
           </Touchable>
         ) : (
-          label
+          <View className={messageClassName}>{message}</View>
         )}
-        {action && <PillButton tone="link" {...action} />}
+        {action && (
+          <Touchable className="min-h-11 min-w-11 justify-center px-2" onPress={action.onPress}>
+            <AppText variant="label" color="accent" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+        {onDismiss && (
+          <RoundButton
+            icon="close"
+            tone="quiet"
+            label={getText('common.dismiss')}
+            onPress={onDismiss}
+          />
+        )}
       </View>
     </FadeInView>
   );

@@ -1,39 +1,43 @@
+import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { persistentToastAtom, visibleNoticeAtom } from '@/atoms/toasts';
+import { useLocalizer } from '@/hooks/useLocalizer';
 import { useNoticeTimeout } from '@/hooks/useNoticeTimeout';
-import { useToastMessages } from '@/hooks/useToastMessages';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
-import { PASS_THROUGH_STYLE } from '@/lib/constants/styles';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useTouchShield } from '@/hooks/useTouchShield';
+import { undoLastEdit } from '@/services/edits/commitEdit';
 
+import { QuarantineToast, UpdateToast } from './StorageToasts';
+import { SyncFailureToast } from './SyncFailureToast';
 import { ToastCard } from './ToastCard';
-
-const MAX_WIDTH = 420;
-
-// At the top, the margin keeps a tall sheet's Close and Save buttons uncovered.
-const SIDE_MARGINS = { top: 66, bottom: 12 };
+import { WriteFailureToast } from './WriteFailureToast';
 
 export interface IToastStackProps {
-  placement: 'top' | 'bottom';
+  onHeightChange: (height: number) => void;
 }
 
-export function ToastStack({ placement }: IToastStackProps): ReactElement {
-  const { width } = useWindowLayout();
-  const messages = useToastMessages();
+export function ToastStack({ onHeightChange }: IToastStackProps): ReactElement {
+  const runtime = useRuntime();
+  const { getText } = useLocalizer();
+  const persistentToast = useAtomValue(persistentToastAtom);
+  const notice = useAtomValue(visibleNoticeAtom);
 
   useNoticeTimeout();
+  useTouchShield(notice);
 
+  const undoAction = { label: getText('common.undo'), onPress: () => undoLastEdit(runtime) };
   return (
     <View
-      className="items-center gap-2 py-1.5"
-      style={[
-        PASS_THROUGH_STYLE,
-        { width: Math.min(MAX_WIDTH, width - 2 * SIDE_MARGINS[placement]) }
-      ]}
+      className="max-w-[440px] items-center gap-1 py-[3px]"
+      onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
     >
-      {messages.map((message) => (
-        <ToastCard key={message.id} message={message} />
-      ))}
+      {persistentToast === 'writeFailure' && <WriteFailureToast />}
+      {persistentToast === 'syncFailure' && <SyncFailureToast />}
+      {persistentToast === 'quarantine' && <QuarantineToast />}
+      {persistentToast === 'update' && <UpdateToast />}
+      {notice && <ToastCard text={notice.text} action={notice.changes && undoAction} />}
     </View>
   );
 }

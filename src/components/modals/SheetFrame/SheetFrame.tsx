@@ -1,26 +1,33 @@
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { useNavigationState, useRoute } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { lastPressedControlAtom } from '@/atoms/focus';
-import { RoundButton } from '@/components/buttons/RoundButton';
+import { DiscardDialog } from '@/components/modals/DiscardDialog';
 import { Scrim } from '@/components/modals/Scrim';
-import { AppText } from '@/components/text/AppText';
+import type { IDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useKeyCommands } from '@/hooks/useKeyCommands';
-import { useLocalizer } from '@/hooks/useLocalizer';
-import { useRuntime } from '@/hooks/useRuntime';
 import { useScreens } from '@/hooks/useScreens';
+import { useSheetFocus } from '@/hooks/useSheetFocus';
+import { useTouchShield } from '@/hooks/useTouchShield';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 import { BottomSheet } from './parts/BottomSheet';
 import { CenteredCard } from './parts/CenteredCard';
+import { SheetHeader } from './parts/SheetHeader';
+import { type ISubPage, SubPageHeader } from './parts/SubPageHeader';
 
 export interface ISheetFrameProps {
   title: string;
-  /** Replaces the title in the header. */
+  /** Replaces the title in the header. Null leaves its place empty. */
   headerCenter?: ReactNode;
   headerAction?: ReactNode;
+  /** While it is guarding, every way to close the sheet asks first. */
+  discardGuard?: IDiscardGuard;
+  /** Shown in place of the header and the children, which stay mounted. */
+  subPage?: ISubPage;
+  /** @deprecated Pass `discardGuard`. */
   isSwipeLocked?: boolean;
-  /** Draws in the free area above the sheet on an upright phone. */
+  /** @deprecated Has no effect. */
   renderPreview?: (size: number) => ReactNode;
   children: ReactNode;
 }
@@ -30,46 +37,33 @@ export function SheetFrame({
   title,
   headerCenter,
   headerAction,
-  children,
-  ...sheetProps
+  discardGuard,
+  subPage,
+  isSwipeLocked,
+  children
 }: ISheetFrameProps): ReactElement {
-  const { platform, store } = useRuntime();
-  const { getText } = useLocalizer();
   const { isTablet } = useWindowLayout();
   const { closeScreen } = useScreens();
-
-  const sheetRef = useRef<View>(null);
-  const firstControlRef = useRef<View>(null);
-
-  useKeyCommands({ escape: closeScreen });
-  useEffect(
-    () =>
-      platform.captureFocus({
-        sheetRef,
-        firstControlRef,
-        openerRef: store.get(lastPressedControlAtom)
-      }),
-    [platform, store]
+  const { sheetRef, firstControlRef } = useSheetFocus();
+  const route = useRoute();
+  const isClosing = useNavigationState(({ routes }) =>
+    routes.every(({ key }) => key !== route.key)
   );
 
-  const header = (
-    <View className="flex-row items-center gap-1 p-4">
-      <RoundButton
-        ref={firstControlRef}
-        icon="close"
-        label={getText('common.close')}
-        tone="filled"
-        onPress={closeScreen}
-      />
-      <View className="flex-1 items-center">
-        {headerCenter ?? (
-          <AppText role="heading" variant="heading" numberOfLines={2} className="text-center">
-            {title}
-          </AppText>
-        )}
-      </View>
-      {headerAction ?? <View className="w-[45px]" />}
-    </View>
+  useTouchShield(isClosing);
+  useKeyCommands({ escape: subPage?.onClose ?? closeScreen });
+
+  const Container = isTablet ? CenteredCard : BottomSheet;
+  const header = subPage ? (
+    <SubPageHeader {...subPage} />
+  ) : (
+    <SheetHeader
+      title={title}
+      center={headerCenter}
+      action={headerAction}
+      closeButtonRef={firstControlRef}
+      onClose={closeScreen}
+    />
   );
 
   return (
@@ -77,18 +71,21 @@ export function SheetFrame({
       ref={sheetRef}
       role="dialog"
       aria-modal
-      aria-label={title}
+      aria-label={subPage?.title ?? title}
       className="flex-1"
-      onAccessibilityEscape={closeScreen}
+      onAccessibilityEscape={subPage?.onClose ?? closeScreen}
     >
-      <Scrim onPress={closeScreen} />
-      {isTablet ? (
-        <CenteredCard header={header}>{children}</CenteredCard>
-      ) : (
-        <BottomSheet header={header} onClose={closeScreen} {...sheetProps}>
-          {children}
-        </BottomSheet>
-      )}
+      <Scrim isClosing={isClosing} onPress={closeScreen} />
+      <Container
+        header={header}
+        isClosing={isClosing}
+        isGuarded={discardGuard?.isGuarding ?? isSwipeLocked}
+        onClose={closeScreen}
+      >
+        <View style={subPage && { display: 'none' }}>{children}</View>
+        {subPage?.content}
+      </Container>
+      {discardGuard && <DiscardDialog guard={discardGuard} />}
     </View>
   );
 }

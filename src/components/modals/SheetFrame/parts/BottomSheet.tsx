@@ -1,106 +1,99 @@
 import { useAtomValue } from 'jotai';
-import { type ReactElement, type ReactNode, useLayoutEffect, useRef, useState } from 'react';
-import { Easing, View } from 'react-native';
+import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
 import { Modalize } from 'react-native-modalize';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { isMotionReducedAtom } from '@/atoms/motion';
-import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
+import { ToastSlot } from '@/components/Toasts/ToastSlot';
+import { MotionView } from '@/components/views/MotionView';
+import { useSwipeToClose } from '@/hooks/useSwipeToClose';
 import { useTheme } from '@/hooks/useTheme';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { FADE_DURATION_MS } from '@/lib/constants/layout';
 
-const SLIDE_DURATION_MS = 220;
-const CORNER_RADIUS = 28;
-const MAX_LANDSCAPE_WIDTH = 440;
-const MIN_BOTTOM_PADDING = 16;
-const MIN_PREVIEW_SIZE = 150;
+import { KeyboardSpacer } from './KeyboardSpacer';
 
-interface IBottomSheetProps {
+const LANDSCAPE_WIDTH = 440;
+const MARGIN = 16;
+
+export interface ISheetContainerProps {
   header: ReactNode;
-  isSwipeLocked?: boolean;
-  renderPreview?: (size: number) => ReactNode;
+  isClosing: boolean;
+  /** True if `onClose` will ask a question instead of closing. */
+  isGuarded?: boolean;
   children: ReactNode;
   onClose: () => void;
 }
 
+const styles = StyleSheet.create({
+  // The header, the content and the spacer draw the background, so that a toast floats above them.
+  modal: { backgroundColor: 'transparent', elevation: 0, shadowColor: 'transparent' },
+  content: { paddingHorizontal: MARGIN, paddingBottom: MARGIN }
+});
+
 export function BottomSheet({
   header,
-  isSwipeLocked,
-  renderPreview,
+  isClosing,
+  isGuarded = false,
   children,
   onClose
-}: IBottomSheetProps): ReactElement {
+}: ISheetContainerProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { palette } = useTheme();
-  const { width, height, isLandscape } = useWindowLayout();
-  const keyboardHeight = useKeyboardHeight();
+  const { isLandscape } = useWindowLayout();
   const isMotionReduced = useAtomValue(isMotionReducedAtom);
+  const swipeProps = useSwipeToClose(isGuarded, onClose);
   const modalizeRef = useRef<Modalize>(null);
-  const [headerHeight, setHeaderHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(height);
-
-  const bottomPadding = Math.max(insets.bottom - keyboardHeight, MIN_BOTTOM_PADDING);
-  const previewSize = Math.min(
-    width,
-    height - insets.top - headerHeight - contentHeight - keyboardHeight
-  );
-  const animation = {
-    timing: { duration: isMotionReduced ? 0 : SLIDE_DURATION_MS, easing: Easing.out(Easing.cubic) }
-  };
 
   useLayoutEffect(() => modalizeRef.current?.open(), []);
 
   return (
-    <>
-      {renderPreview && !isLandscape && previewSize >= MIN_PREVIEW_SIZE && (
-        <View
-          className="pointer-events-none absolute inset-0 items-center bg-page"
-          style={{ paddingTop: insets.top }}
-        >
-          {renderPreview(previewSize)}
-        </View>
-      )}
+    <MotionView
+      animation={isClosing ? 'slideOut' : 'slideIn'}
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}
+    >
       <Modalize
         ref={modalizeRef}
         adjustToContentHeight
+        panGestureComponentEnabled
         withOverlay={false}
+        withHandle={false}
         handlePosition="inside"
         disableScrollIfPossible={false}
         tapGestureEnabled={false}
-        panGestureEnabled={!isSwipeLocked}
         avoidKeyboardLikeIOS={false}
         modalTopOffset={insets.top}
-        openAnimationConfig={animation}
-        closeAnimationConfig={animation}
-        handleStyle={{ backgroundColor: palette.hairline, width: 36, top: 6 }}
+        openAnimationConfig={{ timing: { duration: 0 } }}
+        closeAnimationConfig={{ timing: { duration: isMotionReduced ? 0 : FADE_DURATION_MS } }}
         modalStyle={[
-          {
-            backgroundColor: palette.sheet,
-            borderTopLeftRadius: CORNER_RADIUS,
-            borderTopRightRadius: CORNER_RADIUS
-          },
+          styles.modal,
           isLandscape && {
             alignSelf: 'flex-end',
-            width: MAX_LANDSCAPE_WIDTH,
-            marginRight: insets.right + MIN_BOTTOM_PADDING
+            width: LANDSCAPE_WIDTH,
+            marginRight: insets.right + MARGIN
           }
         ]}
-        scrollViewProps={{ keyboardShouldPersistTaps: 'handled', tabIndex: 0 }}
+        childrenStyle={{ backgroundColor: palette.sheet }}
+        scrollViewProps={{
+          tabIndex: 0,
+          keyboardShouldPersistTaps: 'handled',
+          contentContainerStyle: styles.content
+        }}
         HeaderComponent={
-          <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
+          <>
+            <ToastSlot className="px-3" />
             {header}
-          </View>
+          </>
         }
-        FooterComponent={<View testID="keyboard-spacer" style={{ height: keyboardHeight }} />}
-        onLayout={({ layout }) => setContentHeight(layout.height)}
-        // Android's Back goes to the navigator, which asks before it discards typed text.
+        FooterComponent={<KeyboardSpacer backgroundColor={palette.sheet} />}
+        // Android's Back goes to the navigator, where the discard guard sees it.
         onBackButtonPress={() => false}
-        onClosed={onClose}
+        {...swipeProps}
       >
-        <View className="px-4" style={{ paddingBottom: bottomPadding }}>
-          {children}
-        </View>
+        {children}
       </Modalize>
-    </>
+    </MotionView>
   );
 }

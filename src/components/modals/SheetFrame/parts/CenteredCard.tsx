@@ -1,28 +1,33 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
-import { PASS_THROUGH_STYLE } from '@/lib/constants/styles';
+import { ToastSlot } from '@/components/Toasts/ToastSlot';
+import { MotionView } from '@/components/views/MotionView';
 
+import type { ISheetContainerProps } from './BottomSheet';
+import { KeyboardSpacer } from './KeyboardSpacer';
+
+const CARD_WIDTH = 480;
 const CARD_MARGIN = 24;
 
-interface ICenteredCardProps {
-  header: ReactNode;
-  children: ReactNode;
-}
-
-export function CenteredCard({ header, children }: ICenteredCardProps): ReactElement {
+export function CenteredCard({ header, isClosing, children }: ISheetContainerProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardHeight();
-  const padding = {
-    paddingTop: insets.top + CARD_MARGIN,
-    paddingBottom: Math.max(insets.bottom, keyboardHeight) + CARD_MARGIN
-  };
-
   return (
-    <View className="flex-1 items-center justify-center" style={[PASS_THROUGH_STYLE, padding]}>
-      <View className="max-h-[860px] w-[480px] shrink overflow-hidden rounded-[28px] bg-sheet">
+    <MotionView
+      animation={isClosing ? 'fadeOut' : 'fadeIn'}
+      pointerEvents="box-none"
+      style={{
+        flex: 1,
+        alignSelf: 'center',
+        justifyContent: 'center',
+        width: CARD_WIDTH,
+        paddingTop: insets.top + CARD_MARGIN,
+        paddingBottom: CARD_MARGIN
+      }}
+    >
+      <ToastSlot />
+      <View className="max-h-[860px] shrink overflow-hidden rounded-[28px] bg-sheet">
         {header}
         <ScrollView
           tabIndex={0}
@@ -32,6 +37,7 @@ export function CenteredCard({ header, children }: ICenteredCardProps): ReactEle
           {children}
         </ScrollView>
       </View>
-    </View>
+      <KeyboardSpacer />
+    </MotionView>
   );
 }

@@ -1,0 +1,49 @@
+import { OverlayProvider } from '@gluestack-ui/overlay';
+import { createToastHook, ToastProvider } from '@gluestack-ui/toast';
+import { type ReactElement, type ReactNode, useLayoutEffect, useState } from 'react';
+import { View } from 'react-native';
+
+import { useTouchShield } from '@/hooks/useTouchShield';
+
+import { type IToastStackProps, ToastStack } from './ToastStack';
+
+const SINGLE_LINE_HEIGHT = 52;
+
+export interface IToastHostProps {
+  className?: string;
+}
+
+// Each toast fades in by itself, and closes when its host unmounts, so gluestack animates nothing.
+const useToast = createToastHook(({ children }: { children: ReactNode }) => children, null);
+
+function ToastPresenter({ onHeightChange }: IToastStackProps): null {
+  const { show: showToast } = useToast();
+
+  useLayoutEffect(() => {
+    showToast({
+      id: 'stack',
+      duration: null,
+      render: () => <ToastStack onHeightChange={onHeightChange} />
+    });
+  }, [onHeightChange, showToast]);
+
+  return null;
+}
+
+export function ToastHost({ className }: IToastHostProps): ReactElement {
+  const [height, setHeight] = useState(SINGLE_LINE_HEIGHT);
+
+  useTouchShield();
+
+  return (
+    <View className={className}>
+      <View testID="toast-layer" style={{ height }}>
+        <OverlayProvider>
+          <ToastProvider>
+            <ToastPresenter onHeightChange={setHeight} />
+          </ToastProvider>
+        </OverlayProvider>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useCallback, useEffect } from 'react';
+import { BackHandler, Keyboard, Platform } from 'react-native';
+
+import { RoundButton } from '@/components/buttons/RoundButton';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { useTouchShield } from '@/hooks/useTouchShield';
+
+import { SheetHeader } from './SheetHeader';
+
+export interface ISubPage {
+  title: string;
+  content: ReactNode;
+  isConfirmDisabled?: boolean;
+  onClose: () => void;
+  onConfirm: () => void;
+}
+
+export function SubPageHeader({
+  title,
+  isConfirmDisabled,
+  onClose,
+  onConfirm
+}: ISubPage): ReactElement {
+  const { getText } = useLocalizer();
+
+  useTouchShield();
+  useEffect(() => Keyboard.dismiss(), []);
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onClose();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onClose])
+  );
+
+  const confirmButton = (
+    <RoundButton
+      icon="check"
+      tone="primary"
+      label={getText('subPage.confirm')}
+      isDisabled={isConfirmDisabled}
+      onPress={onConfirm}
+    />
+  );
+  return <SheetHeader title={title} action={confirmButton} onClose={onClose} />;
+}
