@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { getNoteAtom } from '@/atoms/days';
 import { Touchable } from '@/components/buttons/Touchable';
-import { DayRing } from '@/components/month/DayRing';
+import { OccurrenceRing } from '@/components/month/OccurrenceRing';
 import { AppText } from '@/components/text/AppText';
 import { useDay } from '@/hooks/useDay';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -44,7 +44,9 @@ export const DayCell = memo(function DayCell({
       onPress={() => onPress(dayKey)}
     >
       <View className="h-10 w-10 items-center justify-center">
-        {items.length > 0 && <DayRing items={items} isPast={dayKey < todayKey} />}
+        <View className="absolute">
+          <OccurrenceRing occurrences={items} size={36} isDimmed={dayKey < todayKey} />
+        </View>
         {isSelected && <View className="absolute h-7 w-7 rounded-full bg-accent" />}
         <AppText
           variant="label"

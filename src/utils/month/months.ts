@@ -5,6 +5,7 @@ import type { TDayKey, TWeekday } from '@/lib/types/calendar';
 import { splitIntoChunks } from '@/utils/collections';
 import { formatDayKey, getWeekStart, listDayKeys } from '@/utils/dayKeys';
 
+export const MAX_DAY_OF_MONTH = 31;
 const MAX_WEEKS_PER_MONTH = 6;
 
 export function getMonthStart(dayKey: TDayKey): TDayKey {

@@ -1,6 +1,6 @@
 import type { IClockReading, TDayKey } from '@/lib/types/calendar';
 import type { IRevisionFields } from '@/lib/types/records';
-import type { IRoutineState } from '@/lib/types/Routine';
+import type { IRoutineFields, IRoutineState } from '@/lib/types/Routine';
 import { addDays } from '@/utils/dayKeys';
 import { findStateOnDay, type IRoutineHistory } from '@/utils/routines/histories';
 import { isRoutineDay } from '@/utils/routines/instances';
@@ -36,4 +36,9 @@ export function buildRevisionFields(
 ): IRevisionFields {
   const createdAt = Math.max(nowMs, (history?.revisions.at(-1)?.fields.createdAt ?? 0) + 1);
   return { routineId, createdAt, dates: { createdDayKey: todayKey, fromDayKey }, changes };
+}
+
+/** Pausing and resuming always apply to upcoming days, so only other changes need the question. */
+export function needsApplyQuestion(changedFields: Partial<IRoutineFields>): boolean {
+  return Object.keys(changedFields).length > 0 && !('active' in changedFields);
 }

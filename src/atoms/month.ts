@@ -1,0 +1,40 @@
+import { type Atom, atom } from 'jotai';
+
+import { createQueryAtom } from '@/atoms/database';
+import { getDayAtom, getDoneUntimedItemsAtom, getNoteAtom } from '@/atoms/days';
+import type { TDayKey } from '@/lib/types/calendar';
+import type { IOccurrence } from '@/lib/types/occurrences';
+import { readUntimedPointers } from '@/storage/pointers';
+import { groupValues } from '@/utils/collections';
+import { memoizeByKey } from '@/utils/memoize';
+
+const MAX_CACHED_ATOMS = 200;
+
+interface IDaySummary {
+  occurrences: IOccurrence[];
+  /** Excludes previews. An untimed item counts on its first day, or on the day of its tick. */
+  itemCount: number;
+  hasNote: boolean;
+}
+
+const untimedPointersAtom = createQueryAtom(readUntimedPointers);
+
+const untimedPointersByDayAtom = atom((get) =>
+  groupValues(Object.values(get(untimedPointersAtom)), (dayKey) => dayKey)
+);
+
+/** Everything that a calendar cell shows, so that a cell has one subscription. */
+export const getDaySummaryAtom = memoizeByKey(
+  MAX_CACHED_ATOMS,
+  (dayKey: TDayKey): Atom<IDaySummary> =>
+    atom((get) => {
+      const occurrences = get(getDayAtom(dayKey));
+      const timedCount = occurrences.filter(({ isPreview }) => !isPreview).length;
+      const openCount = get(untimedPointersByDayAtom).get(dayKey)?.length ?? 0;
+      return {
+        occurrences,
+        itemCount: timedCount + openCount + get(getDoneUntimedItemsAtom(dayKey)).length,
+        hasNote: get(getNoteAtom(dayKey)).text !== ''
+      };
+    })
+);
