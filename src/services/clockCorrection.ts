@@ -1,14 +1,17 @@
 import { trialStartAtom } from '@/atoms/access';
 import { settingsAtom } from '@/atoms/settings';
 import { MIN_VALID_DAY_KEY } from '@/lib/constants/time';
+import { EDatabaseKey } from '@/lib/enums/EDatabaseKey';
 import type { IRuntime } from '@/lib/types/IRuntime';
+import type { TRecord } from '@/lib/types/records';
 import { notifyLocalChange } from '@/services/edits/changeEvents';
-import { findRecord } from '@/storage/buckets';
+import { listRecords, readBucket } from '@/storage/buckets';
 import { storeUnsentRecords } from '@/storage/recordWrites';
 import { storedClockHistory, storedTrialRestart } from '@/storage/storedValues';
 import { advanceClockHistory, redateRevision } from '@/utils/clockCorrection';
 import { isLiveRecord } from '@/utils/records/recordTypes';
 import { applyRecordEdit } from '@/utils/records/stampedFields';
+import { buildRoutineHistories } from '@/utils/routines/histories';
 import { readClock } from '@/utils/wallClock';
 
 function correctTrialStart({ database, store }: IRuntime): void {
@@ -20,9 +23,29 @@ function correctTrialStart({ database, store }: IRuntime): void {
     storedTrialRestart.write(database, trialStart);
 }
 
+function redateRevisions({ database, platform }: IRuntime, revisionIds: string[]): TRecord[] {
+  if (revisionIds.length === 0) return [];
+  const clock = readClock(platform.clock);
+  const revisions = listRecords(readBucket(database, EDatabaseKey.ROUTINES)).filter((record) =>
+    isLiveRecord(record, 'routine')
+  );
+  const histories = buildRoutineHistories(revisions.filter(({ id }) => !revisionIds.includes(id)));
+
+  return revisions
+    .filter(({ id }) => revisionIds.includes(id))
+    .map((revision) => {
+      const fields = redateRevision(
+        revision.fields,
+        histories.get(revision.fields.routineId),
+        clock
+      );
+      return applyRecordEdit(revision, { type: 'routine', id: revision.id, fields }, clock.nowMs);
+    });
+}
+
 function correctRevisionDates(runtime: IRuntime): void {
   const { database, platform } = runtime;
-  const { todayKey, nowMs } = readClock(platform.clock);
+  const { todayKey } = readClock(platform.clock);
   const previousHistory = storedClockHistory.read(database);
   if (previousHistory?.lastDayKey === todayKey) return;
 
@@ -30,17 +53,7 @@ function correctRevisionDates(runtime: IRuntime): void {
     previousHistory ?? { lastDayKey: todayKey, rewoundFromDayKey: null, revisionIds: [] },
     todayKey
   );
-  const misdatedIds = todayKey < MIN_VALID_DAY_KEY ? [] : history.revisionIds;
-  const records = misdatedIds
-    .map((id) => findRecord(database, { type: 'routine', id }))
-    .filter((record) => isLiveRecord(record, 'routine'))
-    .map((record) =>
-      applyRecordEdit(
-        record,
-        { type: 'routine', id: record.id, fields: redateRevision(record.fields, todayKey) },
-        nowMs
-      )
-    );
+  const records = todayKey < MIN_VALID_DAY_KEY ? [] : redateRevisions(runtime, history.revisionIds);
 
   database.runTransaction(() => {
     storedClockHistory.write(database, history);

@@ -1,3 +1,4 @@
+import { MS_PER_DAY } from '@/lib/constants/time';
 import { EDatabaseKey } from '@/lib/enums/EDatabaseKey';
 import type { IDatabase } from '@/lib/types/IDatabase';
 import type { IStoredEntry, TRecord } from '@/lib/types/records';
@@ -71,11 +72,14 @@ export function rebuildIndexes(database: IDatabase): void {
   });
 }
 
-/** Removes the one-off tombstones that were stamped, and confirmed by the cloud, by `cutoffMs`. */
+/** Removes the one-off tombstones that the cloud confirmed at or before `cutoffMs`. */
 export function pruneTombstones(database: IDatabase, cutoffMs: number): void {
+  // One that a wrong clock stamped in the future stays, so that a restore can still exceed its stamp.
   function isExpired(entry: IStoredEntry): boolean {
     return (
-      isPrunableTombstone(entry) && Math.max(entry.syncedAt, entry.record.updatedAt) <= cutoffMs
+      isPrunableTombstone(entry) &&
+      entry.syncedAt <= cutoffMs &&
+      entry.record.updatedAt <= cutoffMs + MS_PER_DAY
     );
   }
 

@@ -1,7 +1,9 @@
 import { MIN_VALID_DAY_KEY } from '@/lib/constants/time';
-import type { TDayKey } from '@/lib/types/calendar';
+import type { IClockReading, TDayKey } from '@/lib/types/calendar';
 import type { IRevisionFields } from '@/lib/types/records';
 import { addDays, countDaysBetween } from '@/utils/dayKeys';
+import type { IRoutineHistory } from '@/utils/routines/histories';
+import { getFirstUpcomingDayKey } from '@/utils/routines/revisions';
 
 // Travel can move the date by this many days in either direction.
 const MAX_TRAVEL_DAYS = 2;
@@ -33,18 +35,27 @@ export function advanceClockHistory(
   };
 }
 
-/** Moves a revision to `todayKey`, with a repeat that was anchored on the day that it was created. */
+/** Returns a revision as if it were created now. `history` is its routine's, without misdated revisions. */
 export function redateRevision(
-  { dates, changes }: IRevisionFields,
-  todayKey: TDayKey
+  revision: IRevisionFields,
+  history: IRoutineHistory | undefined,
+  clock: IClockReading
 ): Pick<IRevisionFields, 'dates' | 'changes'> {
-  const delayDays = countDaysBetween(dates.createdDayKey, dates.fromDayKey);
-  const { repeat } = changes;
+  const { todayKey } = clock;
+  const { createdDayKey, fromDayKey } = revision.dates;
+  const changes = { ...revision.changes };
+  if (changes.repeat?.anchorDayKey === createdDayKey)
+    changes.repeat = { ...changes.repeat, anchorDayKey: todayKey };
+
+  const delayDays = countDaysBetween(createdDayKey, fromDayKey);
+  const isImmediateEdit = history !== undefined && delayDays <= 1;
   return {
-    dates: { createdDayKey: todayKey, fromDayKey: addDays(todayKey, delayDays) },
-    changes:
-      repeat?.anchorDayKey === dates.createdDayKey
-        ? { ...changes, repeat: { ...repeat, anchorDayKey: todayKey } }
-        : changes
+    changes,
+    dates: {
+      createdDayKey: todayKey,
+      fromDayKey: isImmediateEdit
+        ? getFirstUpcomingDayKey(history, changes, clock)
+        : addDays(todayKey, delayDays)
+    }
   };
 }

@@ -5,3 +5,6 @@ export const TOUCH_TARGET_SIZE = 44;
 export const FOOTER_HEIGHT = 56;
 
 export const FADE_DURATION_MS = 160;
+export const SETTLE_DURATION_MS = 200;
+
+export const MAX_FONT_SCALE = 2;

@@ -8,6 +8,7 @@ export enum ERoute {
   ROUTINES = 'Routines',
   ROUTINE_EDITOR = 'RoutineEditor',
   DAYS_OFF = 'DaysOff',
+  ANYTIME = 'Anytime',
   LEFTOVERS = 'Leftovers',
   EVENT = 'Event',
   SETTINGS = 'Settings',

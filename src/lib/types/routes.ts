@@ -17,6 +17,7 @@ export type TRouteParams = {
   [ERoute.DOCUMENT]: { document: 'privacy' | 'terms' | 'licenses' };
   [ERoute.PAYWALL]: undefined;
   [ERoute.DAYS_OFF]: { daysOffId?: string };
+  [ERoute.ANYTIME]: undefined;
   [ERoute.LEFTOVERS]: undefined;
   [ERoute.EVENT]: { dayKey: TDayKey; eventId: string };
 };

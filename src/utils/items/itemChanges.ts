@@ -9,6 +9,9 @@ export function buildUpdateEdit(item: Item, fields: Partial<IItemFields>): TReco
   const changedFields = pickChangedFields<IItemFields>(item, fields);
   if (Object.keys(changedFields).length === 0) return undefined;
 
+  // An item with a new time can be missed again.
+  if (changedFields.when && item.dismissed) changedFields.dismissed = false;
+
   const isDetaching =
     item.routineId !== null &&
     !item.detached &&

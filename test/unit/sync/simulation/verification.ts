@@ -61,7 +61,7 @@ function verifyNote(device, oracle, dayKey) {
 /** Throws unless all devices show the same days, and those are what the oracle allows. */
 export function verifyDevices([device, ...otherDevices], oracle, editedDayKeys) {
   const dayKeys = new Set([
-    ...editedDayKeys,
+    ...editedDayKeys.flatMap((dayKey) => [addDays(dayKey, -1), dayKey]),
     ...oracle.itemWrites.flatMap(({ fields }) => fields?.when?.dayKey ?? []),
     ...oracle.routineWrites.flatMap(({ fromDayKey }) => [addDays(fromDayKey, -1), fromDayKey])
   ]);
