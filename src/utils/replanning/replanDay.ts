@@ -29,11 +29,13 @@ function moveTarget({ timeline, entry }: IReplanTarget, action: TReplanAction): 
 
 /** Lists the movable tasks after the target, and the upcoming ones that it now starts ahead of. */
 function listFollowers({ entries, nowMin }: ITimeline, targetMove: ITaskMove): ITimelineEntry[] {
-  const targetIndex = entries.indexOf(targetMove.entry);
-  return entries.filter((entry, index) => {
-    if (entry.task.fixed || index === targetIndex) return false;
-    return index > targetIndex || (entry.startMin >= nowMin && entry.endMin > targetMove.startMin);
-  });
+  const target = targetMove.entry;
+  const isOvertaken = (entry: ITimelineEntry): boolean =>
+    entry.startMin >= nowMin && doSlotsOverlap(entry, targetMove) && !doSlotsOverlap(entry, target);
+
+  const movableEntries = entries.filter((entry) => entry === target || !entry.task.fixed);
+  const firstIndex = movableEntries.findIndex((entry) => entry === target || isOvertaken(entry));
+  return movableEntries.slice(firstIndex).filter((entry) => entry !== target);
 }
 
 // Many tasks are done but never ticked, so an ended one moves only with the sequence it belongs to.
@@ -51,34 +53,34 @@ function getEarliestStartMin(entry: ITimelineEntry, moves: ITaskMove[]): number 
   );
 }
 
-export function canReplan(
-  target: IReplanTarget,
-  action: TReplanAction
-): boolean {
-  const { entry } = target;
+function canStartNow(target: IReplanTarget): boolean {
   const { nowMin, firstDayKey } = target.timeline;
-  const { fixed, routineId, when } = entry.task;
-
-  // A fixed task never moves, but it can run over once it has started.
-  if (action.type === 'delay') return !fixed || entry.startMin <= nowMin;
+  const { fixed, routineId, when } = target.entry.task;
 
   // Restarting a night in the morning would repeat all of it.
-  if (fixed || getDayEndMin(entry) <= nowMin) return false;
+  if (fixed || getDayEndMin(target.entry) <= nowMin) return false;
+  if (when.dayKey === firstDayKey) return true;
 
-  // A later day's routine or night would be today's second one.
-  const isOnLaterDay = when.dayKey > firstDayKey;
-  if (!isOnLaterDay) return true;
-  return routineId === null && !isSplit(when) && isValidMove(moveTarget(target, action));
+  // A later day's routine or night would become today's second one.
+  if (routineId !== null || isSplit(when)) return false;
+  return isValidMove(moveTarget(target, { type: 'startNow' }));
+}
+
+/** A fixed task can run over but not move. An ended task cannot run on past a fixed one. */
+export function canDelay({ timeline, entry }: IReplanTarget): boolean {
+  if (entry.startMin > timeline.nowMin) return !entry.task.fixed;
+  return stretchTask(timeline, entry, 1).endMin > timeline.nowMin;
+}
+
+export function canReplan(target: IReplanTarget, action: TReplanAction): boolean {
+  return action.type === 'delay' ? canDelay(target) : canStartNow(target);
 }
 
 /**
  * Stretches or slides `target`, then moves each following task only as far as it must. Fixed
  * tasks, ticked tasks and reminders stay.
  */
-export function replanDay(
-  target: IReplanTarget,
-  action: TReplanAction
-): IReplan {
+export function replanDay(target: IReplanTarget, action: TReplanAction): IReplan {
   if (!canReplan(target, action)) return { moves: [], unfitTasks: [] };
   const targetMove = moveTarget(target, action);
   if (!isValidMove(targetMove)) return { moves: [], unfitTasks: [target.entry.task] };

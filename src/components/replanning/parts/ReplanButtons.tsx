@@ -5,7 +5,7 @@ import { PillButton } from '@/components/buttons/PillButton';
 import { Section } from '@/components/views/Section';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { TTextKey } from '@/i18n/translator';
-import { canReplan, type TReplanAction } from '@/utils/replanning/replanDay';
+import { canDelay, canReplan, type TReplanAction } from '@/utils/replanning/replanDay';
 import type { IReplanTarget } from '@/utils/replanning/timeline';
 
 const DELAYS_MIN = [5, 15, 30];
@@ -19,8 +19,10 @@ interface IReplanButtonsProps {
   onReplan: (action: TReplanAction) => void;
 }
 
-function getHintKey({ entry, timeline }: IReplanTarget): TTextKey {
-  if (entry.endMin < timeline.nowMin) return 'replan.endedHint';
+function getHintKey(target: IReplanTarget): TTextKey {
+  const { entry, timeline } = target;
+  if (entry.endMin <= timeline.nowMin)
+    return canDelay(target) ? 'replan.endedHint' : 'replan.blockedHint';
   if (entry.startMin <= timeline.nowMin) return 'replan.stretchHint';
   return entry.task.fixed ? 'replan.fixedHint' : 'replan.slideHint';
 }
