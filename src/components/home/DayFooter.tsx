@@ -1,35 +1,62 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useAtomValue, useSetAtom } from 'jotai';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppIcon } from '@/components/AppIcon';
-import { Touchable } from '@/components/buttons/Touchable';
-import { AppText } from '@/components/text/AppText';
+import { isListOpenAtom, toggleListAtom } from '@/atoms/home';
+import { shiftSelectedDayAtom } from '@/atoms/selectedDay';
+import { hasToastAtom } from '@/atoms/toasts';
+import { RoundButton } from '@/components/buttons/RoundButton';
+import { NotePreview } from '@/components/notes/NotePreview';
+import { ToastSlot } from '@/components/Toasts/ToastSlot';
+import { SwipeArea } from '@/components/views/SwipeArea';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { FOOTER_HEIGHT } from '@/lib/constants/layout';
+import { useScreens } from '@/hooks/useScreens';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { FOOTER_HEIGHT } from '@/utils/home/homeLayout';
 
-interface IDayFooterProps {
-  leading?: ReactNode;
-  /** Without it, the Add button is at the end of the row and not in its center. */
-  trailing?: ReactNode;
-  onAdd: () => void;
-}
+const ADD_BUTTON_SIZE = 52;
 
-export function DayFooter({ leading, trailing, onAdd }: IDayFooterProps): ReactElement {
+export const DayFooter = memo(function DayFooter(): ReactElement {
   const { getText } = useLocalizer();
+  const { openNewItem } = useScreens();
+  const { isLandscape, isShort, isTablet } = useWindowLayout();
+  const isListOpen = useAtomValue(isListOpenAtom);
+  const hasToast = useAtomValue(hasToastAtom);
+  const toggleList = useSetAtom(toggleListAtom);
+  const shiftDay = useSetAtom(shiftSelectedDayAtom);
+
+  // A short window has no height to spare for a toast, and a tablet has the width for one.
+  const isToastInline = isShort || (isTablet && !isLandscape);
+
   return (
-    <View className="flex-row items-center" style={{ minHeight: FOOTER_HEIGHT }}>
-      <View className="flex-1 flex-row">{leading}</View>
-      <Touchable className="min-h-11 min-w-20 items-center px-3 pb-1" onPress={onAdd}>
-        <AppIcon name="chevronUp" color="secondary" />
-        <AppText variant="subtitle" color="secondary" maxFontSizeMultiplier={1.5}>
-          {getText('dial.add')}
-        </AppText>
-      </Touchable>
-      {trailing && (
-        <View className="flex-1 items-end">
-          <View className="pr-3">{trailing}</View>
+    <>
+      {!isToastInline && <ToastSlot className="px-3" />}
+      <SwipeArea
+        className="flex-row items-center gap-1 pl-2 pr-4"
+        style={{ minHeight: FOOTER_HEIGHT }}
+        onSwipeSideways={shiftDay}
+        onSwipeUp={openNewItem}
+      >
+        <View className="flex-1 flex-row items-center">
+          <NotePreview isCollapsed={isToastInline && hasToast} />
+          {isToastInline && <ToastSlot className="flex-1" />}
         </View>
-      )}
-    </View>
+        {!isLandscape && (
+          <RoundButton
+            icon="list"
+            tone={isListOpen ? 'filled' : 'quiet'}
+            label={getText(isListOpen ? 'home.hideList' : 'home.showList')}
+            onPress={toggleList}
+          />
+        )}
+        <RoundButton
+          icon="add"
+          tone="primary"
+          size={ADD_BUTTON_SIZE}
+          label={getText('home.add')}
+          onPress={openNewItem}
+        />
+      </SwipeArea>
+    </>
   );
-}
+});

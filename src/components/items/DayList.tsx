@@ -1,64 +1,63 @@
-import { useAtomValue } from 'jotai';
+import { useAtomValue, useStore } from 'jotai';
 import { type ReactElement, useRef } from 'react';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { clockAtom } from '@/atoms/clock';
-import { ItemRow } from '@/components/items/ItemRow';
-import { AppText, MAX_FONT_SCALE } from '@/components/text/AppText';
+import { listAnchorAtom, listEntriesAtom } from '@/atoms/home';
+import { DayListEntry } from '@/components/items/DayListEntry';
+import { OnboardingCard } from '@/components/onboarding/OnboardingCard';
+import { AppText } from '@/components/text/AppText';
+import { useFontScale } from '@/hooks/home/useFontScale';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { useScreens } from '@/hooks/useScreens';
-import type { IOccurrence } from '@/lib/types/occurrences';
-import { getItemState } from '@/utils/items/itemTimes';
-import { clampNumber } from '@/utils/numbers';
+import { findAnchorIndex, type TListEntry } from '@/utils/home/listEntries';
 
-const BASE_ROW_HEIGHT = 52;
+const BASE_ROW_HEIGHT = 50;
 
-/** A day's items in order. It opens scrolled to now, so give it a `key` for each day. */
-export function DayList({ items }: { items: IOccurrence[] }): ReactElement {
-  const { fontScale } = useWindowDimensions();
+function EmptyList(): ReactElement {
   const { getText } = useLocalizer();
-  const { openItem } = useScreens();
-  const clock = useAtomValue(clockAtom);
-  const listRef = useRef<FlatList<IOccurrence>>(null);
-  const rowHeight = BASE_ROW_HEIGHT * clampNumber(fontScale, 1, MAX_FONT_SCALE);
+  return (
+    <View className="grow justify-center px-4">
+      <AppText variant="message" color="secondary">
+        {getText('home.emptyList')}
+      </AppText>
+    </View>
+  );
+}
 
-  // The last past item stays in view for context.
-  function handleLayout(): void {
-    if (items[0].dayKey !== clock.todayKey) return;
-    const nowIndex = items.findIndex((item) => getItemState(item, clock) !== 'past');
-    const topIndex = Math.max(0, (nowIndex === -1 ? items.length : nowIndex) - 1);
-    listRef.current?.scrollToOffset({ offset: topIndex * rowHeight, animated: false });
-  }
+/** The selected day's items in order. It opens scrolled to now, so give it a `key` for each day. */
+export function DayList(): ReactElement {
+  const store = useStore();
+  const entries = useAtomValue(listEntriesAtom);
+  const rowHeight = BASE_ROW_HEIGHT * useFontScale();
+  const listRef = useRef<FlatList<TListEntry>>(null);
+  const hasScrolledRef = useRef(false);
 
-  if (items.length === 0) {
-    return (
-      <View className="flex-1 justify-center px-4">
-        <AppText variant="message" color="secondary">
-          {getText('dial.emptyList')}
-        </AppText>
-      </View>
-    );
+  // Only once: a later scroll would move the rows under a finger that is ticking them.
+  function handleContentSizeChange(): void {
+    if (hasScrolledRef.current) return;
+    hasScrolledRef.current = true;
+    const index = findAnchorIndex(entries, store.get(listAnchorAtom), store.get(clockAtom));
+    store.set(listAnchorAtom, 'now');
+    listRef.current?.scrollToOffset({ offset: index * rowHeight, animated: false });
   }
 
   return (
     <FlatList
       ref={listRef}
       testID="day-list"
-      data={items}
-      extraData={clock}
+      data={entries}
       className="flex-1"
-      contentContainerClassName="px-2"
+      contentContainerClassName="grow"
       windowSize={5}
       getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
       renderItem={({ item }) => (
-        <View style={{ height: rowHeight }}>
-          {getItemState(item, clock) === 'current' && (
-            <View className="absolute inset-0 rounded-xl bg-sheet" />
-          )}
-          <ItemRow item={item} clock={clock} onPress={openItem} />
+        <View className="justify-end px-2.5" style={{ height: rowHeight }}>
+          <DayListEntry entry={item} />
         </View>
       )}
-      onLayout={handleLayout}
+      ListEmptyComponent={EmptyList}
+      ListFooterComponent={OnboardingCard}
+      onContentSizeChange={handleContentSizeChange}
     />
   );
 }

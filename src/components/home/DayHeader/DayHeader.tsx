@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { todayKeyAtom } from '@/atoms/clock';
 import { AppText, TYPOGRAPHY } from '@/components/text/AppText';
+import { useFontScale } from '@/hooks/home/useFontScale';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { TDayKey } from '@/lib/types/calendar';
-import type { IOccurrence } from '@/lib/types/occurrences';
 import { capitalizeFirstLetter } from '@/utils/descriptions';
 import { estimateTextWidthEm } from '@/utils/textWidth';
 
@@ -16,44 +16,61 @@ import { HeaderButtons } from './parts/HeaderButtons';
 // Four buttons, the page's padding and a gap.
 const RESERVED_WIDTH = 4 * 45 + 2 * 16 + 4;
 
+// Text shrinks to fit a line of fixed height, so no day's name moves the dial.
+const WEEKDAY_LINE_HEIGHT = 34;
+const DATE_LINE_HEIGHT = 18;
+
 interface IDayHeaderProps {
   dayKey: TDayKey;
-  items: IOccurrence[];
   width: number;
 }
 
-export function DayHeader({ dayKey, items, width }: IDayHeaderProps): ReactElement {
+export function DayHeader({ dayKey, width }: IDayHeaderProps): ReactElement {
   const { formatDay } = useLocalizer();
+  const fontScale = useFontScale();
   const todayKey = useAtomValue(todayKeyAtom);
 
   const weekday = capitalizeFirstLetter(formatDay(dayKey, 'weekday'));
-  const fontSize = Math.min(
-    TYPOGRAPHY.display.fontSize,
-    (width - RESERVED_WIDTH) / estimateTextWidthEm(weekday)
-  );
   const isThisYear = dayKey.startsWith(todayKey.slice(0, 'YYYY'.length));
+  const date = formatDay(dayKey, isThisYear ? 'dayMonth' : 'dayMonthYear');
+
+  function fitFontSize(text: string, maxFontSize: number): number {
+    return Math.min(maxFontSize, (width - RESERVED_WIDTH) / estimateTextWidthEm(text));
+  }
 
   return (
-    <View className="px-4 pt-3">
-      <View className="flex-row items-center gap-1">
-        <View className="min-h-14 flex-1 justify-center">
+    <View>
+      <View className="flex-row items-center gap-1 px-4 pt-1.5">
+        <View className="flex-1">
           <AppText
             role="heading"
             aria-level={1}
             variant="display"
             numberOfLines={1}
             allowFontScaling={false}
-            style={{ fontSize }}
+            style={{
+              fontSize: fitFontSize(weekday, TYPOGRAPHY.display.fontSize),
+              lineHeight: WEEKDAY_LINE_HEIGHT
+            }}
           >
             {weekday}
           </AppText>
-          <AppText variant="subtitle" color="secondary">
-            {formatDay(dayKey, isThisYear ? 'dayMonth' : 'dayMonthYear')}
+          <AppText
+            variant="subtitle"
+            color="secondary"
+            numberOfLines={1}
+            allowFontScaling={false}
+            style={{
+              fontSize: fitFontSize(date, TYPOGRAPHY.subtitle.fontSize * fontScale),
+              lineHeight: DATE_LINE_HEIGHT * fontScale
+            }}
+          >
+            {date}
           </AppText>
         </View>
         <HeaderButtons />
       </View>
-      <DayChips dayKey={dayKey} items={items} />
+      <DayChips dayKey={dayKey} />
     </View>
   );
 }

@@ -1,54 +1,57 @@
 import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 
 import { accessLabelAtom, entitlementAtom } from '@/atoms/access';
-import { clockAtom } from '@/atoms/clock';
+import { todayKeyAtom } from '@/atoms/clock';
+import { hasPreviewsAtom } from '@/atoms/home';
 import { selectDayAtom } from '@/atoms/selectedDay';
+import { AlertPermissionChip } from '@/components/alerts/AlertPermissionChip';
 import { Chip } from '@/components/buttons/Chip';
-import { ChipRow } from '@/components/views/ChipRow';
+import { FreeUntilChip } from '@/components/replanning/FreeUntilChip';
+import { LeftoversChip } from '@/components/replanning/LeftoversChip';
+import { DaysOffChip } from '@/components/routines/DaysOffChip';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useScreens } from '@/hooks/useScreens';
 import { ERoute } from '@/lib/enums/ERoute';
 import type { TDayKey } from '@/lib/types/calendar';
-import type { IOccurrence } from '@/lib/types/occurrences';
 import { describeRelativeDay } from '@/utils/descriptions';
-import { countFreeMinutes } from '@/utils/replanning/freeTime';
 
-interface IDayChipsProps {
-  dayKey: TDayKey;
-  items: IOccurrence[];
-}
-
-export function DayChips({ dayKey, items }: IDayChipsProps): ReactElement {
+/** One line that scrolls sideways, so chips never move the dial. */
+export function DayChips({ dayKey }: { dayKey: TDayKey }): ReactElement {
   const localizer = useLocalizer();
   const { openScreen } = useScreens();
-  const { todayKey, minuteOfDay } = useAtomValue(clockAtom);
+  const todayKey = useAtomValue(todayKeyAtom);
+  const hasPreviews = useAtomValue(hasPreviewsAtom);
   const { status } = useAtomValue(entitlementAtom);
   const accessLabel = useAtomValue(accessLabelAtom);
   const selectDay = useSetAtom(selectDayAtom);
 
   const isToday = dayKey === todayKey;
-  const freeMin =
-    items.length > 0 && dayKey >= todayKey ? countFreeMinutes(items, isToday ? minuteOfDay : 0) : 0;
 
   return (
-    <ChipRow>
+    <ScrollView
+      horizontal
+      testID="day-chips"
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      className="-mt-1 grow-0"
+      contentContainerClassName="min-h-11 items-center gap-1.5 px-4"
+    >
       <Chip
         label={describeRelativeDay(dayKey, todayKey, localizer)}
         color="accent"
         icon={isToday ? undefined : 'back'}
         onPress={isToday ? undefined : () => selectDay(todayKey)}
       />
-      {freeMin > 0 && (
-        <Chip
-          label={localizer.getText('dial.freeTime', {
-            duration: localizer.formatDuration(freeMin)
-          })}
-        />
-      )}
+      <FreeUntilChip dayKey={dayKey} />
+      <DaysOffChip dayKey={dayKey} />
+      <LeftoversChip dayKey={dayKey} />
+      {hasPreviews && <Chip label={localizer.getText('home.beyondHorizon')} />}
       {status !== 'active' && (
         <Chip label={accessLabel} onPress={() => openScreen(ERoute.PAYWALL)} />
       )}
-    </ChipRow>
+      <AlertPermissionChip />
+    </ScrollView>
   );
 }

@@ -14,19 +14,27 @@ export const HeaderButtons = memo(function HeaderButtons(): ReactElement {
   const shareSelectedDay = useSetAtom(shareSelectedDayAtom);
 
   return (
-    <View className="flex-row rounded-full bg-sheet">
+    <View className="flex-row rounded-full bg-card">
       <RoundButton
+        tone="quiet"
         icon="calendar"
         label={getText('calendar.title')}
         onPress={() => openScreen(ERoute.CALENDAR)}
       />
       <RoundButton
+        tone="quiet"
         icon="repeat"
         label={getText('routines.title')}
         onPress={() => openScreen(ERoute.ROUTINES)}
       />
-      <RoundButton icon="share" label={getText('share.title')} onPress={shareSelectedDay} />
       <RoundButton
+        tone="quiet"
+        icon="share"
+        label={getText('share.title')}
+        onPress={shareSelectedDay}
+      />
+      <RoundButton
+        tone="quiet"
         icon="settings"
         label={getText('settings.title')}
         onPress={() => openScreen(ERoute.SETTINGS)}

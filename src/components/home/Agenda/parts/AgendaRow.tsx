@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+
+import { ItemRowLayout } from '@/components/items/ItemRowLayout';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { useScreens } from '@/hooks/useScreens';
+import { ERoute } from '@/lib/enums/ERoute';
+import type { TDayKey } from '@/lib/types/calendar';
+import type { IAgendaRow } from '@/utils/home/agendaRows';
+
+interface IAgendaRowProps extends IAgendaRow {
+  /** The dial's day. An item of another day also gives its weekday. */
+  dayKey: TDayKey;
+}
+
+export function AgendaRow({ dayKey, item, dueIds }: IAgendaRowProps): ReactElement {
+  const { getText, formatTime, formatDay } = useLocalizer();
+  const { openItem, openScreen } = useScreens();
+
+  const { title } = item;
+  const isDue = dueIds.length > 0;
+  const otherCount = Math.max(0, dueIds.length - 1);
+  const startTime = formatTime(item.startMin);
+  const time =
+    item.dayKey === dayKey
+      ? startTime
+      : getText('home.weekdayTime', {
+          weekday: formatDay(item.dayKey, 'weekdayShort'),
+          time: startTime
+        });
+  const dueLabelKey = otherCount > 0 ? 'home.dueRowWithOthers' : 'home.dueRow';
+
+  function handlePress(): void {
+    if (otherCount > 0) openScreen(ERoute.ITEM_CHOOSER, { dayKey, itemIds: dueIds });
+    else openItem(item);
+  }
+
+  return (
+    <ItemRowLayout
+      isCompact
+      item={item}
+      label={getText(isDue ? dueLabelKey : 'home.nextRow', { title, time, others: otherCount })}
+      timeText={isDue ? getText('home.dueTime', { time }) : time}
+      otherCount={otherCount}
+      onPress={handlePress}
+    />
+  );
+}

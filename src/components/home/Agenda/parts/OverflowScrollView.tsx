@@ -1,0 +1,25 @@
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { ScrollView } from 'react-native';
+
+/** Fills the remaining height. It scrolls only while its content overflows, so swipes pass through. */
+export function OverflowScrollView({ children }: { children: ReactNode }): ReactElement {
+  const heightsRef = useRef({ frame: Infinity, content: 0 });
+  const [isOverflowing, setIsOverflowing] = useState(false);
+
+  function handleResize(part: 'frame' | 'content', height: number): void {
+    const heights = heightsRef.current;
+    heights[part] = Math.round(height);
+    setIsOverflowing(heights.content > heights.frame);
+  }
+
+  return (
+    <ScrollView
+      className="flex-1"
+      scrollEnabled={isOverflowing}
+      onLayout={({ nativeEvent }) => handleResize('frame', nativeEvent.layout.height)}
+      onContentSizeChange={(_, height) => handleResize('content', height)}
+    >
+      {children}
+    </ScrollView>
+  );
+}

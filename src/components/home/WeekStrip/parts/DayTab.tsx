@@ -1,0 +1,64 @@
+import { useAtomValue, useSetAtom } from 'jotai';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { todayKeyAtom } from '@/atoms/clock';
+import { selectDayAtom } from '@/atoms/selectedDay';
+import { Touchable } from '@/components/buttons/Touchable';
+import { DayRing } from '@/components/month/DayRing';
+import { AppText } from '@/components/text/AppText';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { useTheme } from '@/hooks/useTheme';
+import type { TDayKey } from '@/lib/types/calendar';
+import { getDayOfMonth } from '@/utils/dayKeys';
+import { getDayTextColor } from '@/utils/month/dayColors';
+
+const RING_SIZE = 34;
+const MAX_FONT_SCALE = 1.2;
+
+interface IDayTabProps {
+  dayKey: TDayKey;
+  isSelected: boolean;
+}
+
+export const DayTab = memo(function DayTab({ dayKey, isSelected }: IDayTabProps): ReactElement {
+  const { formatDay } = useLocalizer();
+  const { palette } = useTheme();
+  const todayKey = useAtomValue(todayKeyAtom);
+  const selectDay = useSetAtom(selectDayAtom);
+  const color = getDayTextColor(dayKey, todayKey);
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      aria-label={`${formatDay(dayKey, 'weekday')} ${formatDay(dayKey, 'dayMonth')}`}
+      className="flex-1 items-center justify-center gap-px"
+      onPress={() => selectDay(dayKey)}
+    >
+      <AppText
+        variant="overline"
+        color={dayKey === todayKey ? 'accent' : 'secondary'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {formatDay(dayKey, 'weekdayNarrow')}
+      </AppText>
+      <View>
+        <DayRing dayKey={dayKey} size={RING_SIZE} isDimmed={dayKey < todayKey} />
+        <View
+          className="absolute inset-[5px] items-center justify-center rounded-full"
+          style={{ backgroundColor: isSelected ? palette[color] : 'transparent' }}
+        >
+          <AppText
+            variant="label"
+            color={isSelected ? 'page' : color}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={{ fontSize: 13 }}
+          >
+            {getDayOfMonth(dayKey)}
+          </AppText>
+        </View>
+      </View>
+    </Touchable>
+  );
+});

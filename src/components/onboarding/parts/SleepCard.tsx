@@ -1,0 +1,38 @@
+import { useAtomValue, useSetAtom } from 'jotai';
+import type { ReactElement } from 'react';
+
+import { isAdjustingSleepAtom, sleepTimesAtom } from '@/atoms/onboarding';
+import { Touchable } from '@/components/buttons/Touchable';
+import { AppText } from '@/components/text/AppText';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { useRuntime } from '@/hooks/useRuntime';
+import { createSleepRoutine } from '@/services/onboarding/sleepRoutine';
+import { SLEEP_COLOR } from '@/utils/onboarding/cards';
+
+import { CardButton } from './CardButton';
+import { CardFrame } from './CardFrame';
+
+export function SleepCard(): ReactElement {
+  const runtime = useRuntime();
+  const { getText, formatTimes } = useLocalizer();
+  const times = useAtomValue(sleepTimesAtom);
+  const setIsAdjusting = useSetAtom(isAdjustingSleepAtom);
+
+  return (
+    <CardFrame name="sleep">
+      <Touchable
+        className="min-h-11 flex-1 justify-center"
+        onPress={() => setIsAdjusting((isAdjusting) => !isAdjusting)}
+      >
+        <AppText variant="subtitle">{getText('onboarding.sleepQuestion')}</AppText>
+        <AppText variant="label" color={SLEEP_COLOR}>
+          {formatTimes(times)}
+        </AppText>
+      </Touchable>
+      <CardButton
+        label={getText('onboarding.everyNight')}
+        onPress={() => createSleepRoutine(runtime)}
+      />
+    </CardFrame>
+  );
+}

@@ -1,0 +1,38 @@
+import type { IClockReading } from '@/lib/types/calendar';
+import type { IOccurrence } from '@/lib/types/occurrences';
+import { findNextItem } from '@/utils/items/dayFocus';
+import { isDueReminder } from '@/utils/items/itemTimes';
+
+type TWallClock = Pick<IClockReading, 'todayKey' | 'minuteOfDay'>;
+
+export interface IAgendaRow {
+  item: IOccurrence;
+  /** The ids of all due reminders, of which `item` is the latest. Empty for an upcoming item. */
+  dueIds: string[];
+}
+
+function listNextRows(items: IOccurrence[], clock: TWallClock, rowCount: number): IAgendaRow[] {
+  const item = rowCount > 0 ? findNextItem(items, clock) : undefined;
+  if (!item) return [];
+  const laterItems = items.slice(items.indexOf(item) + 1);
+  return [{ item, dueIds: [] }, ...listNextRows(laterItems, clock, rowCount - 1)];
+}
+
+/**
+ * Returns at most `rowCount` rows: one for all due reminders, then what comes next. `items` are in
+ * order, of one day or of today and tomorrow. A single row prefers what comes next today.
+ */
+export function listAgendaRows(
+  items: IOccurrence[],
+  clock: TWallClock,
+  rowCount: number
+): IAgendaRow[] {
+  const nextRows = listNextRows(items, clock, rowCount);
+  const dueItems = items.filter((item) => isDueReminder(item, clock));
+  const latestDueItem = dueItems.at(-1);
+  const isNextToday = nextRows[0]?.item.dayKey === clock.todayKey;
+  if (!latestDueItem || (rowCount === 1 && isNextToday)) return nextRows;
+
+  const dueRow = { item: latestDueItem, dueIds: dueItems.map(({ id }) => id) };
+  return [dueRow, ...nextRows].slice(0, rowCount);
+}
