@@ -10,6 +10,7 @@ import type { TDayKey } from '@/lib/types/calendar';
 import { countVisibleChips } from '@/utils/replanning/chipLayout';
 
 import { AnytimeChip } from './parts/AnytimeChip';
+import { OverflowChip } from './parts/OverflowChip';
 
 // The line's width is estimated from the window until it has been measured.
 const PAGE_MARGINS = 48;
@@ -46,7 +47,7 @@ export const AnytimeChips = memo(function AnytimeChips({
       {firstItems.slice(0, visibleCount).map((item) => (
         <AnytimeChip key={item.id} item={item} />
       ))}
-      {totalCount > visibleCount && <Chip label={`+${totalCount - visibleCount}`} />}
+      {totalCount > visibleCount && <OverflowChip count={totalCount - visibleCount} />}
     </View>
   );
 });

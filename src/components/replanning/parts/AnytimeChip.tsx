@@ -11,6 +11,7 @@ export function AnytimeChip({ item }: { item: Item }): ReactElement {
   const { openScreen } = useScreens();
   return (
     <Chip
+      isSingleLine
       label={item.title}
       aria-label={getText('anytime.itemName', { title: item.title })}
       onPress={() => openScreen(ERoute.ITEM_ACTIONS, { itemId: item.id })}
