@@ -9,6 +9,7 @@ const LONG_PRESS_MS = 600;
 const FLING_TIMEOUT_MS = 150;
 const SWIPE_STEP_COUNT = 8;
 const DRAG_STEP_MIN = 15;
+const PAUSE_LEAD_MS = 5000;
 
 /** Drives the app by touch. */
 export class AppPage {
@@ -111,7 +112,38 @@ export class AppPage {
     await expect.poll(readNames).toEqual(expectedNames);
   }
 
+  /** Waits until a touch at the last touch's point no longer counts as a double tap. */
+  async waitForTouchShield() {
+    await this.page.waitForFunction(() => !document.querySelector('[data-testid=touch-shield]'));
+  }
+
+  /** Returns the center of `locator` once it is stable and can be tapped. */
+  async getTapPoint(locator) {
+    await locator.hover({ trial: true });
+    const { x, y, width, height } = await locator.boundingBox();
+    return { x: x + width / 2, y: y + height / 2 };
+  }
+
+  /** Stops the page's clock for `runSteps`, so that the machine's load cannot stretch their timing. */
+  async runWithPausedClock(runSteps) {
+    await this.page.clock.pauseAt((await this.page.evaluate(() => Date.now())) + PAUSE_LEAD_MS);
+    await runSteps();
+    await this.page.clock.resume();
+  }
+
+  async doubleTap(locator, intervalMs = 150) {
+    const { x, y } = await this.getTapPoint(locator);
+    await this.runWithPausedClock(async () => {
+      await this.page.touchscreen.tap(x, y);
+      await this.page.clock.runFor(intervalMs);
+      await this.page.waitForTimeout(intervalMs);
+      await this.page.touchscreen.tap(x, y);
+    });
+    await this.waitForTouchShield();
+  }
+
   async getDialPoint(minuteOfDay, ringIndex = 0) {
+    await this.waitForTouchShield();
     const box = await this.dial.boundingBox();
     const { x, y } = getPoint(minuteOfDay, (RINGS[ringIndex].radius * box.width) / DIAL_SIZE);
     return { x: box.x + box.width / 2 + x, y: box.y + box.height / 2 + y };
@@ -131,13 +163,12 @@ export class AppPage {
   }
 
   async swipeOver(locator, deltaX, deltaY) {
-    await locator.hover({ trial: true });
-    const box = await locator.boundingBox();
+    const { x, y } = await this.getTapPoint(locator);
     for (let step = 0; step <= SWIPE_STEP_COUNT; step++) {
       const progress = step / SWIPE_STEP_COUNT;
       await this.sendTouch(step === 0 ? 'touchStart' : 'touchMove', {
-        x: box.x + box.width / 2 + deltaX * progress,
-        y: box.y + box.height / 2 + deltaY * progress
+        x: x + deltaX * progress,
+        y: y + deltaY * progress
       });
     }
 

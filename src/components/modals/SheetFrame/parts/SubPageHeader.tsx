@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useCallback, useEffect } from 'react';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 
 import { RoundButton } from '@/components/buttons/RoundButton';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -28,7 +28,6 @@ export function SubPageHeader({
   useEffect(() => Keyboard.dismiss(), []);
   useFocusEffect(
     useCallback(() => {
-      if (Platform.OS !== 'android') return;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
         onClose();
         return true;
