@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { isReadOnlyAtom } from '@/atoms/access';
 import { RoundButton } from '@/components/buttons/RoundButton';
 import { UnlockButton } from '@/components/buttons/UnlockButton';
-import { DiscardDialog } from '@/components/modals/DiscardDialog';
 import { SheetFrame } from '@/components/modals/SheetFrame/SheetFrame';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { AppText } from '@/components/text/AppText';
@@ -47,7 +46,7 @@ export function DayNoteSheet({ route }: IScreenProps<ERoute.DAY_NOTE>): ReactEle
     <SheetFrame
       title={getText('note.title')}
       headerAction={isReadOnly ? <UnlockButton /> : saveButton}
-      isSwipeLocked={isTooLong}
+      discardGuard={discardGuard}
     >
       <RowGroup>
         <AppTextInput
@@ -75,7 +74,6 @@ export function DayNoteSheet({ route }: IScreenProps<ERoute.DAY_NOTE>): ReactEle
           </AppText>
         )}
       </View>
-      <DiscardDialog guard={discardGuard} />
     </SheetFrame>
   );
 }

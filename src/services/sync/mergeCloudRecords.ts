@@ -8,7 +8,7 @@ import { storedNewerRecords, storedRejectedRecords } from '@/storage/storedValue
 import { getHomeDayKey } from '@/utils/items/itemIds';
 import { areValuesEqual, toCanonicalJson } from '@/utils/json';
 import { isNewerRecord, parseRecord } from '@/utils/records/parseRecord';
-import { getRecordKey, mergeDuplicates, mergeRecords } from '@/utils/records/recordTypes';
+import { getRecordKey, mergeRecords } from '@/utils/records/recordTypes';
 
 // The cloud keeps its own copy of a rejected record, so the local list can be bounded.
 const MAX_REJECTED_RECORDS = 100;
@@ -54,6 +54,21 @@ function mergeEntry(
     : undefined;
 }
 
+// Versions merge one at a time, because a merge of several may be one that the cloud does not hold.
+function mergeEntries(database: IDatabase, cloudRecords: TRecord[], nowMs: number): IStoredEntry[] {
+  const entriesByKey = new Map<string, IStoredEntry>();
+  for (const cloudRecord of cloudRecords) {
+    const recordKey = getRecordKey(cloudRecord);
+    const entry = mergeEntry(
+      entriesByKey.get(recordKey) ?? findStoredEntry(database, cloudRecord),
+      cloudRecord,
+      nowMs
+    );
+    if (entry) entriesByKey.set(recordKey, entry);
+  }
+  return [...entriesByKey.values()];
+}
+
 /**
  * Merges a pulled page or a push reply, and tells whether any record changed. A record counts as
  * sent only if the cloud has exactly the merged version, so a result that equals neither side uploads.
@@ -69,10 +84,7 @@ export function mergeCloudRecords({ database, platform }: IRuntime, values: unkn
     if (record && record !== value) upgradedRecords.push(record);
   }
 
-  const nowMs = platform.clock.getNowMs();
-  const entries = [...mergeDuplicates(records).values()].flatMap(
-    (record) => mergeEntry(findStoredEntry(database, record), record, nowMs) ?? []
-  );
+  const entries = mergeEntries(database, records, platform.clock.getNowMs());
   const hasChanges = entries.some(({ record }) => record !== findRecord(database, record));
 
   database.runTransaction(() => {

@@ -15,6 +15,7 @@ import { createSeededRandom } from '../../../support/seededRandom';
 import {
   createTestDevice,
   restartDevice,
+  setTime,
   syncDevices,
   TODAY,
   TOMORROW
@@ -139,7 +140,10 @@ export async function runSimulation(seed, cloud) {
   }
 
   cloud.setFaultSource?.(null);
-  devices.forEach(({ faults }) => (faults.lostReplyRate = 0));
+  for (const device of devices) {
+    device.faults.lostReplyRate = 0;
+    setTime(device, new Date(trueTimeMs + MAX_CLOCK_ERROR_MS).toISOString());
+  }
   await syncDevices(...devices, ...devices, ...devices);
 
   assert.ok(
