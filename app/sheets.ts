@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import { ERoute } from '@/lib/enums/ERoute';
 import type { IScreenProps, TSheetRoute } from '@/lib/types/routes';
 
+import { AnytimeSheet } from './(modals)/AnytimeSheet';
 import { CalendarSheet } from './(modals)/CalendarSheet';
 import { DayNoteSheet } from './(modals)/DayNoteSheet';
 import { DaysOffSheet } from './(modals)/DaysOffSheet';
@@ -21,6 +22,7 @@ type TSheetLoaders = { [TRoute in TSheetRoute]: () => ComponentType<IScreenProps
 
 /** With inline requires, a sheet's module is evaluated when its loader is first called. */
 export const SHEET_LOADERS: TSheetLoaders = {
+  [ERoute.ANYTIME]: () => AnytimeSheet,
   [ERoute.CALENDAR]: () => CalendarSheet,
   [ERoute.DAY_NOTE]: () => DayNoteSheet,
   [ERoute.DOCUMENT]: () => DocumentSheet,

@@ -3,11 +3,10 @@ import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
 import { FONTS } from '@/lib/constants/fonts';
+import { MAX_FONT_SCALE } from '@/lib/constants/layout';
 import type { TColorToken } from '@/lib/constants/palettes';
 
 const { roundedHeavy, roundedMedium, plain } = FONTS;
-
-export const MAX_FONT_SCALE = 2;
 
 export const TYPOGRAPHY = {
   display: { ...roundedHeavy, fontSize: 28 },

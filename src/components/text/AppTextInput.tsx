@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { MAX_FONT_SCALE, TYPOGRAPHY } from '@/components/text/AppText';
+import { TYPOGRAPHY } from '@/components/text/AppText';
 import { useTheme } from '@/hooks/useTheme';
+import { MAX_FONT_SCALE } from '@/lib/constants/layout';
 
 export function AppTextInput({ className = '', ...inputProps }: TextInputProps): ReactElement {
   const { palette, scheme } = useTheme();

@@ -75,6 +75,17 @@ export class AppPage {
     await expect(this.page.locator('[role=dialog]')).toHaveCount(0);
   }
 
+  async waitForAnimations() {
+    await this.page.waitForFunction(() =>
+      document
+        .getAnimations()
+        .every(
+          ({ effect, playState }) =>
+            playState === 'finished' || effect.getTiming().iterations === Infinity
+        )
+    );
+  }
+
   async submitSheet(buttonName = 'Save') {
     await this.tapControl(buttonName);
     await this.waitForSheetsToClose();

@@ -1,13 +1,21 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
+
+function readCatalog(language) {
+  const directory = `src/i18n/locales/${language}`;
+  const files = readdirSync(directory)
+    .filter((fileName) => fileName.endsWith('.json'))
+    .map((fileName) => JSON.parse(readFileSync(`${directory}/${fileName}`, 'utf8')));
+  return Object.assign({}, ...files);
+}
 
 /** Opens every screen of the sample week in turn and calls `inspectScreen` with its name. */
 export async function visitEveryScreen(app, language, inspectScreen) {
-  const text = JSON.parse(readFileSync(`src/i18n/locales/${language}.json`, 'utf8'));
+  const text = readCatalog(language);
   const stepsByScreen = {
-    newItem: [text.dial.add],
+    newItem: [text.home.add],
     routineInstance: [/^Lunch/],
-    taskActions: [/^Deep work.*4[12]/],
-    dayNote: [/^Bring the blue folder/],
+    taskActions: [app.center],
+    dayNote: [/Bring the blue folder/],
     calendar: [text.calendar.title],
     routines: [text.routines.title],
     routineEditor: [text.routines.title, /^Lunch/],
@@ -21,11 +29,8 @@ export async function visitEveryScreen(app, language, inspectScreen) {
   await inspectScreen('dial');
 
   for (const [screenName, steps] of Object.entries(stepsByScreen)) {
-    for (const buttonName of steps) await app.tapControl(buttonName);
-
-    // A trial tap waits until the sheet has stopped moving.
-    await app.getControl(text.common.close).tap({ trial: true });
-    await app.page.waitForFunction(() => !document.querySelector('div[style*="opacity: 0"]'));
+    for (const step of steps) await (step === app.center ? step : app.getControl(step)).tap();
+    await app.waitForAnimations();
     await inspectScreen(screenName);
 
     for (let remainingCount = steps.length; remainingCount > 0; remainingCount--)

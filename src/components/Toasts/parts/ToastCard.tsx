@@ -7,9 +7,10 @@ import { AppText } from '@/components/text/AppText';
 import { FadeInView } from '@/components/views/FadeInView';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { useTheme } from '@/hooks/useTheme';
 
 // A toast takes its height from the screen's content, so its text scales less than other text.
-const MAX_FONT_SCALE = 1.3;
+const MAX_TOAST_FONT_SCALE = 1.3;
 
 interface IToastCardProps {
   text: string;
@@ -28,17 +29,18 @@ export function ToastCard({
   onDismiss
 }: IToastCardProps): ReactElement {
   const { getText } = useLocalizer();
+  const { palette } = useTheme();
 
   useAnnouncement(detail ? `${text}\n${detail}` : text);
 
   const messageClassName = 'min-h-11 shrink justify-center px-2 py-1.5';
   const message = (
     <>
-      <AppText variant="subtitle" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <AppText variant="subtitle" maxFontSizeMultiplier={MAX_TOAST_FONT_SCALE}>
         {text}
       </AppText>
       {detail !== undefined && (
-        <AppText variant="chip" color="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <AppText variant="chip" color="secondary" maxFontSizeMultiplier={MAX_TOAST_FONT_SCALE}>
           {detail}
         </AppText>
       )}
@@ -49,7 +51,8 @@ export function ToastCard({
     <FadeInView style={{ maxWidth: '100%' }}>
       <View
         role={onRetry ? 'alert' : 'status'}
-        className={`flex-row items-center rounded-3xl border bg-field px-2 ${onRetry ? 'border-red' : 'border-hairline'}`}
+        className="flex-row items-center rounded-3xl border bg-field px-2"
+        style={{ borderColor: onRetry ? palette.red : palette.hairline }}
       >
         {onRetry ? (
           <Touchable
@@ -65,7 +68,7 @@ export function ToastCard({
         )}
         {action && (
           <Touchable className="min-h-11 min-w-11 justify-center px-2" onPress={action.onPress}>
-            <AppText variant="label" color="accent" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <AppText variant="label" color="accent" maxFontSizeMultiplier={MAX_TOAST_FONT_SCALE}>
               {action.label}
             </AppText>
           </Touchable>
