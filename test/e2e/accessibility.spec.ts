@@ -26,7 +26,7 @@ for (const colorScheme of ['dark', 'light']) {
       await app.tapControl('Show list');
       await app.tapControl('Done: Lunch', 'checkbox');
       await app.getControl('Undo').tap({ trial: true });
-      await page.waitForFunction(() => document.getAnimations().length === 0);
+      await app.waitForAnimations();
       expect(await listViolations(page)).toEqual([]);
     });
 

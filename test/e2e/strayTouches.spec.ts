@@ -1,0 +1,98 @@
+import { expect, test } from './support/fixtures';
+
+const RUN = 'Run, 07:00–07:45, upcoming';
+
+const readSheet = (page) => page.getByRole('dialog').ariaSnapshot();
+
+test.beforeEach(({ app }) => app.openApp());
+
+for (const [openerName, getOpener] of Object.entries({
+  Add: (app) => app.getControl('Add'),
+  'a list row': (app) => app.getControl(/^Run/)
+})) {
+  test(`opens the same sheet for a double tap on ${openerName} as for a tap`, async ({
+    app,
+    page
+  }) => {
+    await app.addItems('Run 7:00-7:45');
+    await app.tapControl('Show list');
+    await getOpener(app).tap();
+    const expectedSheet = await readSheet(page);
+    await app.submitSheet('Close');
+
+    for (const intervalMs of [60, 300]) {
+      await app.doubleTap(getOpener(app), intervalMs);
+      expect(await readSheet(page)).toBe(expectedSheet);
+      await app.submitSheet('Close');
+    }
+  });
+}
+
+test('saves once and opens nothing for a double tap on Save', async ({ app }) => {
+  await app.tapControl('Add');
+  await app.fillFields({ Title: 'Trip 0:30-23:30' });
+  await app.doubleTap(app.getControl('Save'), 300);
+  await app.waitForSheetsToClose();
+  await app.expectItems(['Trip, 00:30–23:30, current']);
+});
+
+test('keeps Undo after a double tap on a confirmation', async ({ app }) => {
+  await app.addItems('Write 5:00-6:30', 'Run 7:00-7:45');
+  await app.tapControl(RUN);
+  await app.tapControl('Delete');
+  await app.doubleTap(app.getControl('Delete'), 300);
+  await app.tapControl('Undo');
+  await app.expectItems(['Write, 05:00–06:30, current', RUN]);
+});
+
+test('takes a tap on Create while the routine editor is still closing', async ({ app, page }) => {
+  await app.tapControl('Routines');
+  const createPoint = await app.getTapPoint(app.getControl('Create'));
+  await app.tapControl('Create');
+  const closePoint = await app.getTapPoint(app.getControl('Close'));
+
+  await app.runWithPausedClock(async () => {
+    await page.touchscreen.tap(closePoint.x, closePoint.y);
+    await page.clock.runFor(50);
+    await expect(app.getControl('Routines', 'dialog')).toBeVisible();
+    await page.touchscreen.tap(createPoint.x, createPoint.y);
+  });
+  await expect(app.getControl('Title', 'textbox')).toBeVisible();
+});
+
+test('closes an unchanged sheet when its header is swiped down', async ({ app, page }) => {
+  await app.tapControl('Add');
+  await app.swipeOver(page.getByTestId('sheet-header'), 0, 200);
+  await app.waitForSheetsToClose();
+});
+
+test('stays usable when a letter is typed during a swipe down', async ({ app, page }) => {
+  await app.tapControl('Add');
+  const { x, y } = await app.getTapPoint(page.getByTestId('sheet-header'));
+  await app.sendTouch('touchStart', { x, y });
+  for (const offset of [40, 100, 200]) await app.sendTouch('touchMove', { x, y: y + offset });
+  await page.keyboard.type('R');
+  await app.releaseTouch();
+
+  await app.tapControl('Keep editing');
+  await app.submitSheet();
+  await app.expectItems([expect.stringMatching(/^R, /)]);
+});
+
+test('asks before any way of closing drops a changed time', async ({ app, page }) => {
+  await app.addItems('Run 7:00-7:45');
+  await app.tapControl(RUN);
+  await app.fillFields({ End: '08:00' });
+
+  for (const closeSheet of [
+    () => page.touchscreen.tap(20, 20),
+    () => app.swipeOver(page.getByTestId('sheet-header'), 0, 200),
+    () => page.keyboard.press('Escape'),
+    () => app.tapControl('Close')
+  ]) {
+    await closeSheet();
+    await app.tapControl('Keep editing');
+  }
+  await app.submitSheet();
+  await app.expectItems(['Run, 07:00–08:00, upcoming']);
+});

@@ -1,0 +1,49 @@
+import { expect, test } from './support/fixtures';
+
+const VIEWPORTS = [
+  { width: 320, height: 568 },
+  { width: 390, height: 400 },
+  { width: 844, height: 390 },
+  { width: 820, height: 1180 },
+  { width: 1180, height: 820 },
+  { width: 390, height: 844 }
+];
+
+/** Names the controls that lie under any part of the toast, and any part that is off screen. */
+function listToastProblems(page) {
+  return page.getByRole('alert').evaluate((toast) => {
+    const { left, top, right, bottom } = toast.getBoundingClientRect();
+    const problems = new Set();
+    for (let x = left + 2; x < right - 1; x += 8) {
+      for (let y = top + 2; y < bottom - 1; y += 8) {
+        const elements = document.elementsFromPoint(x, y);
+        if (elements.length === 0) problems.add('off screen');
+        for (const element of elements) {
+          const control = element.closest('button, input, textarea, [aria-checked], [role=tab]');
+          if (control && !toast.contains(control))
+            problems.add(control.ariaLabel ?? control.textContent);
+        }
+      }
+    }
+    return [...problems];
+  });
+}
+
+test('shows a toast over no control, on any screen and at any size', async ({ app, page }) => {
+  async function expectClearToast(screenName) {
+    for (const viewport of VIEWPORTS) {
+      await page.setViewportSize(viewport);
+      const message = `${screenName} at ${viewport.width}×${viewport.height}`;
+      await expect.poll(() => listToastProblems(page), { message }).toEqual([]);
+    }
+  }
+
+  await app.openApp('', '2027-01-07T11:18:00Z');
+  await app.setWritesFailing(true);
+  await app.addItems('Read 21:00');
+  await expectClearToast('dial');
+  await app.tapControl('Show list');
+  await expectClearToast('list');
+  await app.tapControl('Settings');
+  await expectClearToast('settings');
+});
