@@ -1,111 +1,70 @@
 import { useAtomValue } from 'jotai';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { routinesAtom } from '@/atoms/routines';
-import { selectedDayKeyAtom } from '@/atoms/selectedDay';
-import { DialPreview } from '@/components/dial/DialPreview';
-import { DeleteButton } from '@/components/forms/DeleteButton';
-import { InstanceScope } from '@/components/forms/InstanceScope';
-import { PlanEditor } from '@/components/forms/PlanEditor';
-import { QuickEntryChips } from '@/components/forms/QuickEntryChips';
-import { useDraftPreview } from '@/hooks/forms/useDraftPreview';
-import { usePlanForm } from '@/hooks/forms/usePlanForm';
-import { useQuickEntry } from '@/hooks/forms/useQuickEntry';
+import { EditorFrame } from '@/components/forms/EditorFrame';
+import { ItemFields } from '@/components/forms/ItemFields';
+import { ItemSheetActions } from '@/components/forms/ItemSheetActions';
+import { useRepeatPage } from '@/components/forms/useRepeatPage';
+import { useFormSelector } from '@/hooks/forms/useEditorForm';
+import { useFormSubmit } from '@/hooks/forms/useFormSubmit';
+import { useItemForm } from '@/hooks/forms/useItemForm';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useEditAndClose } from '@/hooks/useEditAndClose';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useScreens } from '@/hooks/useScreens';
-import { EFieldKind } from '@/lib/enums/EFieldKind';
 import { ERoute } from '@/lib/enums/ERoute';
-import type { IPlanFormValues } from '@/lib/types/forms';
 import type { IScreenProps } from '@/lib/types/routes';
-import { findItem } from '@/services/days';
-import { getItemFormDefaults } from '@/services/forms/formDefaults';
-import { applyItemChanges } from '@/services/items/itemEdits';
-import { buildItemChanges } from '@/utils/forms/planFormChanges';
-import { itemFormSchema } from '@/utils/forms/planFormSchema';
-import { convertToRoutineFields } from '@/utils/forms/planFormValues';
-import { pickChangedFields } from '@/utils/json';
+import { saveItemDraft, saveNewDrafts } from '@/services/forms/saveDrafts';
+import { listDrafts, pickRoutineChanges } from '@/utils/forms/draftFields';
 
 export function ItemEditorSheet({ route }: IScreenProps<ERoute.ITEM_EDITOR>): ReactElement {
-  const { itemId } = route.params;
   const runtime = useRuntime();
-  const [item] = useState(() => (itemId ? findItem(runtime, itemId) : undefined));
-  const { getText, formatDay } = useLocalizer();
+  const { getText } = useLocalizer();
   const { openScreen, closeScreen } = useScreens();
-  const routine = useAtomValue(routinesAtom).find(({ id }) => id === item?.routineId);
-  const [defaultValues] = useState(() => getItemFormDefaults(runtime, route.params));
-  const form = usePlanForm(itemFormSchema, defaultValues);
-  const quickEntryForm = useQuickEntry(form, defaultValues);
-  const discardGuard = useDiscardGuard(form.isTitleEdited);
+  const { form, item } = useItemForm(route.params);
+  const routineId = useAtomValue(routinesAtom).find(({ id }) => id === item?.routineId)?.id;
+  const isInstance = routineId !== undefined;
+  const { subPage, openPage } = useRepeatPage(form);
+  const discardGuard = useDiscardGuard(useFormSelector(form, form.hasChanges));
   const editAndClose = useEditAndClose(discardGuard.releaseGuard);
 
-  useDraftPreview(form.values);
-
-  function handleSave(values: IPlanFormValues): void {
-    const noticeKey =
-      values.dayKey === runtime.store.get(selectedDayKeyAtom)
-        ? 'notice.saved'
-        : 'notice.savedToDay';
+  const handleSubmit = useFormSubmit(form, (values) =>
     editAndClose(() =>
-      applyItemChanges(runtime, buildItemChanges(values, item), noticeKey, {
-        date: formatDay(values.dayKey, 'short')
-      })
-    );
-  }
+      item
+        ? saveItemDraft(runtime, item, form.initialDraft, values)
+        : saveNewDrafts(runtime, listDrafts(values))
+    )
+  );
 
   // What was already changed here carries over to the routine editor.
-  function handleEditRoutine(): void {
+  const handleEditRoutine = useLatestCallback(() => {
+    const draft = pickRoutineChanges(form.initialDraft, form.getValues());
     discardGuard.releaseGuard();
     closeScreen();
-    openScreen(ERoute.ROUTINE_EDITOR, {
-      routineId: routine?.id,
-      draft: pickChangedFields(
-        convertToRoutineFields(defaultValues),
-        convertToRoutineFields(form.values)
-      )
-    });
-  }
+    openScreen(ERoute.ROUTINE_EDITOR, { routineId, draft });
+  });
 
   return (
-    <PlanEditor
+    <EditorFrame
+      form={form}
       title={getText(item ? 'item.edit' : 'item.new')}
-      form={item ? form : quickEntryForm}
       discardGuard={discardGuard}
-      shouldFocusTitle={!item}
-      titleFooter={
-        item ? (
-          routine && <InstanceScope onEditRoutine={handleEditRoutine} />
-        ) : (
-          <QuickEntryChips
-            values={form.values}
-            onKeepAsText={quickEntryForm.keepTitleAsText}
-            onPickSuggestion={quickEntryForm.applySuggestion}
-          />
-        )
+      subPage={subPage}
+      actions={
+        item && <ItemSheetActions item={item} isInstance={isInstance} discardGuard={discardGuard} />
       }
-      dayField={{ kind: EFieldKind.DAY, name: 'dayKey', label: getText('item.day') }}
-      stateField={{
-        kind: EFieldKind.SWITCH,
-        name: 'done',
-        label: getText('item.done'),
-        isHidden: !item
-      }}
-      renderPreview={(size) => <DialPreview dayKey={form.values.dayKey} size={size} />}
-      onSave={handleSave}
+      onSubmit={handleSubmit}
     >
-      {item && (
-        <DeleteButton
-          title={item.title}
-          detail={routine && getText('item.deleteInstanceDetail')}
-          onConfirm={() =>
-            editAndClose(() =>
-              applyItemChanges(runtime, [{ type: 'delete', itemId: item.id }], 'notice.deleted')
-            )
-          }
-        />
-      )}
-    </PlanEditor>
+      <ItemFields
+        form={form}
+        isInstance={isInstance}
+        onOpenRepeat={openPage}
+        onEditRoutine={handleEditRoutine}
+        onSubmit={handleSubmit}
+      />
+    </EditorFrame>
   );
 }

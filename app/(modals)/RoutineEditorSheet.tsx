@@ -1,86 +1,78 @@
 import { type ReactElement, useState } from 'react';
 
 import { routinesAtom } from '@/atoms/routines';
-import { DeleteButton } from '@/components/forms/DeleteButton';
-import { PlanEditor } from '@/components/forms/PlanEditor';
-import { Dialog } from '@/components/modals/Dialog';
-import { usePlanForm } from '@/hooks/forms/usePlanForm';
+import { EditorFrame } from '@/components/forms/EditorFrame';
+import { RoutineFields } from '@/components/forms/RoutineFields';
+import { ApplyQuestionDialog } from '@/components/routines/ApplyQuestionDialog';
+import { DeleteRoutineButton } from '@/components/routines/DeleteRoutineButton';
+import { useEditorForm, useFormSelector } from '@/hooks/forms/useEditorForm';
+import { useFormSubmit } from '@/hooks/forms/useFormSubmit';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useEditAndClose } from '@/hooks/useEditAndClose';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRuntime } from '@/hooks/useRuntime';
-import { EFieldKind } from '@/lib/enums/EFieldKind';
 import type { ERoute } from '@/lib/enums/ERoute';
-import type { IPlanFormValues } from '@/lib/types/forms';
 import type { IScreenProps } from '@/lib/types/routes';
-import { getRoutineFormDefaults } from '@/services/forms/formDefaults';
-import { applyRoutineChanges, deleteRoutine } from '@/services/routines/routineEdits';
-import { buildRoutineChanges, needsApplyQuestion } from '@/utils/forms/planFormChanges';
-import { routineFormSchema } from '@/utils/forms/planFormSchema';
+import type { IRoutineFields } from '@/lib/types/Routine';
+import { getRoutineSource } from '@/services/forms/editorSources';
+import { saveNewDrafts } from '@/services/forms/saveDrafts';
+import { applyRoutineChanges } from '@/services/routines/routineEdits';
+import { convertToRoutineFields, listDrafts } from '@/utils/forms/draftFields';
+import { pickChangedFields } from '@/utils/json';
+import { needsApplyQuestion } from '@/utils/routines/revisions';
 
 export function RoutineEditorSheet({ route }: IScreenProps<ERoute.ROUTINE_EDITOR>): ReactElement {
   const { routineId, draft } = route.params;
   const runtime = useRuntime();
+  const { getText } = useLocalizer();
   const [routine] = useState(() =>
     runtime.store.get(routinesAtom).find(({ id }) => id === routineId)
   );
-  const { getText } = useLocalizer();
-  const [defaultValues] = useState(() => getRoutineFormDefaults(runtime, route.params));
   const [isApplyQuestionOpen, setIsApplyQuestionOpen] = useState(false);
-  const form = usePlanForm(routineFormSchema, defaultValues);
-  const discardGuard = useDiscardGuard(form.isTitleEdited);
+  const form = useEditorForm(() => getRoutineSource(runtime, routine, draft));
+
+  // These include the changes that were carried over from one of the routine's days.
+  function getChangedFields(): Partial<IRoutineFields> {
+    const fields = convertToRoutineFields(form.getValues());
+    return routine && fields ? pickChangedFields<IRoutineFields>(routine, fields) : {};
+  }
+
+  const discardGuard = useDiscardGuard(
+    useFormSelector(form, () =>
+      routine ? Object.keys(getChangedFields()).length > 0 : form.hasChanges()
+    )
+  );
   const editAndClose = useEditAndClose(discardGuard.releaseGuard);
 
-  function saveRoutine(values: IPlanFormValues, applyToUpcoming: boolean): void {
+  function handleSave(applyToUpcoming: boolean): void {
+    const fields = getChangedFields();
     editAndClose(() =>
-      applyRoutineChanges(runtime, buildRoutineChanges(values, routine, applyToUpcoming))
+      routine
+        ? applyRoutineChanges(runtime, [
+            { type: 'update', routineId: routine.id, fields, applyToUpcoming }
+          ])
+        : saveNewDrafts(runtime, listDrafts(form.getValues()))
     );
   }
 
-  function handleSave(values: IPlanFormValues): void {
-    if (needsApplyQuestion(values, routine)) setIsApplyQuestionOpen(true);
-    else saveRoutine(values, true);
-  }
+  const handleSubmit = useFormSubmit(form, () =>
+    needsApplyQuestion(getChangedFields()) ? setIsApplyQuestionOpen(true) : handleSave(true)
+  );
 
   return (
-    <PlanEditor
-      title={getText(routine ? 'item.editRoutine' : 'routines.new')}
+    <EditorFrame
       form={form}
+      title={getText(routine ? 'item.editRoutine' : 'routines.new')}
       discardGuard={discardGuard}
-      shouldFocusTitle={!routine && !draft}
-      dayField={{
-        kind: EFieldKind.WEEKDAYS,
-        name: 'weekdays',
-        label: getText('routines.weekdays')
-      }}
-      stateField={{ kind: EFieldKind.SWITCH, name: 'active', label: getText('routines.active') }}
-      onSave={handleSave}
+      actions={
+        routine && <DeleteRoutineButton routine={routine} onDeleted={discardGuard.releaseGuard} />
+      }
+      onSubmit={handleSubmit}
     >
-      {routine && (
-        <DeleteButton
-          title={routine.title}
-          detail={getText('routines.deleteDetail')}
-          onConfirm={() => editAndClose(() => deleteRoutine(runtime, routine.id))}
-        />
-      )}
+      <RoutineFields form={form} onSubmit={handleSubmit} />
       {isApplyQuestionOpen && (
-        <Dialog
-          title={getText('routines.applyQuestion')}
-          detail={getText('routines.applyDetail')}
-          actions={[
-            {
-              label: getText('routines.apply'),
-              tone: 'primary',
-              onPress: () => saveRoutine(form.values, true)
-            },
-            {
-              label: getText('routines.applyLater'),
-              onPress: () => saveRoutine(form.values, false)
-            }
-          ]}
-          onClose={() => setIsApplyQuestionOpen(false)}
-        />
+        <ApplyQuestionDialog onAnswer={handleSave} onClose={() => setIsApplyQuestionOpen(false)} />
       )}
-    </PlanEditor>
+    </EditorFrame>
   );
 }

@@ -1,17 +1,36 @@
-import { useSetAtom } from 'jotai';
+import { useStore } from 'jotai';
 import { useEffect } from 'react';
 
 import { draftPreviewAtom } from '@/atoms/dial';
+import type { TItemColor } from '@/lib/constants/palettes';
 import { MINUTES_PER_DAY } from '@/lib/constants/time';
-import type { IPlanFormValues } from '@/lib/types/forms';
+import type { IEditorValues } from '@/lib/types/drafts';
+import type { IEditorForm } from '@/lib/types/forms';
+import type { ITimedWhen } from '@/lib/types/Item';
+import { getDraftTimes } from '@/utils/forms/draftFields';
+import { areValuesEqual } from '@/utils/json';
 
-/** Shows the form's times on the dial as a ghost arc. One that crosses midnight stops there. */
-export function useDraftPreview({ dayKey, kind, startMin, endMin, color }: IPlanFormValues): void {
-  const setDraftPreview = useSetAtom(draftPreviewAtom);
+function buildPreview(values: IEditorValues): (ITimedWhen & { color: TItemColor }) | null {
+  const { kind, reading, dayKey, color } = values;
+  const { startMin, endMin } = getDraftTimes(values);
+  const hasShape =
+    kind !== 'anytime' && reading.type !== 'lines' && startMin < (endMin ?? MINUTES_PER_DAY);
+  return hasShape ? { dayKey, color, startMin, endMin } : null;
+}
+
+/** Shows the form's times on the dial as a ghost arc. */
+export function useDraftPreview(form: IEditorForm): void {
+  const store = useStore();
 
   useEffect(() => {
-    const taskEndMin = endMin < startMin ? MINUTES_PER_DAY : endMin;
-    setDraftPreview({ dayKey, color, startMin, endMin: kind === 'task' ? taskEndMin : null });
-    return () => setDraftPreview(null);
-  }, [color, dayKey, endMin, kind, setDraftPreview, startMin]);
+    const unsubscribe = form.subscribe(() => {
+      const preview = buildPreview(form.getValues());
+      if (!areValuesEqual(preview, store.get(draftPreviewAtom)))
+        store.set(draftPreviewAtom, preview);
+    });
+    return () => {
+      unsubscribe();
+      store.set(draftPreviewAtom, null);
+    };
+  }, [form, store]);
 }

@@ -1,8 +1,12 @@
 export enum EFieldKind {
   TITLE = 'title',
-  TIME = 'time',
+  TIMES = 'times',
   SWITCH = 'switch',
   COLOR = 'color',
-  WEEKDAYS = 'weekdays',
-  DAY = 'day'
+  DAY = 'day',
+  EARLY_ALERT = 'earlyAlert',
+  /** A row that names the repeat and opens its page. */
+  REPEAT_LINK = 'repeatLink',
+  /** All the controls of a repeat, in cards of their own. */
+  REPEAT = 'repeat'
 }

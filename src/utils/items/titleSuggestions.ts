@@ -1,20 +1,11 @@
-import type { TItemColor } from '@/lib/constants/palettes';
-import type { IOccurrence } from '@/lib/types/occurrences';
+import type { ITitleSuggestion } from '@/lib/types/drafts';
 import { groupValues } from '@/utils/collections';
-import { getDurationMin } from '@/utils/items/itemTimes';
 
 const MAX_SUGGESTIONS = 3;
 
-export interface ITitleSuggestion {
-  title: string;
-  /** 0 for a reminder. */
-  durationMin: number;
-  color: TItemColor;
-}
-
-// Ignores case and accents.
-function foldText(text: string): string {
-  return text
+/** Removes the differences of case, accents and width between titles. */
+export function foldTitle(title: string): string {
+  return title
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
@@ -28,23 +19,29 @@ function findMostCommon<TValue>(values: TValue[]): TValue {
   )[0][0];
 }
 
-/** Reduces `items`, most recent first, to their titles with the usual length and color of each. */
-export function summarizeTitles(items: IOccurrence[]): ITitleSuggestion[] {
-  return [...groupValues(items, (item) => foldText(item.title)).values()].map((group) => ({
-    title: group[0].title,
-    durationMin: findMostCommon(group.map((item) => getDurationMin(item.when))),
-    color: findMostCommon(group.map((item) => item.color))
-  }));
+/** Reduces `uses`, most recent first, to the usual length and color of each folded title. */
+export function summarizeTitles(uses: ITitleSuggestion[]): Map<string, ITitleSuggestion> {
+  return new Map(
+    [...groupValues(uses, ({ title }) => foldTitle(title))].map(([foldedTitle, group]) => [
+      foldedTitle,
+      {
+        title: group[0].title,
+        durationMin: findMostCommon(group.map(({ durationMin }) => durationMin)),
+        color: findMostCommon(group.map(({ color }) => color))
+      }
+    ])
+  );
 }
 
 /** Returns the suggestions with a word that starts with `typedText`. */
 export function matchTitles(
-  suggestions: ITitleSuggestion[],
+  suggestionsByFoldedTitle: Map<string, ITitleSuggestion>,
   typedText: string
 ): ITitleSuggestion[] {
-  const query = foldText(typedText);
+  const query = foldTitle(typedText);
   if (query === '') return [];
-  return suggestions
-    .filter(({ title }) => ` ${foldText(title)}`.includes(` ${query}`))
-    .slice(0, MAX_SUGGESTIONS);
+  return [...suggestionsByFoldedTitle]
+    .filter(([foldedTitle]) => ` ${foldedTitle}`.includes(` ${query}`))
+    .slice(0, MAX_SUGGESTIONS)
+    .map(([, suggestion]) => suggestion);
 }

@@ -1,56 +1,57 @@
-import type { ReactElement } from 'react';
+import { useAtomValue } from 'jotai';
+import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 
-import { RowGroup } from '@/components/rows/RowGroup';
-import { ErrorText } from '@/components/text/ErrorText';
-import type { IPlanForm } from '@/hooks/forms/usePlanForm';
-import type { IFieldGroup } from '@/lib/types/forms';
+import { Fold } from '@/components/views/Fold';
+import type { IEditorForm, IFieldGroup, TFieldSpec } from '@/lib/types/forms';
 
-import { FieldRow, type TFilledField } from './parts/FieldRow';
+import { FieldRow } from './parts/FieldRow';
+import { GroupError } from './parts/GroupError';
 
-interface IFieldGroupsProps {
-  form: IPlanForm;
-  groups: IFieldGroup[];
-  isReadOnly: boolean;
+export interface IFormProps {
+  form: IEditorForm;
   onSubmit: () => void;
 }
 
-/** Renders a declared form. Each group is a card, followed by its errors and its footer. */
-export function FieldGroups({
-  form,
-  groups,
-  isReadOnly,
-  onSubmit
-}: IFieldGroupsProps): ReactElement {
-  // With stable handlers, a keystroke renders only the rows that it changes.
-  const handleUpdate = useLatestCallback(form.updateValues);
-  const handleSubmit = useLatestCallback(onSubmit);
+interface IFieldGroupsProps extends IFormProps {
+  groups: IFieldGroup[];
+}
+
+/** Renders a declared form. Each group is a card, followed by its error and its footer. */
+export function FieldGroups({ form, groups, onSubmit }: IFieldGroupsProps): ReactElement {
+  const isReadOnly = useAtomValue(form.isReadOnlyAtom);
+
+  function renderField(
+    { isHidden, ...spec }: TFieldSpec,
+    fieldIndex: number,
+    fields: TFieldSpec[]
+  ): ReactElement {
+    const hasSeparator = fields.slice(0, fieldIndex).some((field) => !field.isHidden);
+    const row = (
+      <Fragment key={spec.name}>
+        {hasSeparator && <View className="mx-4 h-px bg-hairline opacity-50" />}
+        <FieldRow {...spec} form={form} onSubmit={onSubmit} />
+      </Fragment>
+    );
+    if (isHidden === undefined) return row;
+    return (
+      <Fold key={spec.name} isOpen={!isHidden}>
+        {row}
+      </Fold>
+    );
+  }
 
   return (
     <View className={isReadOnly ? 'pointer-events-none' : ''}>
-      {groups.map(({ fields, footer }, groupIndex) => {
-        const errorKey = fields.map(({ name }) => form.getError(name)).find(Boolean);
-        return (
-          <View key={fields[0].name}>
-            <RowGroup>
-              {fields
-                .filter((field) => !field.isHidden)
-                .map((field) => (
-                  <FieldRow
-                    key={field.name}
-                    {...({ ...field, value: form.values[field.name] } as TFilledField)}
-                    isReadOnly={isReadOnly}
-                    onUpdate={handleUpdate}
-                    onSubmit={handleSubmit}
-                  />
-                ))}
-            </RowGroup>
-            {errorKey && <ErrorText errorKey={errorKey} />}
-            <View className={groupIndex < groups.length - 1 ? 'min-h-4' : ''}>{footer}</View>
+      {groups.map(({ fields, isUnframed, footer }, groupIndex) => (
+        <Fragment key={fields[0].name}>
+          <View className={isUnframed ? '' : 'overflow-hidden rounded-xl bg-field'}>
+            {fields.map(renderField)}
           </View>
-        );
-      })}
+          <GroupError form={form} fields={fields} />
+          {footer || (groupIndex < groups.length - 1 && <View className="h-4" />)}
+        </Fragment>
+      ))}
     </View>
   );
 }

@@ -11,17 +11,20 @@ import { ITEM_COLORS, type TItemColor } from '@/lib/constants/palettes';
 const MIN_SINGLE_ROW_WIDTH = 390;
 
 interface IColorFieldProps {
-  label: string;
   selectedColor: TItemColor;
   onChange: (color: TItemColor) => void;
 }
 
-export function ColorField({ label, selectedColor, onChange }: IColorFieldProps): ReactElement {
+export function ColorField({ selectedColor, onChange }: IColorFieldProps): ReactElement {
   const { getText } = useLocalizer();
   const { palette } = useTheme();
   const { width } = useWindowLayout();
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap px-[3px]">
+    <View
+      role="radiogroup"
+      aria-label={getText('item.color')}
+      className="flex-row flex-wrap px-[3px]"
+    >
       {ITEM_COLORS.map((color) => (
         <Touchable
           key={color}

@@ -1,35 +1,33 @@
+import { useAtomValue } from 'jotai';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { todayKeyAtom } from '@/atoms/clock';
 import { PillButton } from '@/components/buttons/PillButton';
 import { RoundButton } from '@/components/buttons/RoundButton';
-import { Dialog } from '@/components/modals/Dialog';
-import { MonthGrid } from '@/components/month/MonthGrid';
-import { MonthSwitcher } from '@/components/month/MonthSwitcher';
+import { DayPickerDialog } from '@/components/month/DayPickerDialog';
 import { Row } from '@/components/rows/Row';
+import { AppText } from '@/components/text/AppText';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { TDayKey } from '@/lib/types/calendar';
 import { addDays } from '@/utils/dayKeys';
-import { getMonthStart } from '@/utils/month/months';
+import { describeDay } from '@/utils/forms/describeDraft';
 
 interface IDayFieldProps {
-  label: string;
   dayKey: TDayKey;
+  detail?: string;
   onChange: (dayKey: TDayKey) => void;
 }
 
-export function DayField({ label, dayKey, onChange }: IDayFieldProps): ReactElement {
-  const { getText, formatDay } = useLocalizer();
-  const [pickerMonthKey, setPickerMonthKey] = useState<TDayKey | null>(null);
-
-  function handlePickDay(pickedDayKey: TDayKey): void {
-    setPickerMonthKey(null);
-    onChange(pickedDayKey);
-  }
+export function DayField({ dayKey, detail, onChange }: IDayFieldProps): ReactElement {
+  const localizer = useLocalizer();
+  const { getText } = localizer;
+  const todayKey = useAtomValue(todayKeyAtom);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (
     <>
-      <Row label={label}>
+      <Row label={getText('item.day')}>
         <View className="-mr-3 max-w-[80%] flex-row items-center">
           <RoundButton
             icon="chevronLeft"
@@ -40,8 +38,8 @@ export function DayField({ label, dayKey, onChange }: IDayFieldProps): ReactElem
           <PillButton
             tone="link"
             className="shrink"
-            label={formatDay(dayKey, 'short')}
-            onPress={() => setPickerMonthKey(getMonthStart(dayKey))}
+            label={describeDay(dayKey, todayKey, localizer)}
+            onPress={() => setIsPickerOpen(true)}
           />
           <RoundButton
             icon="chevronRight"
@@ -51,15 +49,18 @@ export function DayField({ label, dayKey, onChange }: IDayFieldProps): ReactElem
           />
         </View>
       </Row>
-      {pickerMonthKey && (
-        <Dialog title={getText('item.chooseDay')} onClose={() => setPickerMonthKey(null)}>
-          <MonthSwitcher monthKey={pickerMonthKey} onChange={setPickerMonthKey} />
-          <MonthGrid
-            monthKey={pickerMonthKey}
-            selectedDayKeys={[dayKey]}
-            onPressDay={handlePickDay}
-          />
-        </Dialog>
+      {detail && (
+        <AppText variant="caption" color="secondary" className="px-4 pb-3">
+          {detail}
+        </AppText>
+      )}
+      {isPickerOpen && (
+        <DayPickerDialog
+          title={getText('item.chooseDay')}
+          dayKey={dayKey}
+          onPick={onChange}
+          onClose={() => setIsPickerOpen(false)}
+        />
       )}
     </>
   );

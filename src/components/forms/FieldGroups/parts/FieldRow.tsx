@@ -1,66 +1,100 @@
 import { memo, type ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
 
+import { ChoiceRow } from '@/components/rows/ChoiceRow';
+import { Row } from '@/components/rows/Row';
 import { SwitchRow } from '@/components/rows/SwitchRow';
-import { TimeRow } from '@/components/rows/TimeRow';
-import { AppTextInput } from '@/components/text/AppTextInput';
-import { MINUTES_PER_DAY } from '@/lib/constants/time';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { EARLY_ALERT_OPTIONS_MIN } from '@/lib/constants/limits';
 import { EFieldKind } from '@/lib/enums/EFieldKind';
-import type { IPlanFormValues, TFieldSpec, TPlanFormUpdate } from '@/lib/types/forms';
+import type { IEditorValues } from '@/lib/types/drafts';
+import type { IEditorForm, TFieldSpec } from '@/lib/types/forms';
+import { describeRepeat } from '@/utils/routines/describeRepeat';
 
 import { ColorField } from './ColorField';
 import { DayField } from './DayField';
-import { WeekdaysField } from './WeekdaysField';
+import { RepeatField } from './RepeatField';
+import { TimesField } from './TimesField';
+import { TitleField } from './TitleField';
 
 /** A field's declaration together with its current value. */
-export type TFilledField<TSpec = TFieldSpec> = TSpec extends TFieldSpec
-  ? TSpec & { value: IPlanFormValues[TSpec['name']] }
+type TFilledField<TSpec = TFieldSpec> = TSpec extends TFieldSpec
+  ? TSpec & { value: IEditorValues[TSpec['name']] }
   : never;
 
-type TFieldRowProps = TFilledField & {
-  isReadOnly: boolean;
-  onUpdate: (update: TPlanFormUpdate) => void;
-  onSubmit: () => void;
-};
+type TFieldRowProps = TFieldSpec & { form: IEditorForm; onSubmit: () => void };
 
-export const FieldRow = memo(function FieldRow(field: TFieldRowProps): ReactElement {
-  const { label, isReadOnly, onUpdate, onSubmit } = field;
+export const FieldRow = memo(function FieldRow({
+  form,
+  onSubmit,
+  ...spec
+}: TFieldRowProps): ReactElement {
+  const localizer = useLocalizer();
+  const { getText, formatDuration } = localizer;
 
   function handleChange(value: TFilledField['value']): void {
-    if (!isReadOnly) onUpdate({ [field.name]: value });
+    form.setManualValues({ [spec.name]: value });
   }
 
-  switch (field.kind) {
-    case EFieldKind.TITLE:
-      return (
-        <AppTextInput
-          aria-label={label}
-          className="min-h-[50px]"
-          value={field.value}
-          placeholder={label}
-          autoFocus={field.shouldAutoFocus && !isReadOnly}
-          readOnly={isReadOnly}
-          enterKeyHint="done"
-          onChangeText={handleChange}
-          onSubmitEditing={onSubmit}
-        />
-      );
-    case EFieldKind.TIME:
-      return (
-        <TimeRow
-          label={label}
-          hint={field.hint}
-          minuteOfDay={field.value % MINUTES_PER_DAY}
-          onChange={handleChange}
-          onSubmit={onSubmit}
-        />
-      );
-    case EFieldKind.SWITCH:
-      return <SwitchRow label={label} isOn={field.value} onChange={handleChange} />;
-    case EFieldKind.COLOR:
-      return <ColorField label={label} selectedColor={field.value} onChange={handleChange} />;
-    case EFieldKind.WEEKDAYS:
-      return <WeekdaysField label={label} weekdays={field.value} onChange={handleChange} />;
-    case EFieldKind.DAY:
-      return <DayField label={label} dayKey={field.value} onChange={handleChange} />;
+  function renderControl(field: TFilledField): ReactElement {
+    switch (field.kind) {
+      case EFieldKind.TITLE:
+        return (
+          <TitleField
+            form={form}
+            text={field.value}
+            shouldAutoFocus={field.shouldAutoFocus}
+            onSubmit={onSubmit}
+          />
+        );
+      case EFieldKind.TIMES:
+        return <TimesField form={form} times={field.value} onSubmit={onSubmit} />;
+      case EFieldKind.SWITCH:
+        return (
+          <SwitchRow
+            label={field.label}
+            detail={field.detail}
+            isOn={field.value}
+            onChange={handleChange}
+          />
+        );
+      case EFieldKind.COLOR:
+        return <ColorField selectedColor={field.value} onChange={handleChange} />;
+      case EFieldKind.DAY:
+        return <DayField dayKey={field.value} detail={field.detail} onChange={handleChange} />;
+      case EFieldKind.EARLY_ALERT:
+        return (
+          <ChoiceRow
+            label={getText('item.earlyAlert')}
+            options={EARLY_ALERT_OPTIONS_MIN.map((value) => ({
+              value,
+              label: value === 0 ? getText('item.noEarlyAlert') : formatDuration(value)
+            }))}
+            value={field.value}
+            onChange={handleChange}
+          />
+        );
+      case EFieldKind.REPEAT_LINK:
+        return (
+          <Row
+            label={getText('repeat.title')}
+            value={describeRepeat(field.value.repeat, localizer)}
+            valueColor="accent"
+            onPress={field.onPress}
+          />
+        );
+      case EFieldKind.REPEAT:
+        return (
+          <RepeatField form={form} recurrence={field.value} onPresetPick={field.onPresetPick} />
+        );
+    }
   }
+
+  return (
+    <Controller
+      control={form.control}
+      name={spec.name}
+      render={({ field: { value } }) => renderControl({ ...spec, value } as TFilledField)}
+    />
+  );
 });

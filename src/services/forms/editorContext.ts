@@ -1,0 +1,34 @@
+import { clockAtom } from '@/atoms/clock';
+import { localizerAtom } from '@/atoms/locale';
+import type {
+  IEditorContext,
+  IEditorInput,
+  IEditorSource,
+  ITitleSuggestion
+} from '@/lib/types/drafts';
+import type { IRuntime } from '@/lib/types/IRuntime';
+import type { TEntryLinesResult } from '@/lib/types/quickEntry';
+import { createDayReader } from '@/services/days';
+import { readRecentTitles } from '@/services/forms/recentTitles';
+import { parseEntryLines } from '@/utils/quickEntry/parseEntryLines';
+
+/** The recent titles are read on first use, so that opening an editor does not wait for them. */
+export function createEditorContext(runtime: IRuntime, source: IEditorSource): IEditorContext {
+  let recentTitles: Map<string, ITitleSuggestion> | undefined;
+  return {
+    ...source,
+    clock: runtime.store.get(clockAtom),
+    readDay: createDayReader(runtime),
+    getRecentTitles: () => (recentTitles ??= readRecentTitles(runtime, source.defaults.dayKey))
+  };
+}
+
+export function parseEditorText(
+  { store }: IRuntime,
+  { defaults, isRoutine }: IEditorSource,
+  { text, manual }: Pick<IEditorInput, 'text' | 'manual'>
+): TEntryLinesResult {
+  const shownDayKey = manual.dayKey ?? defaults.dayKey;
+  const options = { ...store.get(localizerAtom), shownDayKey, isRoutine };
+  return parseEntryLines(text, options, store.get(clockAtom));
+}

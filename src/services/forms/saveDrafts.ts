@@ -1,0 +1,103 @@
+import { todayKeyAtom } from '@/atoms/clock';
+import { localizerAtom } from '@/atoms/locale';
+import { daysOffAtom } from '@/atoms/routines';
+import { selectedDayKeyAtom } from '@/atoms/selectedDay';
+import type { EEditResult } from '@/lib/enums/EEditResult';
+import type { TDayKey } from '@/lib/types/calendar';
+import type { IDraft } from '@/lib/types/drafts';
+import type { IRuntime } from '@/lib/types/IRuntime';
+import type { IItemFields, Item } from '@/lib/types/Item';
+import type { TRecordEdit } from '@/lib/types/records';
+import type { IRoutineFields } from '@/lib/types/Routine';
+import { findItem } from '@/services/days';
+import { commitEdit } from '@/services/edits/commitEdit';
+import { buildItemEdits } from '@/services/items/itemEdits';
+import { buildRoutineEdits } from '@/services/routines/routineEdits';
+import { addDays } from '@/utils/dayKeys';
+import { describeDay } from '@/utils/forms/describeDraft';
+import {
+  convertToItemFields,
+  convertToRoutineFields,
+  pickItemChanges
+} from '@/utils/forms/draftFields';
+import { pickItemDetails } from '@/utils/items/itemFields';
+import { buildInstanceId, getLocalId } from '@/utils/items/itemIds';
+import { isSplit } from '@/utils/items/itemTimes';
+import { isDayOff, isKeptOnDaysOff, isRoutineDay } from '@/utils/routines/instances';
+
+function buildNoticeText({ store }: IRuntime, drafts: IDraft[]): string {
+  const localizer = store.get(localizerAtom);
+  const [{ kind, dayKey, times, recurrence }] = drafts;
+  if (drafts.length > 1) return localizer.getText('item.savedCount', { count: drafts.length });
+  if (recurrence.repeat) return localizer.getText('notice.routineSaved');
+
+  const lastDayKey = kind === 'task' && isSplit(times) ? addDays(dayKey, 1) : dayKey;
+  if ([dayKey, lastDayKey].includes(store.get(selectedDayKeyAtom)))
+    return localizer.getText('notice.saved');
+  const date = describeDay(dayKey, store.get(todayKeyAtom), localizer);
+  return localizer.getText('notice.savedToDay', { date });
+}
+
+function buildCreateEdits(runtime: IRuntime, draft: IDraft): TRecordEdit[] {
+  const fields = convertToRoutineFields(draft);
+  return fields
+    ? buildRoutineEdits(runtime, [{ type: 'create', fields }])
+    : buildItemEdits(runtime, [{ type: 'create', fields: convertToItemFields(draft) }]);
+}
+
+/** Tells whether a routine that is created now has an instance on `dayKey`. */
+function willFillDay(
+  { store }: IRuntime,
+  routine: IRoutineFields & { id: string },
+  dayKey: TDayKey
+): boolean {
+  const isSkipped = store
+    .get(daysOffAtom)
+    .some((daysOff) => isDayOff(daysOff, dayKey) && !isKeptOnDaysOff(daysOff, routine));
+  const hasStarted = dayKey >= store.get(todayKeyAtom);
+  return hasStarted && !isSkipped && isRoutineDay({ ...routine, deletion: null }, dayKey);
+}
+
+/** The routine's instance replaces the item. On a day that the routine skips, the item stays. */
+function buildItemSaveEdits(
+  runtime: IRuntime,
+  item: Item,
+  changes: Partial<IItemFields>,
+  draft: IDraft
+): TRecordEdit[] {
+  const updateEdits = buildItemEdits(runtime, [{ type: 'update', item, fields: changes }]);
+  const updatedItem = { ...(findItem(runtime, item.id) ?? item), ...changes };
+  const fields = convertToRoutineFields({ ...draft, ...pickItemDetails(updatedItem) });
+  if (!fields) return updateEdits;
+
+  // Two devices that convert the same item derive the same routine.
+  const routineId = getLocalId(item.id);
+  if (!willFillDay(runtime, { ...fields, id: routineId }, draft.dayKey))
+    return [...updateEdits, ...buildRoutineEdits(runtime, [{ type: 'create', fields }])];
+
+  const instanceId = buildInstanceId(routineId, draft.dayKey);
+  const tickEdit: TRecordEdit = { type: 'item', id: instanceId, fields: { done: true } };
+  return [
+    ...buildItemEdits(runtime, [{ type: 'delete', itemId: item.id }]),
+    ...buildRoutineEdits(runtime, [{ type: 'create', fields, routineId }]),
+    ...(updatedItem.done ? [tickEdit] : [])
+  ];
+}
+
+/** Creates an item or a routine for each of `drafts`, under one Undo. */
+export function saveNewDrafts(runtime: IRuntime, drafts: IDraft[]): EEditResult {
+  const edits = drafts.flatMap((draft) => buildCreateEdits(runtime, draft));
+  return commitEdit(runtime, edits, buildNoticeText(runtime, drafts));
+}
+
+/** Saves the fields that differ from `initialDraft`. A repeat turns `item` into a routine. */
+export function saveItemDraft(
+  runtime: IRuntime,
+  item: Item,
+  initialDraft: IDraft,
+  draft: IDraft
+): EEditResult {
+  const changes = pickItemChanges(initialDraft, draft, runtime.store.get(todayKeyAtom));
+  const edits = buildItemSaveEdits(runtime, item, changes, draft);
+  return commitEdit(runtime, edits, buildNoticeText(runtime, [draft]));
+}

@@ -1,0 +1,41 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { createFormControl } from 'react-hook-form';
+
+import type { IEditorValues } from '@/lib/types/drafts';
+import type { IValidatedValues, TFieldName } from '@/lib/types/forms';
+import type { TEditorSchema } from '@/utils/forms/editorSchemas';
+import { pickChangedFields } from '@/utils/json';
+
+/** Holds an editor's values in react-hook-form, and validates them with `schema` after each change. */
+export function createValidatedValues(
+  schema: TEditorSchema,
+  defaultValues: IEditorValues
+): IValidatedValues & { setValues(values: IEditorValues): void } {
+  const { control, getFieldState, getValues, handleSubmit, setValue, subscribe, trigger } =
+    createFormControl<IEditorValues>({
+      defaultValues,
+      criteriaMode: 'all',
+      resolver: valibotResolver(schema)
+    });
+  const fieldNames = Object.keys(defaultValues) as TFieldName[];
+
+  return {
+    control,
+    getValues,
+    subscribe: (callback) => subscribe({ formState: { errors: true }, callback }),
+    hasErrors: () => fieldNames.some((name) => getFieldState(name).invalid),
+    getErrorKey(name) {
+      // A new form is not in error merely for being empty.
+      const { error, isTouched } = getFieldState(name);
+      return isTouched || getFieldState('text').isTouched ? error?.message : undefined;
+    },
+    setValues(values) {
+      for (const [name, value] of Object.entries(pickChangedFields(getValues(), values)))
+        setValue(name as TFieldName, value, { shouldTouch: name !== 'reading' });
+      void trigger();
+    },
+    async submitValues(onValid) {
+      await handleSubmit(onValid, () => trigger('text', { shouldTouch: true }))();
+    }
+  };
+}
