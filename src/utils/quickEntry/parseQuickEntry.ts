@@ -14,8 +14,6 @@ import { selectPhrases } from '@/utils/quickEntry/selectPhrases';
 import { cleanText } from '@/utils/quickEntry/tokens/normalizeText';
 import { tokenizeLine } from '@/utils/quickEntry/tokens/tokenizeLine';
 
-export type { IQuickEntry };
-
 // Longer input cannot give a valid title, so it is not parsed.
 const MAX_INPUT_LENGTH = 400;
 

@@ -31,7 +31,7 @@ export function SuggestionChips({ form }: { form: IEditorForm }): ReactElement {
             suggestion.durationMin > 0 && formatDuration(suggestion.durationMin)
           ])}
           color={suggestion.color}
-          numberOfLines={1}
+          isSingleLine
           onPress={() => form.applySuggestion(suggestion)}
         />
       ))}
