@@ -1,9 +1,11 @@
+import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import vm from 'node:vm';
 
 import { Lang, parse } from '@ast-grep/napi';
 
+import { PALETTES } from '@/lib/constants/palettes';
 import { publishWidgetSnapshot, updateLiveActivity } from '@/services/widgets/widgetService';
 import { readClock } from '@/utils/wallClock';
 import { buildWidgetFrames } from '@/utils/widgets/frames';
@@ -13,19 +15,25 @@ import { addItem, createTestDevice } from '../support/testDevice';
 import { createTemporaryDirectory, runExpo, runNodeScript } from './expoCli';
 
 const EXPORT_TIMEOUT_MS = 20 * 60_000;
+const HERMES_MAGIC_NUMBER = 'c61fbc03c103191f';
+const HERMES_COMPILERS = {
+  linux: 'linux64-bin/hermesc',
+  darwin: 'osx-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe'
+};
 
 const outputDirectory = createTemporaryDirectory();
 
-function readOutput(platform, extension) {
+function getOutputPath(platform, extension) {
   const directory = path.join(outputDirectory, '_expo/static/js', platform);
-  return readFileSync(
-    path.join(
-      directory,
-      readdirSync(directory).find((name) => name.endsWith(extension))
-    ),
-    'utf8'
+  return path.join(
+    directory,
+    readdirSync(directory).find((name) => name.endsWith(extension))
   );
 }
+
+const readOutput = (platform, extension) =>
+  readFileSync(getOutputPath(platform, extension), 'utf8');
 
 beforeAll(() => {
   runExpo([
@@ -56,6 +64,35 @@ it.each(['ios', 'android'])('compiles the class names to styles for %s', (platfo
   expect(readOutput(platform, '.js').includes('--color-page')).toBe(true);
 });
 
+it.each([
+  ['ios', /react-native-android-widget/],
+  ['android', /@expo\/ui|expo-widgets/]
+])("leaves the other platform's widget libraries out of the %s bundle", (platform, pattern) => {
+  expect(
+    JSON.parse(readOutput(platform, '.map')).sources.filter((source) => pattern.test(source))
+  ).toEqual([]);
+});
+
+// hermes-compiler has no binary for Linux on Arm.
+const itWithHermes = process.platform === 'linux' && process.arch !== 'x64' ? it.skip : it;
+
+itWithHermes.each(['ios', 'android'])('compiles the %s bundle to Hermes bytecode', (platform) => {
+  const bytecodePath = path.join(outputDirectory, `${platform}.hbc`);
+  const compilerPath = path.join(
+    'node_modules/hermes-compiler/hermesc',
+    HERMES_COMPILERS[process.platform]
+  );
+  execFileSync(compilerPath, [
+    '-emit-binary',
+    '-O',
+    '-w',
+    '-out',
+    bytecodePath,
+    getOutputPath(platform, '.js')
+  ]);
+  expect(readFileSync(bytecodePath).toString('hex', 0, 8)).toBe(HERMES_MAGIC_NUMBER);
+});
+
 describe("the exported layouts, in the widget extension's JavaScript runtime", () => {
   const TITLE = 'R&D <draft>';
   const device = createTestDevice();
@@ -63,6 +100,8 @@ describe("the exported layouts, in the widget extension's JavaScript runtime", (
 
   beforeAll(async () => {
     addItem(device, TITLE, '10:00', '11:00');
+    addItem(device, 'Ticked', '12:00', '13:00', { done: true, color: 'red' });
+    addItem(device, 'Dinner', '18:00', '19:00', { color: 'cyan' });
     await Promise.all([publishWidgetSnapshot(device), updateLiveActivity(device)]);
 
     // Babel replaces a layout function with its source text.
@@ -106,6 +145,25 @@ describe("the exported layouts, in the widget extension's JavaScript runtime", (
       );
     }
   );
+
+  it('draw each arc at its angle, in its color and state', () => {
+    const tree = renderLayout('accessoryRectangular', getRingProps(), {
+      widgetFamily: 'systemSmall'
+    });
+    const strokes = [
+      ...tree.matchAll(/"strokeBorder".*?(#\w{6}).*?"angle":([-\d.]+).*?"value":([\d.]+)/g)
+    ];
+    const { green, red, cyan } = PALETTES.dark;
+    expect(
+      strokes
+        .slice(1, -1)
+        .map(([, color, angle, opacity]) => [color, Math.round(angle), Number(opacity)])
+    ).toEqual([
+      [green, 60, 1],
+      [red, 90, 0.25],
+      [cyan, 180, 0.6]
+    ]);
+  });
 
   it('render a placeholder without props', () => {
     expect(renderLayout('accessoryRectangular', {}, { widgetFamily: 'systemSmall' })).toContain(

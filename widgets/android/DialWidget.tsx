@@ -18,6 +18,7 @@ import { buildDialSvg } from './dialSvg';
 const FILL_PARENT = { width: 'match_parent', height: 'match_parent' } as const;
 const MIN_SIZE = 120;
 
+// Text is sized by the ring that holds it, so it ignores the system's text size.
 function renderDial(frame: IWidgetFrame, palette: TPalette, size: number): ReactElement {
   const { title, detail } = frame.focus;
   const textStyle = { width: Math.round(size / 2), textAlign: 'center' } as const;
@@ -33,6 +34,7 @@ function renderDial(frame: IWidgetFrame, palette: TPalette, size: number): React
         <TextWidget
           text={title}
           maxLines={2}
+          allowFontScaling={false}
           truncate="END"
           style={{
             ...textStyle,
@@ -44,6 +46,7 @@ function renderDial(frame: IWidgetFrame, palette: TPalette, size: number): React
         <TextWidget
           text={detail}
           maxLines={2}
+          allowFontScaling={false}
           style={{ ...textStyle, fontSize: size / 14, color: palette.secondary as HexColor }}
         />
       </FlexWidget>

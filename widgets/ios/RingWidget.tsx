@@ -15,7 +15,7 @@ import {
 import type { WidgetEnvironment } from 'expo-widgets';
 import type { ReactElement } from 'react';
 
-import type { IRingProps } from './widgetProps';
+import type { IRingProps, TDialMeasures } from './widgetProps';
 
 /** The home screen dial and the lock screen ring. An arc is a circle's border with one dash. */
 export function RingWidget(props: IRingProps, environment: WidgetEnvironment): ReactElement {
@@ -25,7 +25,7 @@ export function RingWidget(props: IRingProps, environment: WidgetEnvironment): R
   const size = isHomeScreen ? 132 : 56;
 
   // The widget gallery renders the layout without props.
-  if (!props.strokes) {
+  if (!props.dial) {
     const placeholderBorder = strokeBorder({
       shape: 'circle',
       color: 'gray',
@@ -45,29 +45,53 @@ export function RingWidget(props: IRingProps, environment: WidgetEnvironment): R
 
   // The lock screen renders by brightness, so it always takes the dark palette.
   const scheme = props.theme === 'system' ? environment.colorScheme : props.theme;
-  const palette = props.palettes[isHomeScreen && scheme === 'light' ? 'light' : 'dark'];
+  const colors = (isHomeScreen && scheme === 'light' ? props.light : props.dark).split(' ');
+  const palette = { page: colors[0], text: colors[1], secondary: colors[2] };
+  const [dialSize, ringRadii, ringWidths, markMin, gapMin, opacities]: TDialMeasures = JSON.parse(
+    props.dial
+  );
+  const strokes: ReactElement[] = [];
 
-  const strokes = props.strokes.map((stroke, strokeIndex) => {
-    const diameter = stroke.diameter * size;
-    const lineWidth = stroke.lineWidth * size;
+  function addStroke(
+    startMin: number,
+    durationMin: number,
+    ringIndex: number,
+    color: string,
+    alpha: number
+  ): void {
+    const lineWidth = (ringWidths[ringIndex] * size) / dialSize;
+    const diameter = (2 * ringRadii[ringIndex] * size) / dialSize + lineWidth;
     const circumference = Math.PI * (diameter - lineWidth);
-    return (
+    const dash = [((durationMin || markMin) / 1440) * circumference, circumference];
+    const fromMin = durationMin > 0 ? startMin : startMin - markMin / 2;
+    strokes.push(
       <Circle
-        key={strokeIndex}
+        key={strokes.length}
         modifiers={[
           foregroundStyle('clear'),
-          strokeBorder({
-            shape: 'circle',
-            color: palette[stroke.color],
-            style: { lineWidth, dash: [stroke.sweep * circumference, circumference] }
-          }),
+          strokeBorder({ shape: 'circle', color, style: { lineWidth, dash } }),
           frame({ width: diameter, height: diameter }),
-          rotationEffect(stroke.start * 360 - 90),
-          opacity(stroke.opacity)
+          rotationEffect((fromMin / 1440) * 360 - 90),
+          opacity(alpha)
         ]}
       />
     );
-  });
+  }
+
+  function addArc(digits: string): void {
+    const startMin = parseInt(digits.slice(0, 3), 36);
+    const durationMin = parseInt(digits.slice(3, 6), 36);
+    const flags = parseInt(digits[7], 36);
+    const isPast = flags % 2 === 1 || startMin + durationMin <= props.handMin;
+    const openState = startMin <= props.handMin ? 'current' : 'upcoming';
+    const drawnMin = durationMin > 0 ? Math.max(durationMin - gapMin, gapMin) : 0;
+    const alpha = opacities[isPast ? 'past' : openState];
+    addStroke(startMin, drawnMin, Math.floor(flags / 2), colors[parseInt(digits[6], 36)], alpha);
+  }
+
+  addStroke(0, 1440, 0, palette.text, opacities.track);
+  (props.arcs.match(/.{8}/g) ?? []).forEach(addArc);
+  if (props.handMin >= 0) addStroke(props.handMin, 0, 0, palette.text, 1);
 
   const fontSize = isHomeScreen || isRectangular ? 14 : 10;
   const alignment = isRectangular ? 'leading' : 'center';

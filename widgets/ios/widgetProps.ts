@@ -1,34 +1,38 @@
 import { TODAY_URL } from '@/lib/constants/brand';
-import { RINGS, TRACK } from '@/lib/constants/dial';
-import { PALETTES, type TColorScheme, type TColorToken } from '@/lib/constants/palettes';
-import { MINUTES_PER_DAY } from '@/lib/constants/time';
+import { ITEM_COLORS, PALETTES, type TColorScheme } from '@/lib/constants/palettes';
+import { WIDGET_DIAL } from '@/lib/constants/widgets';
 import type { ILiveTask } from '@/lib/types/ILiveActivity';
 import type { Settings } from '@/lib/types/Settings';
+import { getDurationMin } from '@/utils/items/itemTimes';
+import { memoizeByKey } from '@/utils/memoize';
 import type { IWidgetCaption, IWidgetFrame } from '@/utils/widgets/frames';
+import type { IWidgetArc } from '@/utils/widgets/widgetArcs';
 
 // A widget's layout runs in the extension, with no imports, so everything it needs is a prop.
-// Props are stored in a property list and must contain no null.
+// Props are stored in a property list and must contain no null. Every timeline entry repeats
+// them, and the extension has 30 MB, so each list is packed into one string.
 
-const OUTER_DIAMETER = 2 * TRACK.radius + TRACK.width;
-const MARK_DURATION_MIN = 14;
+const COLOR_TOKENS = ['page', 'text', 'secondary', 'neutral', ...ITEM_COLORS] as const;
+const { size, ringRadii, ringWidths, markMin, gapMin, opacities } = WIDGET_DIAL;
+const DIAL_MEASURES = [size, ringRadii, ringWidths, markMin, gapMin, opacities] as const;
+const DIAL_JSON = JSON.stringify(DIAL_MEASURES);
 
-// A stroke cannot be outlined, so opacity alone shows the state.
-const STATE_OPACITIES = { past: 0.25, current: 1, upcoming: 0.6 };
-
-/** Part of a circle. Lengths are fractions of the ring's outer diameter, angles of a full turn. */
-export interface IRingStroke {
-  diameter: number;
-  lineWidth: number;
-  start: number;
-  sweep: number;
-  opacity: number;
-  color: TColorToken;
-}
+export type TDialMeasures = typeof DIAL_MEASURES;
 
 export interface IRingProps extends IWidgetCaption {
-  strokes: IRingStroke[];
+  /**
+   * Eight base-36 digits for each arc: its start (3), its length or 0 for a reminder (3), its
+   * color's index (1), and twice its ring's index plus 1 if it is done (1).
+   */
+  arcs: string;
+  /** -1 once the snapshot has run out. */
+  handMin: number;
+  /** The values of `COLOR_TOKENS`, separated by spaces. */
+  dark: string;
+  light: string;
   theme: Settings['theme'];
-  palettes: Record<TColorScheme, Record<TColorToken, string>>;
+  /** `TDialMeasures` as JSON. */
+  dial: string;
   url: string;
 }
 
@@ -36,42 +40,43 @@ export interface IActivityProps extends Omit<ILiveTask, 'color'> {
   colors: { task: string; text: string; secondary: string; background: string };
 }
 
-function buildStroke(
-  startMin: number,
-  endMin: number | null,
-  ring: typeof TRACK,
-  color: TColorToken,
-  opacity: number
-): IRingStroke {
-  return {
-    diameter: (2 * ring.radius + ring.width) / OUTER_DIAMETER,
-    lineWidth: ring.width / OUTER_DIAMETER,
-    start: (endMin === null ? startMin - MARK_DURATION_MIN / 2 : startMin) / MINUTES_PER_DAY,
-    sweep: (endMin === null ? MARK_DURATION_MIN : endMin - startMin) / MINUTES_PER_DAY,
-    opacity,
-    color
-  };
+const encodeColors = memoizeByKey(2, (scheme: TColorScheme) =>
+  COLOR_TOKENS.map((token) => PALETTES[scheme][token]).join(' ')
+);
+
+function encodeNumber(value: number, digitCount: number): string {
+  return value.toString(36).padStart(digitCount, '0');
 }
+
+// A timeline spans six days at most, and both widgets encode the same ones.
+const encodeArcs = memoizeByKey(6, (arcs: IWidgetArc[]) =>
+  arcs
+    .map(
+      (arc) =>
+        encodeNumber(arc.startMin, 3) +
+        encodeNumber(getDurationMin(arc), 3) +
+        encodeNumber(COLOR_TOKENS.indexOf(arc.color), 1) +
+        encodeNumber(2 * arc.ringIndex + Number(arc.done), 1)
+    )
+    .join('')
+);
 
 export function buildRingProps(
   { arcs, handMin }: IWidgetFrame,
-  caption: IWidgetCaption,
+  { title, detail }: IWidgetCaption,
   theme: Settings['theme']
 ): IRingProps {
-  const strokes = [
-    buildStroke(0, MINUTES_PER_DAY, TRACK, 'text', 0.1),
-    ...arcs.map((arc) =>
-      buildStroke(
-        arc.startMin,
-        arc.endMin,
-        RINGS[arc.ringIndex],
-        arc.color,
-        STATE_OPACITIES[arc.state]
-      )
-    ),
-    ...(handMin === null ? [] : [buildStroke(handMin, null, TRACK, 'text', 1)])
-  ];
-  return { ...caption, strokes, theme, palettes: PALETTES, url: TODAY_URL };
+  return {
+    title,
+    detail,
+    arcs: encodeArcs(arcs),
+    handMin: handMin ?? -1,
+    dark: encodeColors('dark'),
+    light: encodeColors('light'),
+    theme,
+    dial: DIAL_JSON,
+    url: TODAY_URL
+  };
 }
 
 /** The Dynamic Island is always black, so an activity uses the dark palette. */

@@ -10,18 +10,22 @@ export interface ISnapshotItem extends Pick<
   untilLabel: string;
 }
 
+export interface ISnapshotDay {
+  dayKey: TDayKey;
+  items: ISnapshotItem[];
+  nextDayItem?: { title: string; startLabel: string };
+}
+
 /** Everything that widgets need, in wall-clock minutes and the user's language. */
 export interface IWidgetSnapshot {
   theme: Settings['theme'];
-  days: {
-    dayKey: TDayKey;
-    items: ISnapshotItem[];
-    nextDayItem?: { title: string; startLabel: string };
-  }[];
+  days: ISnapshotDay[];
   emptyLabel: string;
   expiredLabel: string;
 }
 
 export interface IWidgetPublisher {
+  /** How long an unchanged snapshot lasts before it must be published again. */
+  maxAgeMs: number;
   publishSnapshot(snapshot: IWidgetSnapshot): Promise<void>;
 }

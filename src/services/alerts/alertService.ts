@@ -1,40 +1,59 @@
-import { alertStatusAtom } from '@/atoms/alerts';
+import { alertStatusAtom, areDeviceAlertsOnAtom, trialEndMsAtom } from '@/atoms/alerts';
 import type { IRuntime } from '@/lib/types/IRuntime';
-import type { IAlertResponse } from '@/lib/types/Notifier';
 import type { TUnsubscribe } from '@/lib/types/TUnsubscribe';
-import { refillAlerts } from '@/services/alerts/refillAlerts';
-import { findItem, showDay } from '@/services/days';
+import { applyAlertResponse } from '@/services/alerts/alertResponses';
+import { reconcileAlerts, refillAlerts } from '@/services/alerts/refillAlerts';
+import { registerLabels } from '@/services/alerts/systemSchedule';
+import { createErrorHandler } from '@/services/errorReports';
 import { defineExclusiveTask } from '@/services/exclusiveTask';
-import { setItemDone } from '@/services/items/itemEdits';
-import { showNotice } from '@/services/notices';
 import { combineSubscriptions, subscribeAfterFrame } from '@/services/subscriptions';
 
-/** Shows the system prompt unless the user has already answered it. */
-export const requestAlertPermission = defineExclusiveTask(async (runtime) => {
-  // A refill creates the Android channel, which must exist before the prompt.
-  if (runtime.store.get(alertStatusAtom) === null) await refillAlerts(runtime);
-  const permission = await runtime.platform.notifier.permission().catch(() => null);
-  if (permission !== 'undetermined') return;
+async function promptIfUnanswered(runtime: IRuntime): Promise<void> {
+  const { notifier } = runtime.platform;
+  if ((await notifier.permission()) !== 'undetermined') return;
 
-  await runtime.platform.notifier
-    .requestPermission()
-    .catch(() => showNotice(runtime, 'alerts.failed'));
+  // Android shows the prompt only once a channel exists.
+  await registerLabels(runtime);
+  await notifier.requestPermission();
   await refillAlerts(runtime);
+}
+
+const requestAlertPermission = defineExclusiveTask(async (runtime) => {
+  if (!runtime.store.get(areDeviceAlertsOnAtom)) return;
+  await promptIfUnanswered(runtime).catch(
+    createErrorHandler(runtime, 'requestAlertPermission', 'alerts.failed')
+  );
 });
 
-function handleAlertResponse(runtime: IRuntime, { action, payload }: IAlertResponse): void {
-  const { dayKey, itemId } = payload;
-  showDay(runtime, dayKey);
+/** Shows the prompt, or opens the page of the system settings, that lets alerts ring on time. */
+export async function fixAlertProblem(runtime: IRuntime): Promise<void> {
+  const { notifier } = runtime.platform;
+  const permission = runtime.store.get(alertStatusAtom)?.permission;
+  if (permission === 'undetermined') return requestAlertPermission(runtime);
 
-  const item = action === 'done' && itemId ? findItem(runtime, itemId) : undefined;
-  if (item) setItemDone(runtime, item, true);
+  const opening =
+    permission === 'granted' ? notifier.openExactAlarmSettings() : notifier.openSystemSettings();
+  await opening.catch(createErrorHandler(runtime, 'openSystemSettings', 'alerts.settingsFailed'));
+}
+
+/** Switches every alert of this device. The choice does not sync. */
+export async function setDeviceAlerts(runtime: IRuntime, isOn: boolean): Promise<void> {
+  runtime.store.set(areDeviceAlertsOnAtom, isOn);
+  await Promise.all([refillAlerts(runtime), requestAlertPermission(runtime)]);
 }
 
 export function startAlertService(runtime: IRuntime): TUnsubscribe {
-  void refillAlerts(runtime);
+  const startRefill = (): void => void refillAlerts(runtime);
+
+  void reconcileAlerts(runtime);
   return combineSubscriptions([
-    subscribeAfterFrame(runtime, ['dataChanged', 'timeChanged'], () => void refillAlerts(runtime)),
+    subscribeAfterFrame(runtime, ['dataChanged'], startRefill),
+    subscribeAfterFrame(runtime, ['timeChanged'], () => void reconcileAlerts(runtime)),
     subscribeAfterFrame(runtime, ['alertingItemSaved'], () => void requestAlertPermission(runtime)),
-    runtime.platform.notifier.subscribe((response) => handleAlertResponse(runtime, response))
+    runtime.store.sub(trialEndMsAtom, startRefill),
+    runtime.platform.notifier.subscribe((response) => {
+      applyAlertResponse(runtime, response);
+      startRefill();
+    })
   ]);
 }

@@ -1,66 +1,88 @@
-import { alertStatusAtom } from '@/atoms/alerts';
+import {
+  alertStatusAtom,
+  areDeviceAlertsOnAtom,
+  areScheduledAlertsStaleAtom,
+  dismissedAlertProblemAtom,
+  type IAlertStatus,
+  snoozesAtom,
+  type TAlertProblem,
+  trialEndMsAtom
+} from '@/atoms/alerts';
 import { localizerAtom } from '@/atoms/locale';
 import { settingsAtom } from '@/atoms/settings';
+import { REFILL_ALERT_ID } from '@/lib/constants/alerts';
 import type { IRuntime } from '@/lib/types/IRuntime';
-import type { IAlert, Notifier, TAlertPermission } from '@/lib/types/Notifier';
+import type { IAlert, TAlertPermission } from '@/lib/types/Notifier';
+import { dismissAnsweredAlerts } from '@/services/alerts/alertResponses';
+import { armAlerts, registerLabels, replacePendingAlerts } from '@/services/alerts/systemSchedule';
 import { createDayReader } from '@/services/days';
 import { defineExclusiveTask } from '@/services/exclusiveTask';
-import { planAlerts, REFILL_ALERT_ID } from '@/utils/alerts/alertPlan';
-import { toCanonicalJson } from '@/utils/json';
+import { listUpcomingAlerts } from '@/utils/alerts/upcomingAlerts';
 import { readClock } from '@/utils/wallClock';
 
-function excludeAlerts(alerts: IAlert[], excludedAlerts: IAlert[]): IAlert[] {
-  const excludedTexts = new Set(excludedAlerts.map(toCanonicalJson));
-  return alerts.filter((alert) => !excludedTexts.has(toCanonicalJson(alert)));
-}
+const UNKNOWN_STATUS = { permission: null, problem: null, hasItemAlerts: false };
 
-// Cancels before it adds, so the platform's limit is never exceeded.
-async function applyDifference(notifier: Notifier, plannedAlerts: IAlert[]): Promise<void> {
-  const pendingAlerts = await notifier.pending();
-  for (const { id } of excludeAlerts(pendingAlerts, plannedAlerts)) await notifier.cancel(id);
-  for (const { id, fireAt, title, body, payload } of excludeAlerts(plannedAlerts, pendingAlerts)) {
-    await notifier.schedule(id, fireAt, title, body, payload);
-  }
-}
-
-function planRuntimeAlerts(runtime: IRuntime): IAlert[] {
-  return planAlerts({
-    clock: readClock(runtime.platform.clock),
-    settings: runtime.store.get(settingsAtom),
-    localizer: runtime.store.get(localizerAtom),
-    readDay: createDayReader(runtime)
+function listDeviceAlerts(runtime: IRuntime): IAlert[] {
+  const { platform, store } = runtime;
+  if (!store.get(areDeviceAlertsOnAtom)) return [];
+  return listUpcomingAlerts({
+    clock: readClock(platform.clock),
+    settings: store.get(settingsAtom),
+    localizer: store.get(localizerAtom),
+    readDay: createDayReader(runtime),
+    snoozes: store.get(snoozesAtom),
+    trialEndMs: store.get(trialEndMsAtom)
   });
 }
 
-/** Makes the pending alerts match the plan. It never rejects: `alertStatusAtom` has the outcome. */
+function findProblem(permission: TAlertPermission, isExact: boolean): TAlertProblem | null {
+  if (permission !== 'granted') return 'noPermission';
+  return isExact ? null : 'inexact';
+}
+
+async function updateSchedule(runtime: IRuntime): Promise<IAlertStatus> {
+  const { notifier } = runtime.platform;
+  await registerLabels(runtime);
+  const [permission, isExact] = await Promise.all([
+    notifier.permission(),
+    notifier.canScheduleExactly()
+  ]);
+  await armAlerts(runtime, isExact);
+
+  const upcomingAlerts = listDeviceAlerts(runtime);
+  const alerts = permission === 'granted' ? upcomingAlerts : [];
+  await replacePendingAlerts(runtime, alerts);
+  await dismissAnsweredAlerts(runtime);
+
+  return {
+    permission,
+    problem: findProblem(permission, isExact),
+    hasItemAlerts: upcomingAlerts.some(({ payload }) => payload.itemIds),
+    scheduledUntilMs: alerts.findLast(({ id }) => id !== REFILL_ALERT_ID)?.payload.fireAtMs ?? null,
+    hasFailed: false
+  };
+}
+
+/** Makes the pending alerts match the days. It never rejects: `alertStatusAtom` has the outcome. */
 export const refillAlerts = defineExclusiveTask(async (runtime) => {
   const { platform, store } = runtime;
-  const { getText } = store.get(localizerAtom);
-  let permission: TAlertPermission | null = null;
   try {
-    await platform.notifier.setLabels({
-      channelName: getText('alerts.heading'),
-      doneAction: getText('item.done')
-    });
-    permission = await platform.notifier.permission();
-    const upcomingAlerts = planRuntimeAlerts(runtime);
-    const alerts = permission === 'granted' ? upcomingAlerts : [];
-    await applyDifference(platform.notifier, alerts);
+    const status = await updateSchedule(runtime);
+    store.set(alertStatusAtom, status);
 
-    const lastAlert = alerts.findLast((alert) => alert.id !== REFILL_ALERT_ID);
-    store.set(alertStatusAtom, {
-      permission,
-      hasItemAlerts: upcomingAlerts.some(({ id }) => id.startsWith('items')),
-      scheduledUntilMs: lastAlert?.fireAt.getTime() ?? null,
-      hasFailed: false
-    });
+    // A problem that returns after it was fixed is reported again.
+    if (!status.problem && store.get(dismissedAlertProblemAtom))
+      store.set(dismissedAlertProblemAtom, null);
   } catch (error) {
     platform.logger.logError('refillAlerts', error);
-    store.set(alertStatusAtom, {
-      permission,
-      hasItemAlerts: false,
-      scheduledUntilMs: null,
-      hasFailed: true
-    });
+    const lastStatus = store.get(alertStatusAtom) ?? UNKNOWN_STATUS;
+    store.set(areScheduledAlertsStaleAtom, true);
+    store.set(alertStatusAtom, { ...lastStatus, scheduledUntilMs: null, hasFailed: true });
   }
 });
+
+/** Refills against the system's own list, which can change while the app is away. */
+export function reconcileAlerts(runtime: IRuntime): Promise<void> {
+  runtime.store.set(areScheduledAlertsStaleAtom, true);
+  return refillAlerts(runtime);
+}

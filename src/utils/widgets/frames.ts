@@ -1,20 +1,15 @@
-import type { TItemColor } from '@/lib/constants/palettes';
 import { MINUTES_PER_DAY } from '@/lib/constants/time';
 import type { IClockReading } from '@/lib/types/calendar';
-import type { IItemTimes, TItemState } from '@/lib/types/Item';
-import type { IWidgetSnapshot } from '@/lib/types/IWidgetPublisher';
-import { packRings } from '@/utils/dial/ringPacking';
-import { findCurrentTask, findNextItem } from '@/utils/items/dayFocus';
-import { getEndMin, getItemState } from '@/utils/items/itemTimes';
+import type { ISnapshotDay, ISnapshotItem, IWidgetSnapshot } from '@/lib/types/IWidgetPublisher';
 import { createInstantResolver, getInstantMs } from '@/utils/wallClock';
+import { listChangeMinutes, listFocusPoints } from '@/utils/widgets/focusTimeline';
+import { type IWidgetArc, listWidgetArcs } from '@/utils/widgets/widgetArcs';
 
 const HAND_STEP_MIN = 30;
-
-export interface IWidgetArc extends IItemTimes {
-  ringIndex: number;
-  color: TItemColor;
-  state: TItemState;
-}
+const HAND_STEPS = Array.from(
+  { length: MINUTES_PER_DAY / HAND_STEP_MIN },
+  (_, stepIndex) => stepIndex * HAND_STEP_MIN
+);
 
 export interface IWidgetCaption {
   title: string;
@@ -26,53 +21,37 @@ export interface IWidgetFrame {
   startMs: number;
   /** Null once the snapshot has run out. */
   handMin: number | null;
+  /** The frames of one day share this array. An arc's state follows from `handMin`. */
   arcs: IWidgetArc[];
   /** The current task, or else the next item. */
   focus: IWidgetCaption;
   next: IWidgetCaption;
 }
 
-type TSnapshotDay = IWidgetSnapshot['days'][number];
-
-function listChangeMinutes({ items }: TSnapshotDay, fromMin: number): number[] {
-  const handSteps = Array.from(
-    { length: MINUTES_PER_DAY / HAND_STEP_MIN },
-    (_, stepIndex) => stepIndex * HAND_STEP_MIN
+function listFrameMinutes(items: ISnapshotItem[], fromMin: number): number[] {
+  return listChangeMinutes(items, [fromMin, ...HAND_STEPS]).filter(
+    (minute) => minute >= fromMin && minute < MINUTES_PER_DAY
   );
-  const boundaries = items.flatMap((item) => [item.startMin, getEndMin(item)]);
-  return [...new Set([fromMin, ...handSteps, ...boundaries])]
-    .filter((minute) => minute >= fromMin && minute < MINUTES_PER_DAY)
-    .sort((first, second) => first - second);
 }
 
 function buildDayFrames(
-  day: TSnapshotDay,
+  day: ISnapshotDay,
   minutes: number[],
   zone: string,
   emptyLabel: string
 ): IWidgetFrame[] {
-  const { placements } = packRings(day.items);
+  const arcs = listWidgetArcs(day.items);
   const resolveInstant = createInstantResolver(day.dayKey, zone);
 
-  return minutes.map((minuteOfDay) => {
-    const wallClock = { todayKey: day.dayKey, minuteOfDay };
-    const currentTask = findCurrentTask(day.items, wallClock);
-    const nextItem = findNextItem(day.items, wallClock) ?? day.nextDayItem;
-    const next = { title: nextItem?.title ?? emptyLabel, detail: nextItem?.startLabel ?? '' };
-    return {
-      startMs: resolveInstant(minuteOfDay),
-      handMin: minuteOfDay,
-      arcs: placements.map(({ item, ringIndex }) => ({
-        startMin: item.startMin,
-        endMin: item.endMin,
-        ringIndex,
-        color: item.color,
-        state: getItemState(item, wallClock)
-      })),
-      focus: currentTask ? { title: currentTask.title, detail: currentTask.untilLabel } : next,
-      next
-    };
-  });
+  return listFocusPoints(day.items, minutes).map(
+    ({ minuteOfDay, currentTask, nextItem = day.nextDayItem }) => {
+      const next = { title: nextItem?.title ?? emptyLabel, detail: nextItem?.startLabel ?? '' };
+      const focus = currentTask
+        ? { title: currentTask.title, detail: currentTask.untilLabel }
+        : next;
+      return { startMs: resolveInstant(minuteOfDay), handMin: minuteOfDay, arcs, focus, next };
+    }
+  );
 }
 
 /**
@@ -89,7 +68,10 @@ export function buildWidgetFrames(
   let expiryMs = clock.nowMs;
 
   for (const day of todayIndex === -1 ? [] : snapshot.days.slice(todayIndex)) {
-    const minutes = listChangeMinutes(day, day.dayKey === clock.todayKey ? clock.minuteOfDay : 0);
+    const minutes = listFrameMinutes(
+      day.items,
+      day.dayKey === clock.todayKey ? clock.minuteOfDay : 0
+    );
     const keptCount = maxFrameCount - frames.length;
     frames.push(
       ...buildDayFrames(day, minutes.slice(0, keptCount), clock.zone, snapshot.emptyLabel)

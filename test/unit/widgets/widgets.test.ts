@@ -1,9 +1,14 @@
+import fc from 'fast-check';
+
+import { formatTime24 } from '@/i18n/localizer';
 import { updateSettings } from '@/services/edits/settingEdits';
-import { setItemDone } from '@/services/items/itemEdits';
+import { applyItemChanges, setItemDone } from '@/services/items/itemEdits';
 import { publishWidgetSnapshot, updateLiveActivity } from '@/services/widgets/widgetService';
 import { getClockReading } from '@/utils/wallClock';
 import { buildWidgetFrames } from '@/utils/widgets/frames';
 
+import { setCalendarEvent } from '../../support/alertHelpers';
+import { dayItemsArbitrary } from '../../support/arbitraries';
 import { buildWhen } from '../../support/builders';
 import {
   addItem,
@@ -86,6 +91,20 @@ describe('the live activity', () => {
     expect((await getLiveTask()).endMs).toBe(Date.parse(`${TOMORROW}T02:00:00Z`));
   });
 
+  it('shows a calendar event', async () => {
+    setCalendarEvent(device, 'Board meeting', '10:15', '10:45');
+    expect(await getLiveTask()).toMatchObject({ title: 'Board meeting', color: 'neutral' });
+  });
+
+  it('logs repeated refusals once', async () => {
+    const logError = jest.spyOn(device.platform.logger, 'logError');
+    device.platform.liveActivity.showTask = () => Promise.reject(new Error('Disabled'));
+    updateItem(device, getItem(device, 'Write'), { title: 'Draft' });
+    await updateLiveActivity(device);
+    await updateLiveActivity(device);
+    expect(logError).toHaveBeenCalledTimes(1);
+  });
+
   it.each([
     ['the task ends', () => setTime(device, `${TODAY}T11:00:00Z`)],
     ['the task is deleted', () => deleteItem(device, getItem(device, 'Write'))],
@@ -94,5 +113,102 @@ describe('the live activity', () => {
   ])('ends when %s', async (_, applyChange) => {
     applyChange();
     expect(await getLiveTask()).toBeNull();
+  });
+});
+
+describe('a published snapshot', () => {
+  let device;
+  beforeEach(async () => {
+    device = createTestDevice();
+    device.platform.widgets.maxAgeMs = 3_600_000;
+    addItem(device, 'Write', '10:00', '11:00');
+    await publishWidgetSnapshot(device);
+  });
+
+  async function countPublications(applyChange) {
+    const publishSnapshot = jest.spyOn(device.platform.widgets, 'publishSnapshot');
+    applyChange();
+    await publishWidgetSnapshot(device);
+    return publishSnapshot.mock.calls.length;
+  }
+
+  it.each([
+    ['a resume', () => setTime(device, `${TODAY}T10:45:00Z`)],
+    [
+      'an edit that widgets do not show',
+      () => updateItem(device, getItem(device, 'Write'), { fixed: true })
+    ],
+    [
+      'an edit next month',
+      () => addItem(device, 'Trip', '09:00', '10:00', { dayKey: '2027-02-07' })
+    ]
+  ])('is not published again after %s', async (_, applyChange) => {
+    expect(await countPublications(applyChange)).toBe(0);
+  });
+
+  it.each([
+    ['a tick', () => setItemDone(device, getItem(device, 'Write'), true)],
+    ['a new calendar event', () => setCalendarEvent(device, 'Board meeting', '14:00', '15:00')],
+    ['a change of language', () => updateSettings(device, { language: 'de' })],
+    ['a change of zone', () => (device.platform.clock.zone = 'Europe/Berlin')],
+    ['its maximum age', () => setTime(device, `${TODAY}T11:30:00Z`)],
+    ['the clock is set back', () => setTime(device, `${TODAY}T09:00:00Z`)]
+  ])('is published again after %s', async (_, applyChange) => {
+    expect(await countPublications(applyChange)).toBe(1);
+  });
+});
+
+describe('the countdown schedule', () => {
+  async function getSegments(device) {
+    await updateLiveActivity(device);
+    return device.platform.liveActivity.liveSchedule.segments;
+  }
+
+  it('returns to a split task after one that interrupts it', async () => {
+    const device = createTestDevice();
+    addItem(device, 'Shift', '22:00', '06:00');
+    addItem(device, 'Break', '02:00', '02:30', { dayKey: TOMORROW });
+    expect(
+      (await getSegments(device)).map(({ title, fromTime, endTime }) => [title, fromTime, endTime])
+    ).toEqual([
+      ['Shift', `${TODAY}T22:00`, `${TOMORROW}T06:00`],
+      ['Shift', `${TOMORROW}T00:00`, `${TOMORROW}T06:00`],
+      ['Break', `${TOMORROW}T02:00`, `${TOMORROW}T02:30`],
+      ['Shift', `${TOMORROW}T02:30`, `${TOMORROW}T06:00`]
+    ]);
+  });
+
+  it('is empty with the setting off', async () => {
+    const device = createTestDevice();
+    addItem(device, 'Write', '14:00', '15:00');
+    await getSegments(device);
+    updateSettings(device, { liveActivity: false });
+    expect(await getSegments(device)).toEqual([]);
+  });
+
+  it('names at any minute the task that the open app would show', async () => {
+    await fc.assert(
+      fc.asyncProperty(
+        dayItemsArbitrary,
+        fc.integer({ min: 0, max: 1439 }),
+        async (items, minute) => {
+          const device = createTestDevice();
+          applyItemChanges(
+            device,
+            items.map((fields) => ({ type: 'create', fields }))
+          );
+          const segments = await getSegments(device);
+          const wallTime = `${TODAY}T${formatTime24(minute)}`;
+          setTime(device, `${wallTime}:00Z`);
+          await updateLiveActivity(device);
+
+          const segment = segments.find(
+            ({ fromTime, toTime }) => fromTime <= wallTime && wallTime < toTime
+          );
+          expect(segment?.key).toBe(device.platform.liveActivity.liveTask?.key);
+        }
+      ),
+      { seed: 1, numRuns: 60 }
+    );
   });
 });

@@ -1,0 +1,74 @@
+import { MS_PER_DAY } from '@/lib/constants/time';
+import type { TDayKey } from '@/lib/types/calendar';
+import type { IAlertContext, ICandidate } from '@/utils/alerts/candidates';
+import { addDays } from '@/utils/dayKeys';
+import { getEndMin, isFirstHalf, isSecondHalf, isTask } from '@/utils/items/itemTimes';
+import { getClockReading, getInstantMs } from '@/utils/wallClock';
+
+// An alert's text is fixed when it is scheduled, so the counts are as of `summaryMin`.
+// A split task counts on the day that it starts.
+function describeCounts(dayKey: TDayKey, { settings, localizer, readDay }: IAlertContext): string {
+  const { getText } = localizer;
+  const counts = { done: 0, passed: 0, remaining: 0 };
+  for (const item of readDay(dayKey)) {
+    if (!isTask(item) || item.source === 'calendar' || isSecondHalf(item)) continue;
+    const openState = item.endMin <= settings.summaryMin ? 'passed' : 'remaining';
+    counts[item.done ? 'done' : openState] += 1;
+  }
+
+  return (['done', 'passed', 'remaining'] as const)
+    .filter((state) => counts[state] > 0 || state === 'remaining')
+    .map((state) => getText(`summary.${state}`, { count: counts[state] }))
+    .join(getText('time.listSeparator'));
+}
+
+function describeTomorrow(dayKey: TDayKey, { localizer, readDay }: IAlertContext): string {
+  const { getText, formatTime } = localizer;
+  const openItems = readDay(addDays(dayKey, 1)).filter((item) => !item.done);
+  const startingItems = openItems.filter((item) => !isSecondHalf(item));
+  const firstItem = startingItems.find((item) => !isFirstHalf(item)) ?? startingItems.at(0);
+  if (!firstItem) return getText('summary.nothingTomorrow');
+
+  // The system's backup copies scheduled alerts, so they never hold an event's title.
+  const time = formatTime(firstItem.startMin);
+  if (firstItem.source === 'calendar') return getText('summary.firstEvent', { time });
+
+  // A day that holds only the end of one night and the start of the next does not start with the latter.
+  const morningHalf = isFirstHalf(firstItem) && openItems.findLast(isSecondHalf);
+  if (morningHalf && getEndMin(morningHalf) < firstItem.startMin)
+    return getText('summary.freeTomorrow', {
+      start: formatTime(getEndMin(morningHalf)),
+      end: time
+    });
+  return getText('summary.firstItem', { title: firstItem.title, time });
+}
+
+function describeDay(dayKey: TDayKey, fireAtMs: number, context: IAlertContext): string {
+  const { clock, localizer, trialEndMs } = context;
+  const summary = localizer.getText('summary.body', {
+    counts: describeCounts(dayKey, context),
+    tomorrow: describeTomorrow(dayKey, context)
+  });
+
+  const isLastOfTrial = fireAtMs < trialEndMs && trialEndMs <= fireAtMs + MS_PER_DAY;
+  if (!isLastOfTrial) return summary;
+  const trialEnd = getClockReading(trialEndMs, clock.zone);
+  return localizer.getText(
+    trialEnd.todayKey === dayKey ? 'summary.trialEndsToday' : 'summary.trialEndsTomorrow',
+    { summary, time: localizer.formatTime(trialEnd.minuteOfDay) }
+  );
+}
+
+export function buildSummaryCandidate(dayKey: TDayKey, context: IAlertContext): ICandidate {
+  const { clock, settings, localizer } = context;
+  const fireAtMs = getInstantMs(dayKey, settings.summaryMin, clock.zone);
+  return {
+    id: `summary-${fireAtMs}`,
+    fireAtMs,
+    buildContent: () => ({
+      title: localizer.getText('summary.title'),
+      body: describeDay(dayKey, fireAtMs, context),
+      dayKey
+    })
+  };
+}
