@@ -16,6 +16,7 @@ import {
   createIosLiveActivity,
   createIosWidgets
 } from './modules/device-alerts';
+import { createDeviceCalendar } from './modules/device-calendar';
 import { registerBackgroundRefresh } from './modules/device-services/backgroundTask';
 import { deviceFiles } from './modules/device-services/deviceFiles';
 import { captureFocus } from './modules/device-services/deviceFocus';
@@ -34,6 +35,7 @@ const runtime = createRuntime({
   syncStore: createDeviceSyncStore(),
   notifier: createDeviceNotifier(keyValueStore),
   billing: createDeviceBilling(),
+  calendar: createDeviceCalendar(deviceClock),
   widgets: isIos ? createIosWidgets(deviceClock) : createAndroidWidgets(deviceClock, keyValueStore),
   liveActivity: isIos ? createIosLiveActivity() : createAndroidLiveActivity(),
   files: deviceFiles,

@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
+import { reloadCalendarEvents } from '@/services/deviceCalendar/loadEvents';
 import { createRuntime } from '@/services/runtime';
 
 import { Root } from '../app/Root';
@@ -23,6 +24,7 @@ if (isFirstLaunch)
     Number(query.get('routines'))
   );
 
+platform.calendar.subscribe(() => void reloadCalendarEvents(runtime));
 Object.assign(globalThis, { standIns: platform });
 loadFonts();
 preventDialFlings();

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AlertsGroup } from '@/components/alerts/AlertsGroup';
 import { PermissionBanner } from '@/components/alerts/PermissionBanner';
 import { BackupGroup } from '@/components/backup/BackupGroup';
+import { CalendarsGroup } from '@/components/deviceCalendar/CalendarsGroup';
 import { SheetFrame } from '@/components/modals/SheetFrame/SheetFrame';
 import { PurchaseGroup } from '@/components/purchases/PurchaseGroup';
 import { AboutGroup } from '@/components/settings/AboutGroup';
@@ -18,6 +19,7 @@ export function SettingsSheet(): ReactElement {
       <View className="gap-4">
         <PermissionBanner />
         <GeneralGroup />
+        <CalendarsGroup />
         <AlertsGroup />
         <SyncGroup />
         <BackupGroup />

@@ -2,6 +2,7 @@ import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@/lib/constants/time';
 import type { IRuntime } from '@/lib/types/IRuntime';
 import { applyTimeChange } from '@/services/clock';
 
+import { CALENDAR_MODES } from '../../test/fakes/memoryCalendar';
 import { SYNC_MODES } from '../../test/fakes/memorySyncStore';
 import { DATA_SETS } from '../sampleData/seedData';
 import type { IBrowserPlatform } from '../standIns/browserPlatform';
@@ -31,7 +32,7 @@ export function listPanelSections(
   runtime: IRuntime,
   platform: IBrowserPlatform
 ): Record<string, IPanelControl[]> {
-  const { billing, clock, keyValueStore, notifier, syncStore } = platform;
+  const { billing, calendar, clock, keyValueStore, notifier, syncStore } = platform;
 
   function setClockOffset(offsetMs: number): void {
     clock.setOffsetMs(offsetMs);
@@ -68,6 +69,11 @@ export function listPanelSections(
       { label: 'erase', onPress: syncStore.cloud.eraseRecords },
       { label: 'open second device', onPress: () => window.open('?device=b') }
     ],
+    Calendars: CALENDAR_MODES.map((mode) => ({
+      label: mode,
+      isActive: mode === calendar.getMode(),
+      onPress: () => calendar.setMode(mode)
+    })),
     'App store': [
       ...BILLING_MODES.map((mode) => ({
         label: mode,

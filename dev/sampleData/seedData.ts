@@ -1,8 +1,10 @@
 import { todayKeyAtom } from '@/atoms/clock';
+import { dismissCardAtom } from '@/atoms/onboarding';
 import type { TDayKey } from '@/lib/types/calendar';
 import type { IRuntime } from '@/lib/types/IRuntime';
 import type { TRecordEdit } from '@/lib/types/records';
 import { commitEdit } from '@/services/edits/commitEdit';
+import { CARD_NAMES } from '@/utils/onboarding/cards';
 
 import { generateHistory } from './generatedHistory';
 import { buildSampleWeek } from './sampleWeek';
@@ -26,5 +28,7 @@ export function seedData(runtime: IRuntime, dataSetName: string, routineCount: n
     throw new Error(
       `Unknown data set "${dataSetName}". Expected one of: ${Object.keys(DATA_SETS).join(', ')}`
     );
+  if (dataSetName !== 'empty')
+    for (const name of CARD_NAMES) runtime.store.set(dismissCardAtom, name);
   commitEdit(runtime, buildEdits(runtime.store.get(todayKeyAtom), routineCount));
 }

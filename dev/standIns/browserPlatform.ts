@@ -6,6 +6,7 @@ import {
   createFailableKeyValueStore,
   type IFailableKeyValueStore
 } from '../../test/fakes/failableKeyValueStore';
+import type { IMemoryCalendar } from '../../test/fakes/memoryCalendar';
 import { createMemorySyncStore, type IMemorySyncStore } from '../../test/fakes/memorySyncStore';
 import {
   createRecordingNotifier,
@@ -17,6 +18,7 @@ import { getBrowserLocale } from '../browser/browserLocale';
 import { BrowserTimeInput } from '../browser/BrowserTimeInput';
 import { captureFocus } from '../browser/focusCapture';
 import { subscribeToKeyCommands } from '../browser/keyCommands';
+import { createBrowserCalendar } from './browserCalendar';
 import { createBrowserCloud } from './browserCloud';
 import { createMovableClock, type IMovableClock } from './movableClock';
 import { createStandInBilling, type IStandInBilling } from './standInBilling';
@@ -28,6 +30,7 @@ export interface IBrowserPlatform extends IPlatformServices {
   syncStore: IMemorySyncStore;
   notifier: IRecordingNotifier;
   billing: IStandInBilling;
+  calendar: IMemoryCalendar;
   widgets: IRecordingWidgets;
   hapticTickCount: number;
 }
@@ -54,6 +57,7 @@ export function createBrowserPlatform(deviceName: string): IBrowserPlatform {
     syncStore: createBrowserSyncStore(deviceName),
     notifier: createRecordingNotifier(clock),
     billing: createStandInBilling(clock, sharedStore),
+    calendar: createBrowserCalendar(clock),
     widgets,
     liveActivity: widgets,
     files: browserFiles,

@@ -2,7 +2,7 @@ import { type Atom, atom } from 'jotai';
 import { selectAtom } from 'jotai/utils';
 
 import { createQueryAtom } from '@/atoms/database';
-import { eventOccurrencesByDayAtom } from '@/atoms/deviceCalendar';
+import { createDayEventsAtom } from '@/atoms/deviceCalendar';
 import { horizonDayKeyAtom, routineScheduleAtom } from '@/atoms/routines';
 import { memoizeByKey } from '@/lib/memoize';
 import type { TDayKey } from '@/lib/types/calendar';
@@ -61,7 +61,7 @@ const getListedItemsAtom = memoizeByKey(MAX_CACHED_ATOMS, (dayKey: TDayKey): Ato
 /** The one definition of a day: its timed items and calendar events, in chronological order. */
 export const getDayAtom = memoizeByKey(MAX_CACHED_ATOMS, (dayKey: TDayKey): Atom<IOccurrence[]> => {
   const itemsAtom = getListedItemsAtom(dayKey);
-  const eventsAtom = atom((get) => get(eventOccurrencesByDayAtom).get(dayKey));
+  const eventsAtom = createDayEventsAtom(dayKey);
   const overnightItemsAtom = selectAtom(
     getListedItemsAtom(addDays(dayKey, -1)),
     (items) => items.filter(({ when }) => isTimed(when) && isSplit(when)),

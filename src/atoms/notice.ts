@@ -6,6 +6,8 @@ export interface INotice {
   text: string;
   /** What the reported edit did. Undo reverses it. */
   changes?: IRecordChange[];
+  /** Reverses what the action did outside the records. */
+  onUndo?: () => void;
 }
 
 /** The toast that closes by itself. Set a new object to show one. */

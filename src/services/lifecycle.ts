@@ -5,6 +5,8 @@ import type { TUnsubscribe } from '@/lib/types/TUnsubscribe';
 import { startAlertService } from '@/services/alerts/alertService';
 import { refillAlerts } from '@/services/alerts/refillAlerts';
 import { applyTimeChange, startClockService } from '@/services/clock';
+import { startCalendarService } from '@/services/deviceCalendar/calendarService';
+import { reloadCalendarEvents } from '@/services/deviceCalendar/loadEvents';
 import { commitNoteDrafts } from '@/services/notes/noteEdits';
 import { recheckEntitlement, startEntitlementService } from '@/services/purchases/purchaseService';
 import { combineSubscriptions, subscribeToAtoms } from '@/services/subscriptions';
@@ -39,6 +41,7 @@ export function startServices(runtime: IRuntime): TUnsubscribe {
       startClockService,
       startNoteDraftService,
       startEntitlementService,
+      startCalendarService,
       startAlertService,
       startWidgetService,
       startSyncService
@@ -46,10 +49,17 @@ export function startServices(runtime: IRuntime): TUnsubscribe {
   );
 }
 
+/** Applies another device's changes after a cloud push, which the system waits for. */
+export async function runRemoteRefresh(runtime: IRuntime): Promise<void> {
+  applyTimeChange(runtime);
+  await runSyncCycle(runtime);
+  await refreshAlertsAndWidgets(runtime);
+}
+
 /** The periodic background task. Local work comes first, since the system can stop it at any time. */
 export async function runBackgroundRefresh(runtime: IRuntime): Promise<void> {
   applyTimeChange(runtime);
-  await refreshAlertsAndWidgets(runtime);
+  await Promise.all([reloadCalendarEvents(runtime), refreshAlertsAndWidgets(runtime)]);
   await Promise.all([runSyncCycle(runtime), recheckEntitlement(runtime)]);
   await refreshAlertsAndWidgets(runtime);
 }

@@ -72,29 +72,37 @@ export function rebuildIndexes(database: IDatabase): void {
   });
 }
 
-/** Removes the one-off tombstones that the cloud confirmed at or before `cutoffMs`. */
-export function pruneTombstones(database: IDatabase, cutoffMs: number): void {
-  // One that a wrong clock stamped in the future stays, so that a restore can still exceed its stamp.
-  function isExpired(entry: IStoredEntry): boolean {
-    return (
-      isPrunableTombstone(entry) &&
-      entry.syncedAt <= cutoffMs &&
-      entry.record.updatedAt <= cutoffMs + MS_PER_DAY
-    );
-  }
+// A tombstone that a wrong clock stamped in the future stays, so that a restore can exceed its stamp.
+function isExpiredTombstone(entry: IStoredEntry, cutoffMs: number): boolean {
+  return (
+    isPrunableTombstone(entry) &&
+    entry.syncedAt <= cutoffMs &&
+    entry.record.updatedAt <= cutoffMs + MS_PER_DAY
+  );
+}
 
+/** Removes the one-off tombstones that the cloud confirmed at or before `cutoffMs`. */
+export function pruneBucketTombstones(
+  database: IDatabase,
+  bucketKey: string,
+  cutoffMs: number
+): void {
+  const bucket = readBucket(database, bucketKey);
+  const expiredEntries = bucket.filter((entry) => isExpiredTombstone(entry, cutoffMs));
+  if (expiredEntries.length === 0) return;
   database.runTransaction(() => {
-    for (const bucketKey of listPartitionKeys(database, 'tombstoneCount').flatMap(
-      listPartitionBucketKeys
-    )) {
-      const bucket = readBucket(database, bucketKey);
-      if (!bucket.some(isExpired)) continue;
-      updateIndexes(database, bucket.filter(isExpired), []);
-      writeBucket(
-        database,
-        bucketKey,
-        bucket.filter((entry) => !isExpired(entry))
-      );
-    }
+    updateIndexes(database, expiredEntries, []);
+    writeBucket(
+      database,
+      bucketKey,
+      bucket.filter((entry) => !isExpiredTombstone(entry, cutoffMs))
+    );
   });
+}
+
+export function pruneTombstones(database: IDatabase, cutoffMs: number): void {
+  for (const bucketKey of listPartitionKeys(database, 'tombstoneCount').flatMap(
+    listPartitionBucketKeys
+  ))
+    pruneBucketTombstones(database, bucketKey, cutoffMs);
 }

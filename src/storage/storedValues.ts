@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { PRODUCTS } from '@/lib/constants/access';
+import { SYNC_FAILURES } from '@/lib/constants/syncFailures';
 import { EDatabaseKey } from '@/lib/enums/EDatabaseKey';
 import type { IDatabase } from '@/lib/types/IDatabase';
 import { defineStoredValue } from '@/storage/storedValue';
@@ -43,7 +44,7 @@ export const storedSyncCheckpoint = defineStoredValue(
       accountId: v.string(),
       cursor: v.string(),
       lastSyncAt: v.number(),
-      lastError: v.picklist(['refused', 'quotaExceeded'])
+      lastError: v.picklist(SYNC_FAILURES)
     })
   )
 );

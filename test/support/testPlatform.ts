@@ -3,6 +3,7 @@ import { createErrorLog } from '@/storage/errorLog';
 import { createStandInBilling } from '../../dev/standIns/standInBilling';
 import { createFailableKeyValueStore } from '../fakes/failableKeyValueStore';
 import { createManualClock } from '../fakes/manualClock';
+import { createMemoryCalendar } from '../fakes/memoryCalendar';
 import { createMemoryCloud } from '../fakes/memoryCloud';
 import { createMemoryKeyValueStore } from '../fakes/memoryKeyValueStore';
 import { createMemorySyncStore } from '../fakes/memorySyncStore';
@@ -29,6 +30,7 @@ export function createTestPlatform({
     syncStore: createMemorySyncStore(cloud),
     notifier: createRecordingNotifier(clock),
     billing: createStandInBilling(clock, createMemoryKeyValueStore()),
+    calendar: createMemoryCalendar(),
     widgets,
     liveActivity: widgets,
     files: { sharedFiles, sharePng: shareFile, shareJson: shareFile, pickFile: async () => null },

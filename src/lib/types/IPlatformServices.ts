@@ -3,6 +3,7 @@ import type { View } from 'react-native';
 
 import type { Billing } from '@/lib/types/Billing';
 import type { IClock } from '@/lib/types/IClock';
+import type { IDeviceCalendar } from '@/lib/types/IDeviceCalendar';
 import type { IDeviceLocale } from '@/lib/types/IDeviceLocale';
 import type { IFileExchange } from '@/lib/types/IFileExchange';
 import type { IKeyValueStore } from '@/lib/types/IKeyValueStore';
@@ -29,6 +30,7 @@ export interface IPlatformServices {
   syncStore: SyncStore;
   notifier: Notifier;
   billing: Billing;
+  calendar: IDeviceCalendar;
   widgets: IWidgetPublisher;
   liveActivity: ILiveActivity;
   files: IFileExchange;

@@ -16,7 +16,7 @@ export type TRouteParams = {
   [ERoute.SETTINGS]: undefined;
   [ERoute.DOCUMENT]: { document: 'privacy' | 'terms' | 'licenses' };
   [ERoute.PAYWALL]: undefined;
-  [ERoute.DAYS_OFF]: { daysOffId?: string };
+  [ERoute.DAYS_OFF]: { daysOffId?: string; monthKey?: TDayKey };
   [ERoute.ANYTIME]: undefined;
   [ERoute.LEFTOVERS]: undefined;
   [ERoute.EVENT]: { dayKey: TDayKey; eventId: string };

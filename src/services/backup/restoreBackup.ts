@@ -1,3 +1,4 @@
+import { dismissCardAtom } from '@/atoms/onboarding';
 import { routineScheduleAtom } from '@/atoms/routines';
 import { EDatabaseKey } from '@/lib/enums/EDatabaseKey';
 import type { IPickedFile } from '@/lib/types/IFileExchange';
@@ -81,6 +82,8 @@ export function applyRestore(
   preview: IRestorePreview,
   onProgress?: TProgressListener
 ): Promise<boolean> {
+  if (preview.counts.item + preview.counts.routine > 0) runtime.store.set(dismissCardAtom, 'sleep');
+
   // A sync may have brought newer versions since the preview.
   return processInSlices(
     splitIntoChunks(preview.records, RECORDS_PER_WRITE),

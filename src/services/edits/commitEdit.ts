@@ -89,6 +89,7 @@ export function undoLastEdit(runtime: IRuntime): EEditResult {
     (change) =>
       buildReverseEdit(change, findRecord(runtime.database, change.after) ?? change.after) ?? []
   );
+  runtime.store.get(noticeAtom)?.onUndo?.();
   runtime.store.set(noticeAtom, null);
   return commitRecords(
     runtime,

@@ -25,28 +25,30 @@ function readNightRecords(database: IDatabase, dayKey: TDayKey): TRecord[] {
   );
 }
 
-/** Queues days that received version 1 items for `joinQueuedDays`. */
+/** Makes `joinQueuedDays` join the version 1 routines, and the items of `dayKeys`. */
 export function queueDaysToJoin(database: IDatabase, dayKeys: TDayKey[]): void {
-  if (dayKeys.length === 0) return;
   storedUnjoinedDays.write(database, [
     ...new Set([...(storedUnjoinedDays.read(database) ?? []), ...dayKeys])
   ]);
 }
 
 /** Replaces each pair of version 1 routines with one. Their edited nights then need joining too. */
-export function joinStoredRoutines(database: IDatabase): void {
+function joinStoredRoutines(database: IDatabase): void {
   const revisions = mergeWithStored(database, joinRoutines(readVersion1Histories(database)));
   if (revisions.length === 0) return;
-  storeUnsentRecords(database, revisions);
-  queueDaysToJoin(database, listStoredDayKeys(database));
+  database.runTransaction(() => {
+    storeUnsentRecords(database, revisions);
+    queueDaysToJoin(database, listStoredDayKeys(database));
+  });
 }
 
 /** Joins the halves on the queued days, latest first. If it is interrupted, the next run repeats it. */
 export async function joinQueuedDays(runtime: IRuntime): Promise<void> {
   const { database } = runtime;
-  const dayKeys = storedUnjoinedDays.read(database);
-  if (!dayKeys) return;
+  if (!storedUnjoinedDays.read(database)) return;
+  joinStoredRoutines(database);
 
+  const dayKeys = storedUnjoinedDays.read(database) ?? [];
   const histories = readVersion1Histories(database);
   const yieldIfDue = createTimeSlicer();
   for (const dayKey of listAdjacentNights(dayKeys).sort().reverse()) {

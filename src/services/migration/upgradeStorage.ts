@@ -1,10 +1,6 @@
 import { FORMAT_VERSION } from '@/lib/constants/format';
 import type { IRuntime } from '@/lib/types/IRuntime';
-import {
-  joinQueuedDays,
-  joinStoredRoutines,
-  queueDaysToJoin
-} from '@/services/migration/joinHalves';
+import { joinQueuedDays, queueDaysToJoin } from '@/services/migration/joinHalves';
 import { mergeCloudRecords } from '@/services/sync/mergeCloudRecords';
 import { listStoredDayKeys } from '@/storage/buckets';
 import {
@@ -38,7 +34,6 @@ export function upgradeStorage(runtime: IRuntime): void {
     database.runTransaction(() => {
       storedFormatVersion.write(database, FORMAT_VERSION);
       rereadSkippedRecords(runtime);
-      joinStoredRoutines(database);
       queueDaysToJoin(database, listStoredDayKeys(database));
     });
   }

@@ -1,8 +1,9 @@
+import { dismissCardAtom } from '@/atoms/onboarding';
 import type { IDatabase } from '@/lib/types/IDatabase';
 import type { IRuntime } from '@/lib/types/IRuntime';
 import type { IStoredEntry, TRecord } from '@/lib/types/records';
-import { joinStoredRoutines, queueDaysToJoin } from '@/services/migration/joinHalves';
-import { findRecord, findStoredEntry } from '@/storage/buckets';
+import { queueDaysToJoin } from '@/services/migration/joinHalves';
+import { findRecord, findStoredEntry, listRecords } from '@/storage/buckets';
 import { upsertEntries } from '@/storage/recordWrites';
 import { storedNewerRecords, storedRejectedRecords } from '@/storage/storedValues';
 import { getHomeDayKey } from '@/utils/items/itemIds';
@@ -28,16 +29,20 @@ function storeUnreadableValues(database: IDatabase, values: unknown[]): void {
   }
 }
 
+function isItemOrRoutine({ type }: TRecord): boolean {
+  return type === 'item' || type === 'routine';
+}
+
 // A version 1 record that nothing has superseded may be half of a night.
 function queueHalvesToJoin(database: IDatabase, upgradedRecords: TRecord[]): void {
   const records = upgradedRecords.filter(
     (record) => findRecord(database, record)?.updatedAt === record.updatedAt
   );
+  if (!records.some(isItemOrRoutine)) return;
   queueDaysToJoin(
     database,
     records.filter(({ type }) => type === 'item').map(({ id }) => getHomeDayKey(id))
   );
-  if (records.some(({ type }) => type === 'routine')) joinStoredRoutines(database);
 }
 
 /** Returns the entry to store once the cloud is known to hold `cloudRecord`, if it changes. */
@@ -73,7 +78,10 @@ function mergeEntries(database: IDatabase, cloudRecords: TRecord[], nowMs: numbe
  * Merges a pulled page or a push reply, and tells whether any record changed. A record counts as
  * sent only if the cloud has exactly the merged version, so a result that equals neither side uploads.
  */
-export function mergeCloudRecords({ database, platform }: IRuntime, values: unknown[]): boolean {
+export function mergeCloudRecords(
+  { database, platform, store }: IRuntime,
+  values: unknown[]
+): boolean {
   const records: TRecord[] = [];
   const upgradedRecords: TRecord[] = [];
   const unreadableValues: unknown[] = [];
@@ -85,12 +93,15 @@ export function mergeCloudRecords({ database, platform }: IRuntime, values: unkn
   }
 
   const entries = mergeEntries(database, records, platform.clock.getNowMs());
-  const hasChanges = entries.some(({ record }) => record !== findRecord(database, record));
+  const changedRecords = listRecords(entries).filter(
+    (record) => record !== findRecord(database, record)
+  );
 
   database.runTransaction(() => {
     upsertEntries(database, entries);
     storeUnreadableValues(database, unreadableValues);
     queueHalvesToJoin(database, upgradedRecords);
   });
-  return hasChanges;
+  if (changedRecords.some(isItemOrRoutine)) store.set(dismissCardAtom, 'sleep');
+  return changedRecords.length > 0;
 }

@@ -50,8 +50,8 @@ function createSimulatedDevice(random, syncStore) {
 
   device.platform.syncStore = {
     ...syncStore,
-    async push(records) {
-      const result = await syncStore.push(records);
+    async push(records, cursor) {
+      const result = await syncStore.push(records, cursor);
       if (random.getChance(faults.lostReplyRate))
         throw new SyncError('offline', 'simulated lost reply');
       return result;
