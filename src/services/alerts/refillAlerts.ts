@@ -68,10 +68,11 @@ export const refillAlerts = defineExclusiveTask(async (runtime) => {
   const { platform, store } = runtime;
   try {
     const status = await updateSchedule(runtime);
+    const wasProblemFixed = store.get(alertStatusAtom)?.problem && !status.problem;
     store.set(alertStatusAtom, status);
 
     // A problem that returns after it was fixed is reported again.
-    if (!status.problem && store.get(dismissedAlertProblemAtom))
+    if (wasProblemFixed && store.get(dismissedAlertProblemAtom))
       store.set(dismissedAlertProblemAtom, null);
   } catch (error) {
     platform.logger.logError('refillAlerts', error);
