@@ -1,7 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { selectionAsync } from 'expo-haptics';
 import { createElement } from 'react';
-import { Platform } from 'react-native';
 
 import { createRuntime } from '@/services/runtime';
 import { createErrorLog } from '@/storage/errorLog';
@@ -9,15 +8,9 @@ import { openKeyValueStore } from '@/storage/mmkv';
 
 import { Root } from './app/Root';
 import { createDeviceSyncStore } from './modules/cloud-sync';
-import {
-  createAndroidLiveActivity,
-  createAndroidWidgets,
-  createDeviceNotifier,
-  createIosLiveActivity,
-  createIosWidgets
-} from './modules/device-alerts';
+import { createDeviceAlertServices } from './modules/device-alerts';
 import { createDeviceCalendar } from './modules/device-calendar';
-import { registerBackgroundRefresh } from './modules/device-services/backgroundTask';
+import { registerBackgroundTasks } from './modules/device-services/backgroundTask';
 import { deviceFiles } from './modules/device-services/deviceFiles';
 import { captureFocus } from './modules/device-services/deviceFocus';
 import { deviceClock, getDeviceLocale } from './modules/device-services/deviceLocale';
@@ -25,7 +18,6 @@ import { DeviceTimeInput } from './modules/device-services/DeviceTimeInput';
 import { subscribeToKeyCommands } from './modules/key-commands';
 import { createDeviceBilling } from './modules/store-billing';
 
-const isIos = Platform.OS === 'ios';
 const keyValueStore = openKeyValueStore('halora');
 
 const runtime = createRuntime({
@@ -33,11 +25,9 @@ const runtime = createRuntime({
   clock: deviceClock,
   logger: createErrorLog(openKeyValueStore('halora-log'), deviceClock),
   syncStore: createDeviceSyncStore(),
-  notifier: createDeviceNotifier(keyValueStore),
+  ...createDeviceAlertServices(deviceClock, keyValueStore),
   billing: createDeviceBilling(),
   calendar: createDeviceCalendar(deviceClock),
-  widgets: isIos ? createIosWidgets(deviceClock) : createAndroidWidgets(deviceClock, keyValueStore),
-  liveActivity: isIos ? createIosLiveActivity() : createAndroidLiveActivity(),
   files: deviceFiles,
   getDeviceLocale,
   playHapticTick: () => void selectionAsync(),
@@ -46,5 +36,5 @@ const runtime = createRuntime({
   TimeInput: DeviceTimeInput
 });
 
-registerBackgroundRefresh(runtime);
+registerBackgroundTasks(runtime);
 registerRootComponent(() => createElement(Root, { runtime }));

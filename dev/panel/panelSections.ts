@@ -83,6 +83,17 @@ export function listPanelSections(
       { label: 'approve pending', onPress: billing.approvePendingPurchase },
       { label: 'refund', onPress: billing.refundPurchase }
     ],
+    Alarms: [
+      {
+        label: 'exact',
+        isActive: notifier.areExactAlarmsAllowed,
+        onPress() {
+          notifier.areExactAlarmsAllowed = !notifier.areExactAlarmsAllowed;
+          applyTimeChange(runtime);
+        }
+      },
+      { label: 'force-stop', onPress: notifier.disarmAlerts }
+    ],
     'Alert permission': (['granted', 'denied', 'undetermined'] as const).map((permission) => ({
       label: permission,
       isActive: permission === notifier.currentPermission,

@@ -3,7 +3,7 @@ import { isAppActiveAtom } from '@/atoms/clock';
 import type { IRuntime } from '@/lib/types/IRuntime';
 import type { TUnsubscribe } from '@/lib/types/TUnsubscribe';
 import { startAlertService } from '@/services/alerts/alertService';
-import { refillAlerts } from '@/services/alerts/refillAlerts';
+import { reconcileAlerts } from '@/services/alerts/refillAlerts';
 import { applyTimeChange, startClockService } from '@/services/clock';
 import { startCalendarService } from '@/services/deviceCalendar/calendarService';
 import { reloadCalendarEvents } from '@/services/deviceCalendar/loadEvents';
@@ -28,7 +28,7 @@ function startNoteDraftService(runtime: IRuntime): TUnsubscribe {
 
 async function refreshAlertsAndWidgets(runtime: IRuntime): Promise<void> {
   await Promise.all([
-    refillAlerts(runtime),
+    reconcileAlerts(runtime),
     publishWidgetSnapshot(runtime),
     updateLiveActivity(runtime)
   ]);
