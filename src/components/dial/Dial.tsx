@@ -1,38 +1,52 @@
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useDialDrag } from '@/hooks/dial/useDialDrag';
+import { useDialLayout } from '@/hooks/dial/useDialLayout';
+import { useDialSurface } from '@/hooks/dial/useDialSurface';
 import { DIAL_SIZE } from '@/lib/constants/dial';
 import type { TDayKey } from '@/lib/types/calendar';
+import type { IDialProposal } from '@/lib/types/dial';
 import type { IOccurrence } from '@/lib/types/occurrences';
-import { packRings } from '@/utils/dial/ringPacking';
 
 import { DialCenter } from './parts/DialCenter';
-import { DialFace } from './parts/DialFace';
 import { DialTargets } from './parts/DialTargets';
+import { DraggedChip } from './parts/DraggedChip';
+import { DragLayer } from './parts/DragLayer';
+import { LiveFace } from './parts/LiveFace';
 
 interface IDialProps {
   dayKey: TDayKey;
   items: IOccurrence[];
   /** The side of the square, in points. */
   size: number;
+  proposal?: IDialProposal;
 }
 
-export function Dial({ dayKey, items, size }: IDialProps): ReactElement {
-  const { placements, overflow } = useMemo(() => packRings(items), [items]);
+/** The interactive dial of the selected day. Only one is mounted at a time. */
+export const Dial = memo(function Dial({
+  dayKey,
+  items,
+  size,
+  proposal
+}: IDialProps): ReactElement {
   const scale = size / DIAL_SIZE;
-  const dragGesture = useDialDrag(placements, scale);
+  const { entries, overflow } = useDialLayout(items, scale);
+  const { viewRef, draggedTimes, offRingPoint } = useDialSurface();
+  const { gesture, handleOwners } = useDialDrag({ dayKey, entries, proposal, scale, draggedTimes });
 
   return (
-    <View testID="dial" style={{ width: size, height: size }}>
-      <DialFace dayKey={dayKey} placements={placements} scale={scale} />
-      <GestureDetector gesture={dragGesture}>
+    <View ref={viewRef} testID="dial" style={{ width: size, height: size }}>
+      <LiveFace dayKey={dayKey} entries={entries} scale={scale} hasTestIds />
+      <DragLayer draggedTimes={draggedTimes} handleOwners={handleOwners} proposal={proposal} />
+      <GestureDetector gesture={gesture}>
         <View collapsable={false} className="absolute inset-0">
-          <DialTargets dayKey={dayKey} items={items} placements={placements} scale={scale} />
+          <DialTargets dayKey={dayKey} items={items} entries={entries} scale={scale} />
         </View>
       </GestureDetector>
       <DialCenter dayKey={dayKey} items={items} overflow={overflow} scale={scale} />
+      <DraggedChip point={offRingPoint} scale={scale} />
     </View>
   );
-}
+});

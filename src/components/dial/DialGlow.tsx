@@ -5,10 +5,11 @@ import { useTheme } from '@/hooks/useTheme';
 import { DIAL_SIZE } from '@/lib/constants/dial';
 import type { IPoint } from '@/utils/dial/polar';
 
-const PEAK_OPACITY = { dark: 0.2, light: 0.9 };
+const PEAK_OPACITY = { dark: 0.2, light: 0.55 };
+const RADIUS_RATIO = 0.72;
 const FALLOFF = [1, 0.62, 0.28, 0.08, 0];
 
-/** The soft light: a disc as large as the dial, centered on `center` and free to overhang it. */
+/** The soft light: a disc that is centered on `center` and is free to overhang the dial. */
 export function DialGlow({ center }: { center: IPoint }): ReactElement {
   const { palette, scheme } = useTheme();
   const gradientId = useId();
@@ -35,7 +36,7 @@ export function DialGlow({ center }: { center: IPoint }): ReactElement {
           ))}
         </RadialGradient>
       </Defs>
-      <Circle r={1} fill={`url(#${gradientId})`} />
+      <Circle r={RADIUS_RATIO} fill={`url(#${gradientId})`} />
     </Svg>
   );
 }

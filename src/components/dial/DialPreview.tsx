@@ -1,25 +1,25 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useDialLayout } from '@/hooks/dial/useDialLayout';
 import { useDay } from '@/hooks/useDay';
 import { DIAL_SIZE } from '@/lib/constants/dial';
 import type { TDayKey } from '@/lib/types/calendar';
-import { packRings } from '@/utils/dial/ringPacking';
 
-import { DialFace } from './parts/DialFace';
+import { LiveFace } from './parts/LiveFace';
 
 interface IDialPreviewProps {
   dayKey: TDayKey;
   size: number;
 }
 
-/** A dial without controls. It keeps a draft's ghost arc in view above the item editor. */
+/** A dial without controls or a center. */
 export function DialPreview({ dayKey, size }: IDialPreviewProps): ReactElement {
-  const items = useDay(dayKey);
-  const { placements } = useMemo(() => packRings(items), [items]);
+  const scale = size / DIAL_SIZE;
+  const { entries } = useDialLayout(useDay(dayKey), scale);
   return (
     <View style={{ width: size, height: size }}>
-      <DialFace dayKey={dayKey} placements={placements} scale={size / DIAL_SIZE} />
+      <LiveFace dayKey={dayKey} entries={entries} scale={scale} />
     </View>
   );
 }

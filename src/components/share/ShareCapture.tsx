@@ -5,10 +5,13 @@ import { captureRef } from 'react-native-view-shot';
 
 import { sharedDayKeyAtom } from '@/atoms/share';
 import { useRuntime } from '@/hooks/useRuntime';
-import { showNotice } from '@/services/notices';
+import { createErrorHandler } from '@/services/errorReports';
+import { applyTimeout } from '@/utils/async';
 import { SHARE_IMAGE } from '@/utils/share/shareLayout';
 
 import { SharePicture } from './parts/SharePicture';
+
+const CAPTURE_TIMEOUT_MS = 20_000;
 
 /** Lays out the requested day's picture off screen, captures it and opens the share sheet. */
 export function ShareCapture(): ReactElement | null {
@@ -17,22 +20,24 @@ export function ShareCapture(): ReactElement | null {
   const pictureRef = useRef<View>(null);
   const pointsPerPixel = 1 / PixelRatio.get();
 
-  async function handleLayout(): Promise<void> {
+  async function capturePicture(): Promise<string> {
     // view-shot takes its size in points on iOS and in pixels elsewhere.
     const unit = Platform.OS === 'ios' ? pointsPerPixel : 1;
-    try {
-      await new Promise(requestAnimationFrame);
-      const base64 = await captureRef(pictureRef, {
-        format: 'png',
-        result: 'base64',
-        width: SHARE_IMAGE.width * unit,
-        height: SHARE_IMAGE.height * unit
-      });
-      await runtime.platform.files.sharePng(`halora-${dayKey}.png`, base64);
-    } catch {
-      showNotice(runtime, 'share.failed');
-    }
-    setDayKey(null);
+    await new Promise(requestAnimationFrame);
+    return captureRef(pictureRef, {
+      format: 'png',
+      result: 'base64',
+      width: SHARE_IMAGE.width * unit,
+      height: SHARE_IMAGE.height * unit
+    });
+  }
+
+  // The request ends with the capture, because the share sheet's promise may never settle.
+  function handleLayout(): void {
+    void applyTimeout(capturePicture(), CAPTURE_TIMEOUT_MS)
+      .finally(() => setDayKey(null))
+      .then((base64) => runtime.platform.files.sharePng(`halora-${dayKey}.png`, base64))
+      .catch(createErrorHandler(runtime, 'sharePicture', 'share.failed'));
   }
 
   if (!dayKey) return null;

@@ -1,43 +1,96 @@
 import { useAtomValue } from 'jotai';
-import { use, useMemo } from 'react';
-import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { use, useEffect, useMemo, useRef, useState } from 'react';
+import type { ComposedGesture } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
 
+import { clearDragAtom, draggedArcAtom } from '@/atoms/dial';
 import { settingsAtom } from '@/atoms/settings';
+import { useDragGesture } from '@/hooks/dial/useDragGesture';
 import { useRuntime } from '@/hooks/useRuntime';
-import { TOUCH_TARGET_SIZE } from '@/lib/constants/layout';
+import type { TDayKey } from '@/lib/types/calendar';
+import type { IDialProposal } from '@/lib/types/dial';
+import type { IItemTimes } from '@/lib/types/Item';
 import type { IOccurrence } from '@/lib/types/occurrences';
 import { GestureGuardContext } from '@/providers/GestureGuardContext';
-import { createDragController } from '@/services/dial/dialDrag';
-import { hitTestDial } from '@/utils/dial/hitTesting';
-import type { IRingPlacement } from '@/utils/dial/ringPacking';
-import { convertToDialPoint } from '@/utils/dial/viewCoordinates';
+import { showDragStep } from '@/services/dial/dragFeedback';
+import { applyItemChanges } from '@/services/items/itemEdits';
+import type { IDialEntry } from '@/utils/dial/dialLayout';
+import { type IDragSubject, PROPOSAL_KEY } from '@/utils/dial/dragSubjects';
+import { buildDragTargets } from '@/utils/dial/dragTargets';
+import { buildTimedWhen } from '@/utils/items/itemTimes';
 
-const LONG_PRESS_MS = 300;
+// How long a task keeps its handles after it is released.
+const HANDLE_TIMEOUT_MS = 5000;
 
-/** Returns the gesture that moves or resizes an item after a long press. */
-export function useDialDrag(placements: IRingPlacement<IOccurrence>[], scale: number): PanGesture {
-  const gestureGuard = use(GestureGuardContext);
+interface IDialDragOptions {
+  dayKey: TDayKey;
+  entries: IDialEntry[];
+  proposal?: IDialProposal;
+  scale: number;
+  draggedTimes: SharedValue<IItemTimes | null>;
+}
+
+interface IDialDrag {
+  gesture: ComposedGesture;
+  handleOwners: IDragSubject[];
+}
+
+/** Moves and resizes items and the proposal. Nothing is written until an item is released. */
+export function useDialDrag(options: IDialDragOptions): IDialDrag {
+  const { dayKey, entries, proposal, scale, draggedTimes } = options;
   const runtime = useRuntime();
+  const { store } = runtime;
+  const gestureGuard = use(GestureGuardContext);
   const { dragEnabled } = useAtomValue(settingsAtom);
-  const controller = useMemo(() => createDragController(runtime), [runtime]);
 
-  return useMemo(
-    () =>
-      Gesture.Pan()
-        .runOnJS(true)
-        .enabled(dragEnabled)
-        .activateAfterLongPress(LONG_PRESS_MS)
-        .onStart(({ x, y }) => {
-          gestureGuard?.beginGesture();
-          const point = convertToDialPoint(x, y, scale);
-          const hit = hitTestDial(placements, point, TOUCH_TARGET_SIZE / scale);
-          if (hit.type === 'items') controller.grabItem(hit.placements[0], point);
-        })
-        .onUpdate(({ x, y }) => controller.movePointer(convertToDialPoint(x, y, scale)))
-        .onEnd((_, isCompleted) => {
-          gestureGuard?.endGesture();
-          controller.releaseItem(isCompleted);
-        }),
-    [controller, dragEnabled, gestureGuard, placements, scale]
+  // The item as it was when the drag started, since a sync can change or remove it meanwhile.
+  const draggedItemRef = useRef<IOccurrence>(undefined);
+  const [selection, setSelection] = useState<{ dayKey: TDayKey; itemId: string } | null>(null);
+  const selectedItemId = selection?.dayKey === dayKey ? selection.itemId : null;
+  const proposedTimes = proposal?.times;
+
+  const targets = useMemo(
+    () => buildDragTargets(dragEnabled ? entries : [], selectedItemId, proposedTimes),
+    [dragEnabled, entries, selectedItemId, proposedTimes]
   );
+
+  useEffect(() => {
+    if (!selection) return;
+    const timer = setTimeout(() => setSelection(null), HANDLE_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [selection]);
+
+  const handleStart = useLatestCallback(({ key, ringIndex, edges, times }: IDragSubject) => {
+    gestureGuard?.beginGesture();
+    const item = entries.find((entry) => entry.item.id === key)?.item;
+    const color = (key === PROPOSAL_KEY ? proposal : item)?.color;
+    if (!color) return;
+    draggedItemRef.current = item;
+    store.set(draggedArcAtom, { key, ringIndex, edges, color, title: item?.title ?? null });
+    showDragStep(runtime, times);
+  });
+
+  const handleStep = useLatestCallback((times: IItemTimes) => {
+    const draggedArc = store.get(draggedArcAtom);
+    if (draggedArc) showDragStep(runtime, times);
+    if (draggedArc?.key !== PROPOSAL_KEY) return;
+    const { startMin, endMin } = buildTimedWhen(dayKey, times);
+    proposal?.onChange({ startMin, endMin });
+  });
+
+  const handleEnd = useLatestCallback((times: IItemTimes | null) => {
+    gestureGuard?.endGesture();
+    const item = store.get(draggedArcAtom) && draggedItemRef.current;
+    store.set(clearDragAtom);
+    if (!item) return;
+    setSelection({ dayKey, itemId: item.id });
+    if (!times) return;
+    const fields = { when: buildTimedWhen(dayKey, times) };
+    applyItemChanges(runtime, [{ type: 'update', item, fields }], 'notice.moved');
+  });
+
+  const listeners = { onStart: handleStart, onStep: handleStep, onEnd: handleEnd };
+  const gesture = useDragGesture(targets, scale, draggedTimes, listeners);
+  return { gesture, handleOwners: targets.handleOwners };
 }

@@ -1,82 +1,85 @@
-import { RINGS } from '@/lib/constants/dial';
+import { CENTER_RADIUS, DIAL_SIZE } from '@/lib/constants/dial';
 import { MIN_TASK_DURATION_MIN, SNAP_STEP_MIN } from '@/lib/constants/limits';
 import { MINUTES_PER_DAY } from '@/lib/constants/time';
+import type { TEdge } from '@/lib/types/dial';
 import type { IItemTimes } from '@/lib/types/Item';
-import { convertLengthToMinutes, getSignedDistanceMin } from '@/utils/dial/polar';
-import type { IRingPlacement } from '@/utils/dial/ringPacking';
-import { getDurationMin, getEndMin } from '@/utils/items/itemTimes';
+import type { IDragSubject } from '@/utils/dial/dragSubjects';
+import { getDistance, getMinuteAt, getSignedDistanceMin, type IPoint } from '@/utils/dial/polar';
+import { getEndMin, shiftTimes } from '@/utils/items/itemTimes';
 import { clampNumber, roundToStep } from '@/utils/numbers';
 
-// A resize handle covers this many dial units, and at most this share, of an arc's end.
-const HANDLE_LENGTH = 18;
-const MAX_HANDLE_FRACTION = 0.2;
-const MIN_RESIZABLE_DURATION_MIN = 45;
+/** A touch that stays within this many points of its origin changes nothing. */
+export const DRAG_SLOP = 6;
 
-export type TDragMode = 'move' | 'resizeStart' | 'resizeEnd';
+// Nearer to the center than this, a small movement would swing the angle by hours.
+const MIN_POINTER_RADIUS = 30;
+
+/** An edge resizes the task at that edge. */
+export type TDragMode = 'move' | TEdge;
 
 export interface IDrag {
+  subject: IDragSubject;
   mode: TDragMode;
-  originalTimes: IItemTimes;
-  pointerMin: number;
-  /** The pointer's total travel. It does not wrap, so an item stops at midnight. */
-  travelMin: number;
+  /** The last position that counted. */
+  pointer: IPoint;
+  /** The pointer's total travel, or null while it is within the slop. It does not wrap. */
+  travelMin: number | null;
 }
 
-function getDragMode(
-  { item, ringIndex }: IRingPlacement<IItemTimes>,
-  pointerMin: number
-): TDragMode {
-  const durationMin = getDurationMin(item);
-  if (durationMin < MIN_RESIZABLE_DURATION_MIN) return 'move';
-
-  const handleMin = Math.min(
-    convertLengthToMinutes(HANDLE_LENGTH, RINGS[ringIndex].radius),
-    durationMin * MAX_HANDLE_FRACTION
-  );
-  const offsetMin = getSignedDistanceMin(item.startMin + durationMin / 2, pointerMin);
-  if (Math.abs(offsetMin) < durationMin / 2 - handleMin) return 'move';
-  return offsetMin > 0 ? 'resizeEnd' : 'resizeStart';
+export function beginDrag(subject: IDragSubject, mode: TDragMode, pointer: IPoint): IDrag {
+  'worklet';
+  return { subject, mode, pointer, travelMin: null };
 }
 
-export function beginDrag(placement: IRingPlacement<IItemTimes>, pointerMin: number): IDrag {
-  const { startMin, endMin } = placement.item;
-  return {
-    mode: getDragMode(placement, pointerMin),
-    originalTimes: { startMin, endMin },
-    pointerMin,
-    travelMin: 0
-  };
+/** `scale` is the number of points per dial unit. */
+export function advanceDrag(drag: IDrag, pointer: IPoint, scale: number): IDrag {
+  'worklet';
+  const isInSlop =
+    drag.travelMin === null && getDistance(drag.pointer, pointer) * scale < DRAG_SLOP;
+  if (isInSlop || Math.hypot(pointer.x, pointer.y) < MIN_POINTER_RADIUS) return drag;
+  const stepMin = getSignedDistanceMin(getMinuteAt(drag.pointer), getMinuteAt(pointer));
+  return { ...drag, pointer, travelMin: (drag.travelMin ?? 0) + stepMin };
 }
 
-export function advanceDrag(drag: IDrag, pointerMin: number): IDrag {
-  return {
-    ...drag,
-    pointerMin,
-    travelMin: drag.travelMin + getSignedDistanceMin(drag.pointerMin, pointerMin)
-  };
-}
+/** Returns the dragged times, snapped to 5 minutes and kept within the subject's bounds. */
+export function getDraggedTimes({
+  subject: { times, bounds },
+  mode,
+  travelMin
+}: IDrag): IItemTimes {
+  'worklet';
 
-/** Returns the dragged times, snapped to 5 minutes and kept within the day. */
-export function getDraggedTimes({ mode, originalTimes, travelMin }: IDrag): IItemTimes {
-  // Holding an item without moving it must not snap it to the grid.
-  if (Math.abs(travelMin) < SNAP_STEP_MIN / 2) return originalTimes;
+  // An item that has not moved must not snap to the grid.
+  if (travelMin === null || Math.abs(travelMin) < SNAP_STEP_MIN / 2) return times;
 
-  const { startMin } = originalTimes;
-  const endMin = getEndMin(originalTimes);
+  const { startMin } = times;
+  const endMin = getEndMin(times);
   const dragMinute = (minute: number, min: number, max: number): number =>
     clampNumber(roundToStep(minute + travelMin, SNAP_STEP_MIN), min, max);
 
-  if (mode === 'resizeStart')
-    return { startMin: dragMinute(startMin, 0, endMin - MIN_TASK_DURATION_MIN), endMin };
-  if (mode === 'resizeEnd')
-    return {
-      startMin,
-      endMin: dragMinute(endMin, startMin + MIN_TASK_DURATION_MIN, MINUTES_PER_DAY)
-    };
-  if (originalTimes.endMin === null)
-    return { startMin: dragMinute(startMin, 0, MINUTES_PER_DAY - SNAP_STEP_MIN), endMin: null };
+  if (mode === 'start') {
+    const earliestMin = Math.max(bounds.fromMin, endMin - MINUTES_PER_DAY);
+    return { startMin: dragMinute(startMin, earliestMin, endMin - MIN_TASK_DURATION_MIN), endMin };
+  }
+  if (mode === 'end') {
+    const latestMin = Math.min(bounds.toMin, startMin + MINUTES_PER_DAY);
+    return { startMin, endMin: dragMinute(endMin, startMin + MIN_TASK_DURATION_MIN, latestMin) };
+  }
+  const latestStartMin = bounds.toMin - (endMin - startMin || SNAP_STEP_MIN);
+  return shiftTimes(times, dragMinute(startMin, bounds.fromMin, latestStartMin) - startMin);
+}
 
-  const durationMin = endMin - startMin;
-  const movedStartMin = dragMinute(startMin, 0, MINUTES_PER_DAY - durationMin);
-  return { startMin: movedStartMin, endMin: movedStartMin + durationMin };
+/** Returns the times of a task that is dropped at `point`, or null in the center and off the dial. */
+export function getDropTimes(point: IPoint, durationMin: number): IItemTimes | null {
+  'worklet';
+  const radius = Math.hypot(point.x, point.y);
+  if (radius < CENTER_RADIUS || radius > DIAL_SIZE / 2) return null;
+  const pointerMin = roundToStep(getMinuteAt(point), SNAP_STEP_MIN);
+  const startMin = Math.min(pointerMin, MINUTES_PER_DAY - durationMin);
+  return { startMin, endMin: startMin + durationMin };
+}
+
+export function areTimesEqual(first: IItemTimes | null, second: IItemTimes | null): boolean {
+  'worklet';
+  return first?.startMin === second?.startMin && first?.endMin === second?.endMin;
 }

@@ -5,14 +5,13 @@ import { buildRadialPath } from '@/utils/dial/paths';
 import { getPoint, type IPoint } from '@/utils/dial/polar';
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
-const TICK = { innerRadius: 167, outerRadius: 172 };
+const TICK = { innerRadius: 178, outerRadius: 181 };
 
 export interface IHourLabel extends IPoint {
   hour: number;
   text: string;
-  /** AM or PM, on the four main hours of a 12-hour clock. */
+  /** AM or PM with its separator, on the four main hours of a 12-hour clock. */
   period: string | null;
-  isMain: boolean;
 }
 
 function isLabeled(hour: number): boolean {
@@ -27,13 +26,15 @@ export function buildHourTicksPath(): string {
 
 export function listHourLabels({ getText, uses24HourClock }: ILocalizer): IHourLabel[] {
   return HOURS.filter(isLabeled).map((hour) => {
-    const isMain = hour % 6 === 0;
+    const hasPeriod = hour % 6 === 0 && !uses24HourClock;
+
+    // The margin is narrow at the sides of the dial, so the period goes below the hour there.
+    const separator = hour % 12 === 0 ? ' ' : '\n';
     return {
       ...getPoint(hour * MINUTES_PER_HOUR, HOUR_LABEL_RADIUS),
       hour,
       text: String(uses24HourClock ? hour : hour % 12 || 12),
-      period: isMain && !uses24HourClock ? getText(hour < 12 ? 'time.am' : 'time.pm') : null,
-      isMain
+      period: hasPeriod ? separator + getText(hour < 12 ? 'time.am' : 'time.pm') : null
     };
   });
 }

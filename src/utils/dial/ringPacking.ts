@@ -1,10 +1,12 @@
-import { DOT_RADIUS, RINGS } from '@/lib/constants/dial';
+import { RINGS } from '@/lib/constants/dial';
 import { MINUTES_PER_DAY } from '@/lib/constants/time';
 import type { IItemTimes } from '@/lib/types/Item';
-import { convertLengthToMinutes } from '@/utils/dial/polar';
 import { getEndMin } from '@/utils/items/itemTimes';
 
-interface ISpan {
+// A reminder occupies this many minutes on each side, which is most of its dot.
+const REMINDER_MARGIN_MIN = 5;
+
+export interface ISpan {
   fromMin: number;
   toMin: number;
 }
@@ -20,18 +22,16 @@ export interface IRingLayout<TItem> {
   overflow: TItem[];
 }
 
-// A reminder occupies the width of its dot.
-function getSpan({ startMin, endMin }: IItemTimes, ringIndex: number): ISpan {
+export function getSpan({ startMin, endMin }: IItemTimes): ISpan {
+  'worklet';
   if (endMin !== null) return { fromMin: startMin, toMin: endMin };
-  const dotRadiusMin = convertLengthToMinutes(DOT_RADIUS, RINGS[ringIndex].radius);
-  return { fromMin: startMin - dotRadiusMin, toMin: startMin + dotRadiusMin };
+  return { fromMin: startMin - REMINDER_MARGIN_MIN, toMin: startMin + REMINDER_MARGIN_MIN };
 }
 
-// A dot near midnight extends across the top of the dial, hence the offsets.
-function doSpansOverlap(first: ISpan, second: ISpan): boolean {
-  return [0, MINUTES_PER_DAY, -MINUTES_PER_DAY].some(
-    (offset) => first.fromMin + offset < second.toMin && second.fromMin < first.toMin + offset
-  );
+/** Spans can cross midnight, so `first` is shifted by whole days to start just before `second` ends. */
+export function doSpansOverlap(first: ISpan, second: ISpan): boolean {
+  const offset = Math.ceil((second.toMin - first.fromMin) / MINUTES_PER_DAY - 1) * MINUTES_PER_DAY;
+  return second.fromMin < first.toMin + offset;
 }
 
 // Tasks precede reminders, and the longer of two tasks with the same start precedes the shorter.
@@ -49,12 +49,12 @@ export function packRings<TItem extends IItemTimes>(items: readonly TItem[]): IR
   const ringIndexByItem = new Map<TItem, number>();
 
   for (const item of [...items].sort(comparePackingOrder)) {
-    const ringIndex = spansByRing.findIndex((spans, candidateIndex) => {
-      const itemSpan = getSpan(item, candidateIndex);
-      return !spans.some((span) => doSpansOverlap(span, itemSpan));
-    });
+    const itemSpan = getSpan(item);
+    const ringIndex = spansByRing.findIndex(
+      (spans) => !spans.some((span) => doSpansOverlap(span, itemSpan))
+    );
     if (ringIndex === -1) continue;
-    spansByRing[ringIndex].push(getSpan(item, ringIndex));
+    spansByRing[ringIndex].push(itemSpan);
     ringIndexByItem.set(item, ringIndex);
   }
 

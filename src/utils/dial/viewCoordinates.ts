@@ -12,6 +12,7 @@ interface IBox {
 
 /** Converts a position in the dial's view to dial units. */
 export function convertToDialPoint(x: number, y: number, scale: number): IPoint {
+  'worklet';
   return { x: x / scale - DIAL_SIZE / 2, y: y / scale - DIAL_SIZE / 2 };
 }
 

@@ -11,26 +11,27 @@ import { ERoute } from '@/lib/enums/ERoute';
 import type { TDayKey } from '@/lib/types/calendar';
 import type { IOccurrence } from '@/lib/types/occurrences';
 import { describeItem } from '@/utils/descriptions';
-import { getShapeCenter, getShapeSize, hitTestDial } from '@/utils/dial/hitTesting';
-import type { IRingPlacement } from '@/utils/dial/ringPacking';
+import type { IDialEntry } from '@/utils/dial/dialLayout';
+import { hitTestDial } from '@/utils/dial/hitTesting';
+import { getShapeCenter, getShapeSize } from '@/utils/dial/shapeGeometry';
 import { convertToDialPoint, getBoxAround } from '@/utils/dial/viewCoordinates';
 import { fitSlotToGap } from '@/utils/replanning/freeTime';
 
 interface IDialTargetsProps {
   dayKey: TDayKey;
   items: IOccurrence[];
-  placements: IRingPlacement<IOccurrence>[];
+  entries: IDialEntry[];
   scale: number;
 }
 
 /**
  * One surface resolves taps by angle and radius. Above it, each item has a button inside its shape
- * for screen readers and keyboards, in chronological order.
+ * for screen readers and keyboards, in chronological order. A preview has none.
  */
 export const DialTargets = memo(function DialTargets({
   dayKey,
   items,
-  placements,
+  entries,
   scale
 }: IDialTargetsProps): ReactElement {
   const localizer = useLocalizer();
@@ -43,11 +44,12 @@ export const DialTargets = memo(function DialTargets({
   }
 
   function handlePress(): void {
-    const hit = hitTestDial(placements, touchPointRef.current, TOUCH_TARGET_SIZE / scale);
+    const hit = hitTestDial(entries, touchPointRef.current, TOUCH_TARGET_SIZE / scale);
     if (hit.type === 'none') return;
-    if (hit.type === 'track') return openNewItem(fitSlotToGap(items, hit.minuteOfDay) ?? undefined);
-    if (hit.placements.length === 1) return openItem(hit.placements[0].item);
-    openScreen(ERoute.ITEM_CHOOSER, { dayKey, itemIds: hit.placements.map(({ item }) => item.id) });
+    if (hit.type === 'track')
+      return openNewItem(fitSlotToGap(items, hit.minuteOfDay, clock) ?? undefined);
+    if (hit.targets.length === 1) return openItem(hit.targets[0].item);
+    openScreen(ERoute.ITEM_CHOOSER, { dayKey, itemIds: hit.targets.map(({ item }) => item.id) });
   }
 
   return (
@@ -60,16 +62,17 @@ export const DialTargets = memo(function DialTargets({
         onPressIn={handlePressIn}
         onPress={handlePress}
       />
-      {placements.map((placement) => {
-        const { length, width } = getShapeSize(placement);
+      {entries.map((entry) => {
+        if (entry.item.isPreview) return null;
+        const { length, width } = getShapeSize(entry);
         const side = Math.min(length, width) * Math.SQRT1_2;
         return (
           <Touchable
-            key={placement.item.id}
-            aria-label={describeItem(placement.item, clock, localizer)}
+            key={entry.item.id}
+            aria-label={describeItem(entry.item, clock, localizer)}
             className="absolute rounded-full"
-            style={getBoxAround(getShapeCenter(placement), side, side, scale)}
-            onPress={() => openItem(placement.item)}
+            style={getBoxAround(getShapeCenter(entry), side, side, scale)}
+            onPress={() => openItem(entry.item)}
           />
         );
       })}

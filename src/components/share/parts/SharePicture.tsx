@@ -7,9 +7,7 @@ import { useDay } from '@/hooks/useDay';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { APP_NAME } from '@/lib/constants/brand';
 import type { TDayKey } from '@/lib/types/calendar';
-import { splitIntoChunks } from '@/utils/collections';
-import { capitalizeFirstLetter } from '@/utils/descriptions';
-import { layOutShareImage, SHARE_IMAGE } from '@/utils/share/shareLayout';
+import { layOutShareImage, maskEvents, SHARE_IMAGE } from '@/utils/share/shareLayout';
 
 import { ShareDial } from './ShareDial';
 import { ShareRow } from './ShareRow';
@@ -19,15 +17,22 @@ interface ISharePictureProps {
   pointsPerPixel: number;
 }
 
-/** The date, the dial and every title with its time. The day note is private and is left out. */
+/** The dial with the date, and the titles with their times. The day note is private and is left out. */
 export function SharePicture({ dayKey, pointsPerPixel }: ISharePictureProps): ReactElement {
-  const { formatDay } = useLocalizer();
-  const items = useDay(dayKey);
-  const layout = layOutShareImage(items.length);
+  const localizer = useLocalizer();
+  const items = maskEvents(useDay(dayKey), localizer);
+  const layout = layOutShareImage(items, localizer);
   const toPoints = (pixels: number): number => pixels * pointsPerPixel;
+  const footerTextProps = {
+    variant: 'label',
+    color: 'secondary',
+    allowFontScaling: false,
+    style: { fontSize: toPoints(26) }
+  } as const;
 
   return (
     <View
+      testID="share-picture"
       className="overflow-hidden bg-page"
       style={{
         width: toPoints(SHARE_IMAGE.width),
@@ -35,56 +40,29 @@ export function SharePicture({ dayKey, pointsPerPixel }: ISharePictureProps): Re
         padding: toPoints(SHARE_IMAGE.padding)
       }}
     >
-      <View
-        className="flex-row items-start justify-between"
-        style={{ height: toPoints(SHARE_IMAGE.headerHeight) }}
-      >
-        <View>
-          <AppText
-            variant="display"
-            allowFontScaling={false}
-            style={{ fontSize: toPoints(76), lineHeight: toPoints(92) }}
-          >
-            {capitalizeFirstLetter(formatDay(dayKey, 'weekday'))}
-          </AppText>
-          <AppText
-            variant="subtitle"
-            color="secondary"
-            allowFontScaling={false}
-            style={{ fontSize: toPoints(36) }}
-          >
-            {formatDay(dayKey, 'dayMonthYear')}
-          </AppText>
-        </View>
-        <View className="flex-row items-center" style={{ gap: toPoints(14), height: toPoints(92) }}>
-          <BrandMark size={toPoints(44)} />
-          <AppText
-            variant="label"
-            color="secondary"
-            allowFontScaling={false}
-            style={{ fontSize: toPoints(32) }}
-          >
-            {APP_NAME}
-          </AppText>
-        </View>
-      </View>
       <View className="flex-1 items-center justify-center">
-        <ShareDial items={items} size={toPoints(layout.dialSize)} />
+        <ShareDial dayKey={dayKey} items={items} size={toPoints(layout.dialSize)} />
       </View>
       <View className="flex-row justify-between">
-        {splitIntoChunks(items, layout.rowsPerColumn).map((column) => (
-          <View key={column[0].id}>
+        {layout.columns.map((column) => (
+          <View key={column[0].id} style={{ width: toPoints(layout.columnWidth) }}>
             {column.map((item) => (
-              <ShareRow
-                key={item.id}
-                item={item}
-                width={toPoints(layout.columnWidth)}
-                height={toPoints(layout.rowHeight)}
-                fontSize={toPoints(layout.fontSize)}
-              />
+              <ShareRow key={item.id} item={item} fontSize={toPoints(layout.fontSize)} />
             ))}
           </View>
         ))}
+      </View>
+      <View
+        className="flex-row items-end justify-center"
+        style={{ gap: toPoints(12), height: toPoints(SHARE_IMAGE.footerHeight) }}
+      >
+        <BrandMark size={toPoints(34)} />
+        <AppText {...footerTextProps}>{APP_NAME}</AppText>
+        {layout.omittedCount > 0 && (
+          <AppText {...footerTextProps} className="flex-1 text-right">
+            {localizer.getText('share.more', { count: layout.omittedCount })}
+          </AppText>
+        )}
       </View>
     </View>
   );

@@ -5,47 +5,35 @@ import { AppText } from '@/components/text/AppText';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useTheme } from '@/hooks/useTheme';
 import type { IOccurrence } from '@/lib/types/occurrences';
-import { estimateTextWidthEm } from '@/utils/textWidth';
-
-const LINE_HEIGHT_EM = 1.15;
-const TIME_FONT_RATIO = 0.86;
-
-// Wrapping at words leaves part of each line empty.
-const TWO_LINE_CAPACITY = 1.85;
+import { SHARE_ROW_EM } from '@/utils/share/shareLayout';
 
 interface IShareRowProps {
   item: IOccurrence;
-  width: number;
-  height: number;
   fontSize: number;
 }
 
-export function ShareRow({ item, width, height, fontSize }: IShareRowProps): ReactElement {
+export function ShareRow({ item, fontSize }: IShareRowProps): ReactElement {
   const { formatTimes } = useLocalizer();
   const { palette } = useTheme();
-  const times = formatTimes(item);
-  const gap = fontSize / 2;
-
-  // A title is never cut: it shrinks on one line, or wraps to two, whichever keeps it larger.
-  const titleWidth = width - 3 * gap - estimateTextWidthEm(times) * fontSize * TIME_FONT_RATIO;
-  const oneLineFontSize = titleWidth / estimateTextWidthEm(item.title);
-  const twoLineFontSize = Math.min(
-    oneLineFontSize * TWO_LINE_CAPACITY,
-    height / (2 * LINE_HEIGHT_EM)
-  );
-  const titleFontSize = Math.min(fontSize, Math.max(oneLineFontSize, twoLineFontSize));
+  const gap = SHARE_ROW_EM.gap * fontSize;
+  const lineHeight = SHARE_ROW_EM.lineHeight * fontSize;
 
   return (
-    <View className="flex-row items-center" style={{ width, height, gap }}>
+    <View className="flex-row" style={{ gap, paddingVertical: SHARE_ROW_EM.padding * fontSize }}>
       <View
         className="rounded-full"
-        style={{ width: gap, height: gap, backgroundColor: palette[item.color] }}
+        style={{
+          width: gap,
+          height: gap,
+          marginTop: (lineHeight - gap) / 2,
+          backgroundColor: palette[item.color]
+        }}
       />
       <AppText
         variant="subtitle"
         allowFontScaling={false}
         className="flex-1"
-        style={{ fontSize: titleFontSize, lineHeight: titleFontSize * LINE_HEIGHT_EM }}
+        style={{ fontSize, lineHeight }}
       >
         {item.title}
       </AppText>
@@ -53,9 +41,9 @@ export function ShareRow({ item, width, height, fontSize }: IShareRowProps): Rea
         variant="label"
         color={item.color}
         allowFontScaling={false}
-        style={{ fontSize: fontSize * TIME_FONT_RATIO }}
+        style={{ fontSize: fontSize * SHARE_ROW_EM.timeFontSize, lineHeight }}
       >
-        {times}
+        {formatTimes(item.when)}
       </AppText>
     </View>
   );

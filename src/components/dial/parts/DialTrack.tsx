@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Circle, Path } from 'react-native-svg';
 
 import { useTheme } from '@/hooks/useTheme';
 import { TRACK } from '@/lib/constants/dial';
 import { buildHourTicksPath } from '@/utils/dial/hourMarks';
 
-export function DialTrack(): ReactElement {
+export const DialTrack = memo(function DialTrack(): ReactElement {
   const { palette } = useTheme();
   return (
     <>
@@ -13,9 +13,9 @@ export function DialTrack(): ReactElement {
       <Path
         d={buildHourTicksPath()}
         stroke={palette.hairline}
-        strokeWidth={1.2}
+        strokeWidth={1}
         strokeLinecap="round"
       />
     </>
   );
-}
+});

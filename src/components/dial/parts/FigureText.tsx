@@ -4,9 +4,12 @@ import { AppText } from '@/components/text/AppText';
 import { estimateTextWidthEm } from '@/utils/textWidth';
 
 // In dial units.
-const DIGIT_FONT_SIZE = 42;
-const WORD_FONT_SIZE = 16;
-const MIN_WORD_FONT_SIZE = 13;
+const DIGIT_FONT_SIZE = 36;
+const WORD_FONT_SIZE = 14;
+const MIN_WORD_FONT_SIZE = 11.5;
+
+// Digits have no accents or descenders, so the neighboring lines can use that space.
+const LEADING_TRIM_EM = 0.13;
 
 interface IFigureTextProps {
   text: string;
@@ -37,10 +40,20 @@ export function FigureText({ text, maxWidth, scale }: IFigureTextProps): ReactEl
   const fontSizes = fitFontSizes(runs, maxWidth);
 
   return (
-    <AppText variant="message" numberOfLines={1} allowFontScaling={false}>
+    <AppText
+      variant="message"
+      numberOfLines={1}
+      allowFontScaling={false}
+      style={{
+        minWidth: maxWidth * scale,
+        fontSize: fontSizes.words * scale,
+        marginVertical: -LEADING_TRIM_EM * fontSizes.digits * scale
+      }}
+    >
       {runs.map((run, runIndex) => (
         <AppText
           key={runIndex}
+          allowFontScaling={false}
           variant={isNumeric(run) ? 'display' : 'message'}
           color={isNumeric(run) ? 'text' : 'secondary'}
           style={{ fontSize: (isNumeric(run) ? fontSizes.digits : fontSizes.words) * scale }}

@@ -1,0 +1,56 @@
+import { type ReactElement, type ReactNode, useId } from 'react';
+import { View } from 'react-native';
+
+import type { IDialEntry } from '@/utils/dial/dialLayout';
+
+import { DialCanvas } from './parts/DialCanvas';
+import { DialTitle } from './parts/DialTitle';
+import { DialTrack } from './parts/DialTrack';
+import { HourLabels } from './parts/HourLabels';
+import { ItemMarks } from './parts/ItemMarks';
+import { ItemShape } from './parts/ItemShape';
+import { WedgeGradient } from './parts/WedgeGradient';
+
+interface IDialFaceProps {
+  entries: IDialEntry[];
+  /** The number of points per dial unit. */
+  scale: number;
+  titleTestId?: string;
+  /** SVG elements, drawn above the shapes and below the titles. */
+  children?: ReactNode;
+}
+
+/** The track, shapes, wedges and titles, as both the screen and the share picture draw them. */
+export function DialFace({ entries, scale, titleTestId, children }: IDialFaceProps): ReactElement {
+  const gradientIdPrefix = useId();
+  const colors = new Set(entries.map(({ item }) => item.color));
+
+  // Keys are indexes, so that a change of day updates the native views instead of replacing them.
+  return (
+    <View className="absolute inset-0 items-center justify-center">
+      <DialCanvas>
+        {[...colors].map((color) => (
+          <WedgeGradient key={color} id={gradientIdPrefix + color} color={color} />
+        ))}
+        <DialTrack />
+        {entries.map(({ item, ringIndex, appearance }, index) => (
+          <ItemShape
+            key={index}
+            startMin={item.startMin}
+            endMin={item.endMin}
+            color={item.color}
+            ringIndex={ringIndex}
+            appearance={appearance}
+            gradientId={gradientIdPrefix + item.color}
+          />
+        ))}
+        <ItemMarks entries={entries} />
+        {children}
+      </DialCanvas>
+      <HourLabels scale={scale} />
+      {entries.map((entry, index) => (
+        <DialTitle key={index} entry={entry} scale={scale} testID={titleTestId} />
+      ))}
+    </View>
+  );
+}

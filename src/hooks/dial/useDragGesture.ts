@@ -1,0 +1,109 @@
+import { useEffect, useMemo } from 'react';
+import { type ComposedGesture, Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { useDragCancellation } from '@/hooks/dial/useDragCancellation';
+import { LONG_PRESS_MS } from '@/lib/constants/dial';
+import { TOUCH_TARGET_SIZE } from '@/lib/constants/layout';
+import type { IItemTimes } from '@/lib/types/Item';
+import {
+  advanceDrag,
+  areTimesEqual,
+  DRAG_SLOP,
+  getDraggedTimes,
+  type IDrag
+} from '@/utils/dial/dragging';
+import type { IDragSubject } from '@/utils/dial/dragSubjects';
+import { findHandleDrag, findLongPressDrag, type IDragTargets } from '@/utils/dial/dragTargets';
+import { getDistance } from '@/utils/dial/polar';
+import { convertToDialPoint } from '@/utils/dial/viewCoordinates';
+
+/** The only calls that reach the JavaScript thread. Each must keep its identity. */
+export interface IDragListeners {
+  onStart(subject: IDragSubject): void;
+  onStep(times: IItemTimes): void;
+  /** `times` is null if the drag was cancelled or changed nothing. */
+  onEnd(times: IItemTimes | null): void;
+}
+
+interface IPanContext extends IDragListeners {
+  scale: number;
+  targets: SharedValue<IDragTargets>;
+  draggedTimes: SharedValue<IItemTimes | null>;
+}
+
+// A pan that finds nothing under the touch fails at once, which leaves the touch to swipes and taps.
+function createPan(
+  { scale, targets, draggedTimes, onStart, onStep, onEnd }: IPanContext,
+  sharedDrag: SharedValue<IDrag | null>,
+  findDrag: typeof findHandleDrag
+): PanGesture {
+  return Gesture.Pan()
+    .maxPointers(1)
+    .onTouchesDown(({ allTouches: [touch], numberOfTouches }, stateManager) => {
+      const point = convertToDialPoint(touch.x, touch.y, scale);
+      const drag = findDrag(targets.get(), point, TOUCH_TARGET_SIZE / scale);
+      sharedDrag.set(numberOfTouches === 1 ? drag : null);
+      if (!sharedDrag.get()) stateManager.fail();
+    })
+    .onStart(() => {
+      const drag = sharedDrag.get();
+      if (!drag) return;
+      draggedTimes.set(drag.subject.times);
+      scheduleOnRN(onStart, drag.subject);
+    })
+    .onUpdate(({ x, y }) => {
+      const previousDrag = sharedDrag.get();
+      if (!previousDrag) return;
+      const drag = advanceDrag(previousDrag, convertToDialPoint(x, y, scale), scale);
+      sharedDrag.set(drag);
+
+      const times = getDraggedTimes(drag);
+      if (areTimesEqual(times, draggedTimes.get())) return;
+      draggedTimes.set(times);
+      scheduleOnRN(onStep, times);
+    })
+    .onEnd((_, isCompleted) => {
+      const drag = sharedDrag.get();
+      const times = draggedTimes.get();
+      const isChanged = isCompleted && drag && !areTimesEqual(times, drag.subject.times);
+      scheduleOnRN(onEnd, isChanged ? times : null);
+    });
+}
+
+/** Tracks a drag on the UI thread: of an item after a long press, or of a handle at once. */
+export function useDragGesture(
+  dragTargets: IDragTargets,
+  scale: number,
+  draggedTimes: SharedValue<IItemTimes | null>,
+  { onStart, onStep, onEnd }: IDragListeners
+): ComposedGesture {
+  const targets = useSharedValue(dragTargets);
+  const itemDrag = useSharedValue<IDrag | null>(null);
+  const handleDrag = useSharedValue<IDrag | null>(null);
+
+  useEffect(() => targets.set(dragTargets), [targets, dragTargets]);
+  useDragCancellation(() => {
+    itemDrag.set(null);
+    handleDrag.set(null);
+  });
+
+  return useMemo(() => {
+    const context = { scale, targets, draggedTimes, onStart, onStep, onEnd };
+    const itemPan = createPan(context, itemDrag, findLongPressDrag)
+      .withTestId('item-drag')
+      .activateAfterLongPress(LONG_PRESS_MS);
+    const handlePan = createPan(context, handleDrag, findHandleDrag)
+      .withTestId('handle-drag')
+      .manualActivation(true)
+      .onTouchesMove(({ allTouches: [touch] }, stateManager) => {
+        'worklet';
+        const drag = handleDrag.get();
+        const point = convertToDialPoint(touch.x, touch.y, scale);
+        if (drag?.travelMin === null && getDistance(drag.pointer, point) * scale >= DRAG_SLOP)
+          stateManager.activate();
+      });
+    return Gesture.Race(handlePan, itemPan);
+  }, [scale, targets, draggedTimes, itemDrag, handleDrag, onStart, onStep, onEnd]);
+}
