@@ -7,7 +7,7 @@ import { SheetFrame } from '@/components/modals/SheetFrame/SheetFrame';
 import { AnytimeRow } from '@/components/replanning/AnytimeRow';
 import { Row } from '@/components/rows/Row';
 import { RowGroup } from '@/components/rows/RowGroup';
-import { useAutoClose } from '@/hooks/replanning/useAutoClose';
+import { useSheetContent } from '@/hooks/replanning/useSheetContent';
 import { useLocalizer } from '@/hooks/useLocalizer';
 
 // A sheet's content is not virtualized, so a long list is mounted a page at a time.
@@ -16,9 +16,9 @@ const PAGE_SIZE = 30;
 /** Every item with no time that is open on the selected day. */
 export function AnytimeSheet(): ReactElement {
   const { getText } = useLocalizer();
-  const itemIds = useAtomValue(getOpenUntimedIdsAtom(useAtomValue(selectedDayKeyAtom)));
+  const openIds = useAtomValue(getOpenUntimedIdsAtom(useAtomValue(selectedDayKeyAtom)));
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
-  useAutoClose(itemIds.length === 0);
+  const itemIds = useSheetContent(openIds, openIds.length === 0);
 
   return (
     <SheetFrame title={getText('anytime.title')}>

@@ -11,7 +11,7 @@ import { TimedActions } from '@/components/replanning/TimedActions';
 import { Row } from '@/components/rows/Row';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { AppText } from '@/components/text/AppText';
-import { useAutoClose } from '@/hooks/replanning/useAutoClose';
+import { useSheetContent } from '@/hooks/replanning/useSheetContent';
 import { useEditAndClose } from '@/hooks/useEditAndClose';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -25,15 +25,13 @@ import { describeWhen } from '@/utils/replanning/describeWhen';
 export function ItemActionsSheet({
   route
 }: IScreenProps<ERoute.ITEM_ACTIONS>): ReactElement | null {
-  const item = useAtomValue(getItemAtom(route.params.itemId));
+  const storedItem = useAtomValue(getItemAtom(route.params.itemId));
+  const item = useSheetContent(storedItem, storedItem === undefined);
   const todayKey = useAtomValue(todayKeyAtom);
   const runtime = useRuntime();
   const localizer = useLocalizer();
   const { openItem, closeScreen } = useScreens();
   const editAndClose = useEditAndClose();
-
-  // Another device can delete the item while this sheet is open.
-  useAutoClose(!item);
   if (!item) return null;
 
   const handleEdit = (): void => {

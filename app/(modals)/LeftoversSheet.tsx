@@ -7,13 +7,13 @@ import { SheetFrame } from '@/components/modals/SheetFrame/SheetFrame';
 import { AllLeftoversActions } from '@/components/replanning/AllLeftoversActions';
 import { LeftoverRow } from '@/components/replanning/LeftoverRow';
 import { RowGroup } from '@/components/rows/RowGroup';
-import { useAutoClose } from '@/hooks/replanning/useAutoClose';
+import { useSheetContent } from '@/hooks/replanning/useSheetContent';
 import { useLocalizer } from '@/hooks/useLocalizer';
 
 export function LeftoversSheet(): ReactElement {
   const { getText } = useLocalizer();
-  const leftovers = useAtomValue(leftoversAtom);
-  useAutoClose(leftovers.length === 0);
+  const currentLeftovers = useAtomValue(leftoversAtom);
+  const leftovers = useSheetContent(currentLeftovers, currentLeftovers.length === 0);
 
   return (
     <SheetFrame title={getText('leftovers.title')}>

@@ -3,7 +3,6 @@ import { memo, type ReactElement, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { getAnytimeSummaryAtom } from '@/atoms/replanning';
-import { Chip } from '@/components/buttons/Chip';
 import { AppText, MAX_FONT_SCALE, TYPOGRAPHY } from '@/components/text/AppText';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { TDayKey } from '@/lib/types/calendar';
