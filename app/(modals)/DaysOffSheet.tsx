@@ -1,3 +1,80 @@
-export function DaysOffSheet(): null {
-  return null;
+import { useAtomValue } from 'jotai';
+import { type ReactElement, useState } from 'react';
+
+import { todayKeyAtom } from '@/atoms/clock';
+import { PillButton } from '@/components/buttons/PillButton';
+import { RoundButton } from '@/components/buttons/RoundButton';
+import { MonthSheet } from '@/components/month/MonthSheet';
+import { DaysOffRoutines } from '@/components/routines/DaysOffRoutines';
+import { DaysOffSummary } from '@/components/routines/DaysOffSummary';
+import { useDaysOffDraft } from '@/hooks/routines/useDaysOffDraft';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useEditAndClose } from '@/hooks/useEditAndClose';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { useRuntime } from '@/hooks/useRuntime';
+import type { ERoute } from '@/lib/enums/ERoute';
+import type { IScreenProps } from '@/lib/types/routes';
+import { endDaysOff, removeDaysOff, saveDaysOff } from '@/services/routines/daysOffEdits';
+import { getMonthStart } from '@/utils/month/months';
+
+export function DaysOffSheet({ route }: IScreenProps<ERoute.DAYS_OFF>): ReactElement {
+  const runtime = useRuntime();
+  const { getText } = useLocalizer();
+  const todayKey = useAtomValue(todayKeyAtom);
+  const { original, daysOff, ...draft } = useDaysOffDraft(route.params.daysOffId);
+  const discardGuard = useDiscardGuard(draft.isChanged);
+  const editAndClose = useEditAndClose(discardGuard.releaseGuard);
+  const [monthKey, setMonthKey] = useState(
+    getMonthStart(original?.range.firstDayKey ?? route.params.monthKey ?? todayKey)
+  );
+  const isInProgress =
+    original && original.range.firstDayKey < todayKey && todayKey <= original.range.lastDayKey;
+
+  function handleSave(): void {
+    if (daysOff) editAndClose(() => saveDaysOff(runtime, daysOff, original));
+  }
+
+  return (
+    <MonthSheet
+      title={getText('daysOff.title')}
+      headerAction={
+        <RoundButton
+          icon="check"
+          tone="primary"
+          label={getText('common.save')}
+          isDisabled={!daysOff}
+          onPress={handleSave}
+        />
+      }
+      discardGuard={discardGuard}
+      grid={{
+        monthKey,
+        selectedDayKeys: draft.rangeEnds,
+        includesNextMonth: true,
+        draftDaysOff: daysOff,
+        onPressDay: draft.pickDay
+      }}
+      onChangeMonth={setMonthKey}
+    >
+      <DaysOffSummary range={daysOff?.range} />
+      <DaysOffRoutines
+        firstDayKey={original?.range.firstDayKey ?? todayKey}
+        isKeptByRoutineId={draft.isKeptByRoutineId}
+        onChange={draft.setRoutineKept}
+      />
+      {isInProgress && (
+        <PillButton
+          label={getText('daysOff.endNow')}
+          onPress={() => editAndClose(() => endDaysOff(runtime, original))}
+        />
+      )}
+      {original && (
+        <PillButton
+          tone="destructive"
+          label={getText('daysOff.remove')}
+          onPress={() => editAndClose(() => removeDaysOff(runtime, original.id))}
+        />
+      )}
+    </MonthSheet>
+  );
 }

@@ -1,9 +1,11 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { routinesAtom } from '@/atoms/routines';
+import { routineOverviewsAtom } from '@/atoms/routines';
 import { RoundButton } from '@/components/buttons/RoundButton';
 import { SheetFrame } from '@/components/modals/SheetFrame/SheetFrame';
+import { DaysOffGroup } from '@/components/routines/DaysOffGroup';
 import { RoutineRow } from '@/components/routines/RoutineRow';
 import { RoutineStarters } from '@/components/routines/RoutineStarters';
 import { RowGroup } from '@/components/rows/RowGroup';
@@ -18,7 +20,7 @@ export function RoutinesSheet(): ReactElement {
   const runtime = useRuntime();
   const { getText } = useLocalizer();
   const { openScreen } = useScreens();
-  const routines = useAtomValue(routinesAtom);
+  const routines = useAtomValue(routineOverviewsAtom);
 
   function handleCreate(draft?: Partial<IRoutineFields>): void {
     if (hasEditAccess(runtime)) openScreen(ERoute.ROUTINE_EDITOR, { draft });
@@ -41,15 +43,18 @@ export function RoutinesSheet(): ReactElement {
       {routines.length === 0 ? (
         <RoutineStarters onCreate={handleCreate} />
       ) : (
-        <RowGroup>
-          {routines.map((routine) => (
-            <RoutineRow
-              key={routine.id}
-              routine={routine}
-              onPress={() => openScreen(ERoute.ROUTINE_EDITOR, { routineId: routine.id })}
-            />
-          ))}
-        </RowGroup>
+        <View className="gap-3">
+          <RowGroup>
+            {routines.map((routine) => (
+              <RoutineRow
+                key={routine.id}
+                routine={routine}
+                onPress={() => openScreen(ERoute.ROUTINE_EDITOR, { routineId: routine.id })}
+              />
+            ))}
+          </RowGroup>
+          <DaysOffGroup />
+        </View>
       )}
     </SheetFrame>
   );

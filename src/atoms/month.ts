@@ -12,8 +12,8 @@ const MAX_CACHED_ATOMS = 200;
 
 interface IDaySummary {
   occurrences: IOccurrence[];
-  /** Excludes previews. An untimed item counts on its first day, or on the day of its tick. */
-  itemCount: number;
+  /** An untimed item counts on its first day, or on the day of its tick. */
+  untimedCount: number;
   hasNote: boolean;
 }
 
@@ -28,12 +28,10 @@ export const getDaySummaryAtom = memoizeByKey(
   MAX_CACHED_ATOMS,
   (dayKey: TDayKey): Atom<IDaySummary> =>
     atom((get) => {
-      const occurrences = get(getDayAtom(dayKey));
-      const timedCount = occurrences.filter(({ isPreview }) => !isPreview).length;
       const openCount = get(untimedPointersByDayAtom).get(dayKey)?.length ?? 0;
       return {
-        occurrences,
-        itemCount: timedCount + openCount + get(getDoneUntimedItemsAtom(dayKey)).length,
+        occurrences: get(getDayAtom(dayKey)),
+        untimedCount: openCount + get(getDoneUntimedItemsAtom(dayKey)).length,
         hasNote: get(getNoteAtom(dayKey)).text !== ''
       };
     })

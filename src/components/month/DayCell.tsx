@@ -1,65 +1,99 @@
 import { useAtomValue } from 'jotai';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { getNoteAtom } from '@/atoms/days';
+import { getDaySummaryAtom } from '@/atoms/month';
 import { Touchable } from '@/components/buttons/Touchable';
 import { OccurrenceRing } from '@/components/month/OccurrenceRing';
 import { AppText } from '@/components/text/AppText';
-import { useDay } from '@/hooks/useDay';
-import { useLocalizer } from '@/hooks/useLocalizer';
+import { useTheme } from '@/hooks/useTheme';
+import type { ILocalizer } from '@/i18n/localizer';
 import type { TDayKey } from '@/lib/types/calendar';
+import type { IDaysOffFields } from '@/lib/types/Routine';
 import { getDayOfMonth } from '@/utils/dayKeys';
 import { getDayTextColor } from '@/utils/month/dayColors';
+import { omitSkipped } from '@/utils/routines/instances';
+
+const RING_SIZE = 40;
+
+// The dot and the note line lie side by side under the date, inside the ring.
+const styles = StyleSheet.create({
+  selection: { position: 'absolute', width: 31, height: 31, borderRadius: 16 },
+  date: { position: 'absolute', fontSize: 14 },
+  mark: { position: 'absolute', top: '50%', left: '50%', marginTop: 8 },
+  dot: { width: 4, height: 4, borderRadius: 2 },
+  line: { width: 7, height: 2, borderRadius: 1, marginTop: 9 }
+});
 
 interface IDayCellProps {
   dayKey: TDayKey;
   todayKey: TDayKey;
+  localizer: ILocalizer;
   isSelected: boolean;
   isCheckbox: boolean;
+  isDayOff: boolean;
+  /** Unsaved days off, whose effect the ring shows. */
+  draftDaysOff?: IDaysOffFields;
   onPress: (dayKey: TDayKey) => void;
 }
 
-/** A date inside a ring of the day's arcs, above a dot for items and a line for a note. */
+/** A date inside the ring of its day, with a dot for items and a line for a note. */
 export const DayCell = memo(function DayCell({
   dayKey,
   todayKey,
+  localizer: { getText, formatDay },
   isSelected,
   isCheckbox,
+  isDayOff,
+  draftDaysOff,
   onPress
 }: IDayCellProps): ReactElement {
-  const { getText, formatDay } = useLocalizer();
-  const items = useDay(dayKey).filter((item) => !item.isPreview);
-  const noteText = useAtomValue(getNoteAtom(dayKey)).text;
+  const { palette } = useTheme();
+  const { occurrences, untimedCount, hasNote } = useAtomValue(getDaySummaryAtom(dayKey));
+  const shownOccurrences = draftDaysOff ? omitSkipped(occurrences, draftDaysOff) : occurrences;
+  const itemCount = shownOccurrences.filter(({ isPreview }) => !isPreview).length + untimedCount;
+  const date = formatDay(dayKey, 'full');
+  const backgroundColor = isSelected ? palette.onFill : palette.secondary;
 
   return (
     <Touchable
       role={isCheckbox ? 'checkbox' : 'button'}
       aria-checked={isCheckbox ? isSelected : undefined}
-      aria-label={getText(noteText ? 'calendar.dayWithNote' : 'calendar.day', {
-        date: formatDay(dayKey, 'full'),
-        count: items.length
+      aria-label={getText(hasNote ? 'calendar.dayWithNote' : 'calendar.day', {
+        date: isDayOff ? getText('daysOff.day', { date }) : date,
+        count: itemCount
       })}
-      className="h-[50px] flex-1 items-center"
+      className="flex-1 items-center justify-center"
       onPress={() => onPress(dayKey)}
     >
-      <View className="h-10 w-10 items-center justify-center">
-        <View className="absolute">
-          <OccurrenceRing occurrences={items} size={36} isDimmed={dayKey < todayKey} />
-        </View>
-        {isSelected && <View className="absolute h-7 w-7 rounded-full bg-accent" />}
-        <AppText
-          variant="label"
-          color={isSelected ? 'onFill' : getDayTextColor(dayKey, todayKey)}
-          maxFontSizeMultiplier={1.3}
-        >
-          {getDayOfMonth(dayKey)}
-        </AppText>
-      </View>
-      <View className="mt-0.5 h-1 flex-row items-center gap-1">
-        {items.length > 0 && <View className="h-1 w-1 rounded-full bg-secondary" />}
-        {noteText !== '' && <View className="h-0.5 w-3 rounded-full bg-secondary" />}
-      </View>
+      <OccurrenceRing
+        occurrences={shownOccurrences}
+        size={RING_SIZE}
+        isDimmed={dayKey < todayKey}
+      />
+      {isSelected && <View style={[styles.selection, { backgroundColor: palette.accent }]} />}
+      <AppText
+        variant="label"
+        color={isSelected ? 'onFill' : getDayTextColor(dayKey, todayKey)}
+        maxFontSizeMultiplier={1.3}
+        style={styles.date}
+      >
+        {getDayOfMonth(dayKey)}
+      </AppText>
+      {itemCount > 0 && (
+        <View
+          style={[styles.mark, styles.dot, { backgroundColor, marginLeft: hasNote ? -6.5 : -2 }]}
+        />
+      )}
+      {hasNote && (
+        <View
+          style={[
+            styles.mark,
+            styles.line,
+            { backgroundColor, marginLeft: itemCount > 0 ? -0.5 : -3.5 }
+          ]}
+        />
+      )}
     </Touchable>
   );
 });

@@ -10,6 +10,7 @@ import { ChipRow } from '@/components/views/ChipRow';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { TColorToken } from '@/lib/constants/palettes';
 import type { TDayKey } from '@/lib/types/calendar';
+import type { IRepeatValue } from '@/lib/types/drafts';
 import type { TRepeat } from '@/lib/types/repeats';
 import { describeNextDates } from '@/utils/routines/describeRepeat';
 import {
@@ -18,7 +19,7 @@ import {
   REPEAT_PRESETS,
   type TRepeatPreset
 } from '@/utils/routines/repeatPresets';
-import { getRepeatError, type IRepeatValue } from '@/utils/routines/repeatValue';
+import { getRepeatError } from '@/utils/routines/repeatValue';
 
 import { CycleGroup } from './parts/CycleGroup';
 import { DateLimitsGroup } from './parts/DateLimitsGroup';
@@ -77,7 +78,7 @@ export function RepeatFields({
             role="radio"
             aria-checked={preset === selectedPreset}
             label={getText(`repeat.${preset}`)}
-            color={preset === selectedPreset ? 'accent' : undefined}
+            isSelected={preset === selectedPreset}
             onPress={() => handlePickPreset(preset)}
           />
         ))}

@@ -1,54 +1,49 @@
+import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { todayKeyAtom } from '@/atoms/clock';
 import { Touchable } from '@/components/buttons/Touchable';
-import { WeekdayBadge } from '@/components/routines/WeekdayBadge';
 import { AppText } from '@/components/text/AppText';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import type { Routine } from '@/lib/types/Routine';
-import { orderWeekdays } from '@/utils/dayKeys';
+import { describeSchedule } from '@/utils/routines/describeRoutine';
+import { isRunningOn } from '@/utils/routines/instances';
+import type { IRoutineOverview } from '@/utils/routines/pendingChanges';
+
+import { PendingChanges } from './parts/PendingChanges';
+import { WeekdayBadges } from './parts/WeekdayBadges';
 
 interface IRoutineRowProps {
-  routine: Routine;
+  routine: IRoutineOverview;
   onPress: () => void;
 }
 
 export function RoutineRow({ routine, onPress }: IRoutineRowProps): ReactElement {
-  const { getText, firstWeekday, formatTimes, formatWeekday } = useLocalizer();
-  const color = routine.active ? routine.color : 'secondary';
-  const times = formatTimes(routine.times);
-  const repeatWeekdays = routine.repeat.type === 'weekly' ? routine.repeat.weekdays : [];
-  const weekdays = repeatWeekdays
-    .map((weekday) => formatWeekday(weekday, 'weekday'))
-    .join(getText('time.listSeparator'));
+  const localizer = useLocalizer();
+  const todayKey = useAtomValue(todayKeyAtom);
+  const { title, times, repeat, pendingChanges } = routine;
+  const isRunning = isRunningOn(routine, todayKey);
+  const color = isRunning ? routine.color : 'secondary';
 
   return (
-    <Touchable className="gap-2 px-4 py-3" onPress={onPress}>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <AppText variant="row" color={routine.active ? 'text' : 'secondary'} className="shrink">
-          {routine.title}
-        </AppText>
-        <AppText variant="label" color={color}>
-          {times}
-        </AppText>
-      </View>
-      <View className="flex-row flex-wrap items-center gap-1">
-        <View role="img" aria-label={weekdays} className="flex-row gap-1">
-          {orderWeekdays(firstWeekday).map((weekday) => (
-            <WeekdayBadge
-              key={weekday}
-              weekday={weekday}
-              size={24}
-              fillColor={repeatWeekdays.includes(weekday) ? color : null}
-            />
-          ))}
-        </View>
-        {!routine.active && (
-          <AppText variant="chip" color="secondary" className="grow text-right">
-            {getText('routines.paused')}
+    <View>
+      <Touchable className="gap-1.5 px-4 py-3" onPress={onPress}>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <AppText variant="row" color={isRunning ? 'text' : 'secondary'} className="shrink">
+            {title}
           </AppText>
-        )}
-      </View>
-    </Touchable>
+          <AppText variant="label" color={color}>
+            {localizer.formatTimes(times)}
+          </AppText>
+        </View>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1.5">
+          {repeat.type === 'weekly' && <WeekdayBadges weekdays={repeat.weekdays} color={color} />}
+          <AppText variant="subtitle" color="secondary" className="shrink">
+            {describeSchedule(routine, todayKey, localizer)}
+          </AppText>
+        </View>
+      </Touchable>
+      {pendingChanges.length > 0 && <PendingChanges routine={routine} todayKey={todayKey} />}
+    </View>
   );
 }

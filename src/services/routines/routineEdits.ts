@@ -3,54 +3,52 @@ import uuid from 'react-native-uuid';
 import { localizerAtom } from '@/atoms/locale';
 import { routineHistoriesAtom } from '@/atoms/routines';
 import type { TTextKey } from '@/i18n/translator';
-import { ROUTINE_HORIZON_DAYS } from '@/lib/constants/limits';
 import type { EEditResult } from '@/lib/enums/EEditResult';
+import type { IClockReading } from '@/lib/types/calendar';
 import type { IRuntime } from '@/lib/types/IRuntime';
-import type { IRevisionFields, TRecordEdit } from '@/lib/types/records';
-import type { IRoutineFields, TRoutineChange, TRoutineDeletion } from '@/lib/types/Routine';
+import type { TRecordEdit } from '@/lib/types/records';
+import type { TRoutineChange, TRoutineDeletion } from '@/lib/types/Routine';
 import { commitEdit } from '@/services/edits/commitEdit';
-import { addDays } from '@/utils/dayKeys';
-import { pickChangedFields } from '@/utils/json';
-import { getFinalState } from '@/utils/routines/histories';
-import { buildRevisionFields, getFirstUpcomingDayKey } from '@/utils/routines/revisions';
+import { listDayInstances } from '@/services/routines/upcomingInstances';
+import type { IPendingChange } from '@/utils/routines/pendingChanges';
+import { buildRevisionFields } from '@/utils/routines/revisions';
+import { scheduleDeletion } from '@/utils/routines/scheduleDeletion';
+import { type IScheduledChanges, scheduleUpdate } from '@/utils/routines/scheduleUpdate';
 import { readClock } from '@/utils/wallClock';
 
-function buildRevision(
-  { platform, store }: IRuntime,
-  change: TRoutineChange
-): IRevisionFields | undefined {
-  const clock = readClock(platform.clock);
+function buildChangeEdits(
+  runtime: IRuntime,
+  change: TRoutineChange,
+  clock: IClockReading
+): TRecordEdit[] {
   const { routineId = uuid.v4() } = change;
-  const history = store.get(routineHistoriesAtom).get(routineId);
+  const history = runtime.store.get(routineHistoriesAtom).get(routineId);
 
-  // Every edit also clears `deletion`, so that it wins over an older one from another device.
+  function buildRevisionEdit({ changes, fromDayKey }: IScheduledChanges): TRecordEdit {
+    const fields = buildRevisionFields({ routineId, history, changes, fromDayKey }, clock);
+    return { type: 'routine', id: uuid.v4(), fields };
+  }
+
   if (change.type === 'create') {
     const changes = { ...change.fields, deletion: null };
-    return buildRevisionFields({ routineId, history, changes, fromDayKey: clock.todayKey }, clock);
+    return [buildRevisionEdit({ changes, fromDayKey: clock.todayKey })];
   }
-  if (!history) return undefined;
+  if (!history) return [];
+  if (change.type === 'update')
+    return scheduleUpdate(history, change, clock).map(buildRevisionEdit);
 
-  if (change.type === 'delete') {
-    const changes = { deletion: change.deletion };
-    const fromDayKey = getFirstUpcomingDayKey(history, changes, clock);
-    return buildRevisionFields({ routineId, history, changes, fromDayKey }, clock);
-  }
-
-  const changedFields = pickChangedFields<IRoutineFields>(getFinalState(history), change.fields);
-  if (Object.keys(changedFields).length === 0) return undefined;
-  const changes = { ...changedFields, deletion: null };
-  const fromDayKey =
-    change.applyToUpcoming || 'active' in changes
-      ? getFirstUpcomingDayKey(history, changes, clock)
-      : addDays(clock.todayKey, ROUTINE_HORIZON_DAYS + 1);
-  return buildRevisionFields({ routineId, history, changes, fromDayKey }, clock);
+  const instancesToday = listDayInstances(runtime, routineId, clock.todayKey);
+  const deletion = scheduleDeletion(history, { deletion: change.deletion, instancesToday }, clock);
+  return [
+    buildRevisionEdit(deletion),
+    ...deletion.removedItemIds.map((id): TRecordEdit => ({ type: 'item', id, fields: null }))
+  ];
 }
 
 /** Converts `changes` to new revisions, for a commit together with other edits. */
 export function buildRoutineEdits(runtime: IRuntime, changes: TRoutineChange[]): TRecordEdit[] {
-  return changes
-    .flatMap((change) => buildRevision(runtime, change) ?? [])
-    .map((fields) => ({ type: 'routine', id: uuid.v4(), fields }));
+  const clock = readClock(runtime.platform.clock);
+  return changes.flatMap((change) => buildChangeEdits(runtime, change, clock));
 }
 
 /** Applies `changes` as one write with one Undo. */
@@ -61,6 +59,18 @@ export function applyRoutineChanges(
 ): EEditResult {
   const noticeText = runtime.store.get(localizerAtom).getText(noticeKey);
   return commitEdit(runtime, buildRoutineEdits(runtime, changes), noticeText);
+}
+
+/** Applies `pendingChanges`, given in date order, to all of the routine's upcoming days. */
+export function applyPendingChanges(
+  runtime: IRuntime,
+  routineId: string,
+  pendingChanges: IPendingChange[]
+): EEditResult {
+  const fields = Object.assign({}, ...pendingChanges.map((change) => change.fields));
+  return applyRoutineChanges(runtime, [
+    { type: 'update', routineId, fields, applyToUpcoming: true }
+  ]);
 }
 
 /** Removes the routine's upcoming instances. Past and ticked ones stay. */

@@ -13,3 +13,12 @@ export function buildDayRange(dayKey: TDayKey, otherDayKey = dayKey): TDayRange 
   const [firstDayKey, lastDayKey] = [dayKey, otherDayKey].sort();
   return { firstDayKey, lastDayKey };
 }
+
+/** The days tapped to pick a range, in the order of the taps. */
+export type TRangeEnds = [] | [TDayKey] | [TDayKey, TDayKey];
+
+/** A second day completes the range and a third starts a new one. A repeated tap changes nothing. */
+export function addRangeEnd(ends: TRangeEnds, dayKey: TDayKey): TRangeEnds {
+  if (ends.at(-1) === dayKey) return ends;
+  return ends.length === 1 ? [ends[0], dayKey] : [dayKey];
+}

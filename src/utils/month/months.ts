@@ -1,31 +1,36 @@
-import { DateTime } from 'luxon';
-
 import { DAYS_PER_WEEK } from '@/lib/constants/time';
 import type { TDayKey, TWeekday } from '@/lib/types/calendar';
 import { splitIntoChunks } from '@/utils/collections';
-import { formatDayKey, getWeekStart, listDayKeys } from '@/utils/dayKeys';
+import { formatDayKey, getWeekStart, listDayKeys, parseDayKey } from '@/utils/dayKeys';
 
 export const MAX_DAY_OF_MONTH = 31;
-const MAX_WEEKS_PER_MONTH = 6;
+export const MAX_WEEKS_PER_MONTH = 6;
 
 export function getMonthStart(dayKey: TDayKey): TDayKey {
   return `${dayKey.slice(0, 'YYYY-MM'.length)}-01`;
 }
 
 export function addMonths(monthStartKey: TDayKey, monthCount: number): TDayKey {
-  return formatDayKey(
-    DateTime.fromISO(monthStartKey, { zone: 'utc' }).plus({ months: monthCount })
-  );
+  return formatDayKey(parseDayKey(monthStartKey).plus({ months: monthCount }));
 }
 
-/** Returns a month's weeks, with null for the days that belong to a neighboring month. */
+/**
+ * Returns a month's weeks, with null for the days outside it. With `includesNextMonth`, the first
+ * days of the next month fill six weeks.
+ */
 export function listMonthWeeks(
   monthStartKey: TDayKey,
-  firstWeekday: TWeekday
+  firstWeekday: TWeekday,
+  includesNextMonth = false
 ): (TDayKey | null)[][] {
   const cells = listDayKeys(
     getWeekStart(monthStartKey, firstWeekday),
     MAX_WEEKS_PER_MONTH * DAYS_PER_WEEK
-  ).map((dayKey) => (getMonthStart(dayKey) === monthStartKey ? dayKey : null));
+  ).map((dayKey) => {
+    const isShown = includesNextMonth
+      ? dayKey >= monthStartKey
+      : getMonthStart(dayKey) === monthStartKey;
+    return isShown ? dayKey : null;
+  });
   return splitIntoChunks(cells, DAYS_PER_WEEK).filter((week) => week.some(Boolean));
 }

@@ -1,12 +1,13 @@
 import type { ILocalizer } from '@/i18n/localizer';
 import type { TLanguage } from '@/lib/constants/languages';
 import type { TDayKey, TWeekday } from '@/lib/types/calendar';
+import type { IRepeatValue } from '@/lib/types/drafts';
 import type { ICycleRepeat, IWeeklyRepeat, TRepeat } from '@/lib/types/repeats';
 import { orderWeekdays } from '@/utils/dayKeys';
 import { describeDayRanges, formatList } from '@/utils/month/describeDays';
 import { MAX_DAY_OF_MONTH } from '@/utils/month/months';
 import { getRepeatPreset, type TMonthlyRepeat } from '@/utils/routines/repeatPresets';
-import { type IRepeatValue, isDailyRepeat, listNextRanges } from '@/utils/routines/repeatValue';
+import { isDailyRepeat, listNextRanges } from '@/utils/routines/repeatValue';
 
 const NEXT_RANGE_COUNT = 3;
 

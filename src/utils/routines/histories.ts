@@ -90,13 +90,14 @@ export function isRoutineDeleted(history: IRoutineHistory, todayKey: TDayKey): b
   return getFinalState(history).deletion !== null && stateTomorrow?.deletion !== null;
 }
 
+export function compareRoutines(first: Routine, second: Routine): number {
+  return first.times.startMin - second.times.startMin || (first.id < second.id ? -1 : 1);
+}
+
 /** Lists the routines that are not deleted, by start time. */
 export function listRoutines(histories: TRoutineHistories, todayKey: TDayKey): Routine[] {
   return [...histories]
     .filter(([, history]) => !isRoutineDeleted(history, todayKey))
     .map(([id, history]) => ({ ...getFinalState(history), id }))
-    .sort(
-      (first, second) =>
-        first.times.startMin - second.times.startMin || (first.id < second.id ? -1 : 1)
-    );
+    .sort(compareRoutines);
 }

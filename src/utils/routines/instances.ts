@@ -1,9 +1,17 @@
 import type { TDayKey } from '@/lib/types/calendar';
 import type { IItemContent, Item } from '@/lib/types/Item';
-import type { IDaysOff, IDaysOffFields, IRoutineState, Routine } from '@/lib/types/Routine';
+import type { IOccurrence } from '@/lib/types/occurrences';
+import type {
+  IDaysOff,
+  IDaysOffFields,
+  IRoutineFields,
+  IRoutineState,
+  Routine
+} from '@/lib/types/Routine';
 import { pickItemDetails } from '@/utils/items/itemFields';
 import { buildInstanceId, getHomeDayKey } from '@/utils/items/itemIds';
 import { isTimed } from '@/utils/items/itemTimes';
+import { isInRange } from '@/utils/month/dayRanges';
 import { findStateOnDay, type TRoutineHistories } from '@/utils/routines/histories';
 import { isRepeatDay } from '@/utils/routines/repeats';
 
@@ -14,20 +22,43 @@ export interface IRoutineSchedule {
 }
 
 export function isDayOff({ range }: IDaysOffFields, dayKey: TDayKey): boolean {
-  return range.firstDayKey <= dayKey && dayKey <= range.lastDayKey;
+  return isInRange(range, dayKey);
 }
 
 export function isKeptOnDaysOff(
-  { isKeptByRoutineId }: IDaysOffFields,
+  { isKeptByRoutineId }: Pick<IDaysOffFields, 'isKeptByRoutineId'>,
   { id, times }: Pick<Routine, 'id' | 'times'>
 ): boolean {
   return isKeptByRoutineId[id] ?? times.endMin === null;
 }
 
+export function isSkippedOnDay(
+  daysOff: IDaysOffFields,
+  routine: Pick<Routine, 'id' | 'times'>,
+  dayKey: TDayKey
+): boolean {
+  return isInRange(daysOff.range, dayKey) && !isKeptOnDaysOff(daysOff, routine);
+}
+
+/** Returns `occurrences` as they will be once `daysOff` is saved. */
+export function omitSkipped(occurrences: IOccurrence[], daysOff: IDaysOffFields): IOccurrence[] {
+  return occurrences.filter(
+    ({ routineId, detached, done, when }) =>
+      routineId === null ||
+      detached ||
+      done ||
+      !isSkippedOnDay(daysOff, { id: routineId, times: when }, when.dayKey)
+  );
+}
+
+/** Tells whether a routine is neither paused nor ended on `dayKey`. */
+export function isRunningOn({ active, untilDayKey }: IRoutineFields, dayKey: TDayKey): boolean {
+  return active && (untilDayKey === null || dayKey <= untilDayKey);
+}
+
 /** Tells whether a routine in `state` falls on `dayKey`, days off aside. */
 export function isRoutineDay(state: IRoutineState, dayKey: TDayKey): boolean {
-  const hasEnded = state.untilDayKey !== null && dayKey > state.untilDayKey;
-  return state.active && state.deletion === null && !hasEnded && isRepeatDay(state.repeat, dayKey);
+  return state.deletion === null && isRunningOn(state, dayKey) && isRepeatDay(state.repeat, dayKey);
 }
 
 function hasInstance(
@@ -37,9 +68,8 @@ function hasInstance(
 ): boolean {
   const state = findStateOnDay(histories.get(id), dayKey);
   if (!state || !isRoutineDay(state, dayKey)) return false;
-  return daysOff.every(
-    (range) => !isDayOff(range, dayKey) || isKeptOnDaysOff(range, { id, times: state.times })
-  );
+  const routine = { id, times: state.times };
+  return !daysOff.some((range) => isSkippedOnDay(range, routine, dayKey));
 }
 
 export function listInstanceIds(schedule: IRoutineSchedule, dayKey: TDayKey): string[] {

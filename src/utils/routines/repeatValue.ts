@@ -1,5 +1,6 @@
 import type { TTextKey } from '@/i18n/translator';
 import type { TDayKey } from '@/lib/types/calendar';
+import type { IRepeatValue } from '@/lib/types/drafts';
 import type { TRepeat } from '@/lib/types/repeats';
 import { addDays, getLaterDayKey } from '@/utils/dayKeys';
 import { buildDayRange, type TDayRange } from '@/utils/month/dayRanges';
@@ -8,12 +9,6 @@ import { isRepeatDay } from '@/utils/routines/repeats';
 
 // Longer than any gap between two days of a repeat, which is at most 53 weeks.
 const MAX_SCANNED_DAYS = 380;
-
-/** The repeat of a form. A null `repeat` is a one-off item. */
-export interface IRepeatValue {
-  repeat: TRepeat | null;
-  untilDayKey: TDayKey | null;
-}
 
 export function isDailyRepeat(repeat: TRepeat): boolean {
   if (repeat.type === 'cycle') return repeat.activeDayIndexes.length === repeat.dayCount;

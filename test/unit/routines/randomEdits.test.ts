@@ -28,27 +28,29 @@ const stepArbitrary = fc.oneof(
   fc.record({ type: fc.constant('toggleActive') })
 );
 
-/** The specification read literally: instances are stored, and "apply" rewrites them. */
+/** The specification read literally: instances are stored, and "apply" rewrites the changed fields. */
 function createReferenceModel(routine) {
   const titlesByDay = new Map();
+  const fieldsByDay = new Map();
   const detachedDayKeys = new Set();
   let horizonDayKey = addDays(TODAY, -1);
 
-  function fillDay(dayKey) {
+  function fillDay(dayKey, fields) {
+    fieldsByDay.set(dayKey, { ...fieldsByDay.get(dayKey), ...fields });
     if (detachedDayKeys.has(dayKey)) return;
-    titlesByDay.set(
-      dayKey,
-      routine.active && routine.weekdays.includes(getWeekday(dayKey)) ? [routine.title] : []
-    );
+    const { active, weekdays, title } = fieldsByDay.get(dayKey);
+    titlesByDay.set(dayKey, active && weekdays.includes(getWeekday(dayKey)) ? [title] : []);
   }
 
   return {
     titlesByDay,
     extendHorizon(todayKey) {
       while (horizonDayKey < addDays(todayKey, 30))
-        fillDay((horizonDayKey = addDays(horizonDayKey, 1)));
+        fillDay((horizonDayKey = addDays(horizonDayKey, 1)), routine);
     },
-    applyToUpcoming: (todayKey) => listDayKeys(todayKey, 31).forEach(fillDay),
+    getWeekdays: (dayKey) => fieldsByDay.get(dayKey).weekdays,
+    applyToUpcoming: (todayKey, fields) =>
+      listDayKeys(todayKey, 31).forEach((dayKey) => fillDay(dayKey, fields)),
     detachDay(dayKey, titles) {
       detachedDayKeys.add(dayKey);
       titlesByDay.set(dayKey, titles);
@@ -88,7 +90,10 @@ it('matches a stored-instance model after random edits over random days', () => 
             step.shouldApply ?? false
           );
           Object.assign(routine, fields);
-          if (step.shouldApply || step.type === 'toggleActive') model.applyToUpcoming(todayKey);
+          if (step.shouldApply || step.type === 'toggleActive')
+            model.applyToUpcoming(todayKey, fields);
+          else if (String(weekdays) === String(model.getWeekdays(addDays(todayKey, 1))))
+            model.applyToUpcoming(todayKey, { weekdays });
         } else if (item && step.type === 'editDay') {
           updateItem(device, item, { title });
           model.detachDay(item.dayKey, [title]);

@@ -1,15 +1,14 @@
 import { type ReactElement, useState } from 'react';
 
 import { DayPickerDialog } from '@/components/month/DayPickerDialog';
+import { Row } from '@/components/rows/Row';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { TDayKey } from '@/lib/types/calendar';
+import type { IRepeatValue } from '@/lib/types/drafts';
 import type { TRepeat } from '@/lib/types/repeats';
 import { getLaterDayKey } from '@/utils/dayKeys';
 import { describeDate } from '@/utils/month/describeDays';
-import type { IRepeatValue } from '@/utils/routines/repeatValue';
-
-import { ValueRow } from './ValueRow';
 
 interface IDateLimitsGroupProps {
   repeat: TRepeat;
@@ -36,12 +35,14 @@ export function DateLimitsGroup({
   return (
     <>
       <RowGroup>
-        <ValueRow
+        <Row
+          valueColor="accent"
           label={getText('repeat.from')}
           value={describeDate(repeat.anchorDayKey, todayKey, localizer, 'short')}
           onPress={() => setOpenPicker('from')}
         />
-        <ValueRow
+        <Row
+          valueColor="accent"
           label={getText('repeat.until')}
           value={
             untilDayKey

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { Chip } from '@/components/buttons/Chip';
 import { Dialog } from '@/components/modals/Dialog';
 import { WEEK_WIDTH_STYLE } from '@/components/month/weekWidth';
+import { Row } from '@/components/rows/Row';
 import { ChipRow } from '@/components/views/ChipRow';
 
 import { CircleGrid } from './CircleGrid';
-import { ValueRow } from './ValueRow';
 
 interface INumberRowProps {
   label: string;
@@ -44,7 +44,12 @@ export function NumberRow({
 
   return (
     <>
-      <ValueRow label={label} value={formatValue(value)} onPress={() => setIsPickerOpen(true)} />
+      <Row
+        valueColor="accent"
+        label={label}
+        value={formatValue(value)}
+        onPress={() => setIsPickerOpen(true)}
+      />
       {isPickerOpen && (
         <Dialog title={label} detail={hint} onClose={() => setIsPickerOpen(false)}>
           {shortcuts && (

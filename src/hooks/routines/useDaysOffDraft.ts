@@ -1,0 +1,46 @@
+import { useStore } from 'jotai';
+import { useState } from 'react';
+import uuid from 'react-native-uuid';
+
+import { daysOffAtom } from '@/atoms/routines';
+import type { TDayKey } from '@/lib/types/calendar';
+import type { IDaysOff } from '@/lib/types/Routine';
+import { areValuesEqual } from '@/utils/json';
+import { addRangeEnd, buildDayRange, type TRangeEnds } from '@/utils/month/dayRanges';
+
+interface IDaysOffDraft extends Pick<IDaysOff, 'isKeptByRoutineId'> {
+  /** The saved days off as they were when the sheet opened. Undefined for new ones. */
+  original: IDaysOff | undefined;
+  /** Undefined until a day is picked. */
+  daysOff: IDaysOff | undefined;
+  rangeEnds: TRangeEnds;
+  isChanged: boolean;
+  pickDay(dayKey: TDayKey): void;
+  setRoutineKept(routineId: string, isKept: boolean): void;
+}
+
+export function useDaysOffDraft(daysOffId: string | undefined): IDaysOffDraft {
+  const store = useStore();
+  const [id] = useState(() => daysOffId ?? uuid.v4());
+  const [original] = useState(() => store.get(daysOffAtom).find((saved) => saved.id === id));
+  const [isKeptByRoutineId, setIsKeptByRoutineId] = useState(original?.isKeptByRoutineId ?? {});
+  const [rangeEnds, setRangeEnds] = useState<TRangeEnds>(
+    original ? [original.range.firstDayKey, original.range.lastDayKey] : []
+  );
+
+  const daysOff =
+    rangeEnds.length === 0
+      ? undefined
+      : { id, range: buildDayRange(rangeEnds[0], rangeEnds[1]), isKeptByRoutineId };
+
+  return {
+    original,
+    daysOff,
+    rangeEnds,
+    isKeptByRoutineId,
+    isChanged: !areValuesEqual(daysOff, original),
+    pickDay: (dayKey) => setRangeEnds(addRangeEnd(rangeEnds, dayKey)),
+    setRoutineKept: (routineId, isKept) =>
+      setIsKeptByRoutineId({ ...isKeptByRoutineId, [routineId]: isKept })
+  };
+}

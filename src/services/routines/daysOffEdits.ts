@@ -1,0 +1,37 @@
+import { todayKeyAtom } from '@/atoms/clock';
+import { localizerAtom } from '@/atoms/locale';
+import type { EEditResult } from '@/lib/enums/EEditResult';
+import type { IRuntime } from '@/lib/types/IRuntime';
+import type { TRecordEdit } from '@/lib/types/records';
+import type { IDaysOff, IDaysOffFields } from '@/lib/types/Routine';
+import { commitEdit } from '@/services/edits/commitEdit';
+import { addDays } from '@/utils/dayKeys';
+import { pickChangedFields } from '@/utils/json';
+
+/** Writes the fields of `daysOff` that differ from `original`, which is absent for a new range. */
+export function saveDaysOff(
+  runtime: IRuntime,
+  { id, ...fields }: IDaysOff,
+  original?: IDaysOffFields
+): EEditResult {
+  const changedFields = original ? pickChangedFields(original, fields) : fields;
+  const edit: TRecordEdit = {
+    type: 'daysOff',
+    id,
+    fields: changedFields,
+    lastKnown: { fields, stamps: {}, updatedAt: 0 }
+  };
+  const noticeText = runtime.store.get(localizerAtom).getText('daysOff.saved');
+  return commitEdit(runtime, Object.keys(changedFields).length > 0 ? [edit] : [], noticeText);
+}
+
+/** Ends `daysOff`, which started before today, with yesterday. The days already taken stay empty. */
+export function endDaysOff(runtime: IRuntime, daysOff: IDaysOff): EEditResult {
+  const range = { ...daysOff.range, lastDayKey: addDays(runtime.store.get(todayKeyAtom), -1) };
+  return saveDaysOff(runtime, { ...daysOff, range }, daysOff);
+}
+
+export function removeDaysOff(runtime: IRuntime, id: string): EEditResult {
+  const noticeText = runtime.store.get(localizerAtom).getText('daysOff.removed');
+  return commitEdit(runtime, [{ type: 'daysOff', id, fields: null }], noticeText);
+}

@@ -1,0 +1,101 @@
+import { daysOffAtom } from '@/atoms/routines';
+import { readDay } from '@/services/days';
+import { undoLastEdit } from '@/services/edits/commitEdit';
+import { endDaysOff, removeDaysOff, saveDaysOff } from '@/services/routines/daysOffEdits';
+import { listDayKeys } from '@/utils/dayKeys';
+import { addRangeEnd, buildDayRange } from '@/utils/month/dayRanges';
+import { omitSkipped } from '@/utils/routines/instances';
+
+import { buildTimes } from '../../support/builders';
+import {
+  addItem,
+  addRoutine,
+  createTestDevice,
+  getItem,
+  getItems,
+  setTime,
+  TODAY,
+  updateItem
+} from '../../support/testDevice';
+
+const [MONDAY, TUESDAY, WEDNESDAY, THURSDAY] = listDayKeys('2027-01-11', 4);
+const HOLIDAY = { id: 'holiday', range: buildDayRange(MONDAY, WEDNESDAY), isKeptByRoutineId: {} };
+
+let device;
+let workId;
+let pillsId;
+beforeEach(() => {
+  device = createTestDevice();
+  pillsId = addRoutine(device, { title: 'Pills', times: buildTimes('08:00') });
+  workId = addRoutine(device, { title: 'Work', times: buildTimes('09:00', '17:00') });
+});
+
+const listTitles = (dayKey) => getItems(device, dayKey).map(({ title }) => title);
+
+it('skips routine tasks, and keeps routine reminders and one-off items', () => {
+  addItem(device, 'Flight', '12:00', '14:00', { dayKey: MONDAY });
+  saveDaysOff(device, HOLIDAY);
+  expect(listTitles(MONDAY)).toEqual(['Pills', 'Flight']);
+});
+
+it('resumes after the last day', () => {
+  saveDaysOff(device, HOLIDAY);
+  expect([WEDNESDAY, THURSDAY].map(listTitles)).toEqual([['Pills'], ['Pills', 'Work']]);
+});
+
+it('follows the choice made for each routine', () => {
+  saveDaysOff(device, { ...HOLIDAY, isKeptByRoutineId: { [workId]: true, [pillsId]: false } });
+  expect(listTitles(MONDAY)).toEqual(['Work']);
+});
+
+it('refills the days that a change leaves out', () => {
+  saveDaysOff(device, HOLIDAY);
+  saveDaysOff(device, { ...HOLIDAY, range: buildDayRange(TUESDAY, THURSDAY) }, HOLIDAY);
+  expect([MONDAY, THURSDAY].map(listTitles)).toEqual([['Pills', 'Work'], ['Pills']]);
+});
+
+it('leaves the days already taken empty when it is ended early', () => {
+  saveDaysOff(device, HOLIDAY);
+  setTime(device, `${TUESDAY}T07:00:00Z`);
+  endDaysOff(device, HOLIDAY);
+  expect([MONDAY, TUESDAY].map(listTitles)).toEqual([['Pills'], ['Pills', 'Work']]);
+});
+
+describe('after removal', () => {
+  beforeEach(() => {
+    saveDaysOff(device, HOLIDAY);
+    removeDaysOff(device, HOLIDAY.id);
+  });
+
+  it('refills the days', () => {
+    expect(listTitles(MONDAY)).toEqual(['Pills', 'Work']);
+  });
+
+  it('returns on Undo', () => {
+    undoLastEdit(device);
+    expect(device.store.get(daysOffAtom)).toEqual([HOLIDAY]);
+  });
+
+  it('returns whole when a sheet that was still open saves a change', () => {
+    const changedHoliday = { ...HOLIDAY, range: buildDayRange(MONDAY) };
+    saveDaysOff(device, changedHoliday, HOLIDAY);
+    expect(device.store.get(daysOffAtom)).toEqual([changedHoliday]);
+  });
+});
+
+it('previews exactly what saving does', () => {
+  addRoutine(device, { title: 'Night shift', times: buildTimes('22:00', '06:00') });
+  updateItem(device, getItem(device, 'Work', TUESDAY), { title: 'Workshop' });
+  const readDays = () => listDayKeys(TODAY, 10).map((dayKey) => readDay(device, dayKey));
+  const preview = readDays().map((occurrences) => omitSkipped(occurrences, HOLIDAY));
+  saveDaysOff(device, HOLIDAY);
+  expect(preview).toEqual(readDays());
+});
+
+it.each([
+  ['two days in reverse order', [WEDNESDAY, MONDAY], HOLIDAY.range],
+  ['double taps', [MONDAY, MONDAY, WEDNESDAY, WEDNESDAY], HOLIDAY.range],
+  ['a third day', [MONDAY, WEDNESDAY, THURSDAY], buildDayRange(THURSDAY)]
+])('picks a range from %s', (_, dayKeys, expected) => {
+  expect(buildDayRange(...dayKeys.reduce(addRangeEnd, []))).toEqual(expected);
+});
