@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { atom, useAtomValue } from 'jotai';
@@ -16,5 +17,12 @@ export function SystemBars(): ReactElement {
 
   useEffect(() => colorScheme.set(themeSetting), [themeSetting]);
   useEffect(() => void setBackgroundColorAsync(palette.page), [palette]);
-  return <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />;
+
+  const contentStyle = scheme === 'dark' ? 'light' : 'dark';
+  return (
+    <>
+      <StatusBar style={contentStyle} />
+      <NavigationBar style={contentStyle} />
+    </>
+  );
 }

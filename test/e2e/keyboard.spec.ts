@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 
-test.beforeEach(({ app }) => app.openApp(''));
+test.beforeEach(({ app }) => app.openApp());
 
 test('changes day with the arrow keys', async ({ app, page }) => {
   await page.keyboard.press('ArrowRight');
@@ -8,6 +8,7 @@ test('changes day with the arrow keys', async ({ app, page }) => {
 });
 
 test('moves an item without a gesture', async ({ app }) => {
+  await app.addItems('Run 7:00-7:45');
   await app.getControl('Run, 07:00–07:45, upcoming').press('Enter');
   await app.fillFields({ Start: '21:00' });
   await app.getField('Start').press('Enter');
@@ -30,6 +31,7 @@ test('keeps Tab inside a sheet', async ({ app, page }) => {
 });
 
 test('closes only the top dialog on Escape', async ({ app, page }) => {
+  await app.addItems('Run 7:00-7:45');
   await app.tapControl('Run, 07:00–07:45, upcoming');
   await app.tapControl('Delete');
   await expect(app.getControl('Delete “Run”?', 'dialog')).toBeVisible();

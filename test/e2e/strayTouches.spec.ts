@@ -68,13 +68,14 @@ test('closes an unchanged sheet when its header is swiped down', async ({ app, p
 
 test('stays usable when a letter is typed during a swipe down', async ({ app, page }) => {
   await app.tapControl('Add');
-  const { x, y } = await app.getTapPoint(page.getByTestId('sheet-header'));
+  const header = page.getByTestId('sheet-header');
+  const { x, y } = await app.getTapPoint(header);
   await app.sendTouch('touchStart', { x, y });
   for (const offset of [40, 100, 200]) await app.sendTouch('touchMove', { x, y: y + offset });
+  await expect.poll(async () => (await header.boundingBox()).y).toBeGreaterThan(y + 100);
   await page.keyboard.type('R');
   await app.releaseTouch();
 
-  await app.tapControl('Keep editing');
   await app.submitSheet();
   await app.expectItems([expect.stringMatching(/^R, /)]);
 });

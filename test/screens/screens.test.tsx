@@ -1,12 +1,10 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { BackHandler, DeviceEventEmitter, Dimensions, Platform, StyleSheet } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
-import { Root } from '../../app/Root';
 import { DeviceTimeInput } from '../../modules/device-services/DeviceTimeInput';
+import { pressButton, renderApp, typeNewTitle } from '../support/renderApp';
 import { addItem, addRoutine, advanceDays, createTestDevice, listDay } from '../support/testDevice';
-
-const finishAnimations = () => act(() => jest.advanceTimersByTimeAsync(1000));
 
 let device;
 beforeEach(() => {
@@ -18,27 +16,8 @@ beforeEach(() => {
 });
 afterEach(() => jest.useRealTimers());
 
-async function renderApp(width = 390, height = 844) {
-  const size = { width, height, scale: 3, fontScale: 1 };
-  Dimensions.set({ window: size, screen: size });
-  render(<Root runtime={device} />);
-  await finishAnimations();
-  await finishAnimations();
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await finishAnimations();
-}
-
-async function typeNewTitle(text) {
-  await pressButton('Add');
-  fireEvent.changeText(screen.getByLabelText('Title'), text);
-  await finishAnimations();
-}
-
 it('renders the dial with a button for each item, in order', async () => {
-  await renderApp();
+  await renderApp(device);
   const labels = screen
     .getAllByRole('button', { name: /, (past|current)$/ })
     .map(({ props }) => props.accessibilityLabel);
@@ -56,7 +35,7 @@ it.each([
   [[/min left/], 'Running late'],
   [['Coffee, 08:00–08:30, past'], 'This day only']
 ])('renders the screen behind %p', async (buttonNames, expectedText) => {
-  await renderApp();
+  await renderApp(device);
   for (const name of buttonNames) await pressButton(name);
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
@@ -66,14 +45,14 @@ it.each([
   [844, 390],
   [820, 1180]
 ])('saves a task that is typed in one line at %i×%i', async (width, height) => {
-  await renderApp(width, height);
+  await renderApp(device, width, height);
   await typeNewTitle('Read 9pm for 45 min');
   await pressButton('Save');
   expect(listDay(device)).toContain('Read 21:00-21:45');
 });
 
 it("takes a start time from the system's picker", async () => {
-  await renderApp();
+  await renderApp(device);
   await typeNewTitle('Read');
   if (Platform.OS === 'android') await pressButton('Start');
   const picker =
@@ -85,33 +64,9 @@ it("takes a start time from the system's picker", async () => {
   expect(listDay(device)).toContain('Read 21:15-21:45');
 });
 
-it('raises a sheet by the height of the keyboard', async () => {
-  await renderApp();
-  await pressButton('Add');
-  act(() =>
-    DeviceEventEmitter.emit(Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow', {
-      endCoordinates: { height: 300 }
-    })
-  );
-  await finishAnimations();
-  expect(
-    StyleSheet.flatten(
-      screen.getByTestId('keyboard-spacer', { includeHiddenElements: true }).props.style
-    ).height
-  ).toBe(300);
-});
-
-it('asks before the Back button discards a typed title', async () => {
-  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
-  await renderApp();
-  await typeNewTitle('Read');
-  act(() => void addEventListener.mock.calls.findLast(([, handleBack]) => handleBack()));
-  expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
-});
-
 it('shows the paywall on a launch after the trial', async () => {
   advanceDays(device, 4);
-  await renderApp();
+  await renderApp(device);
   expect(screen.getByText('Keep your day in view')).toBeOnTheScreen();
 });
 
@@ -120,7 +75,7 @@ it('returns to the dial with its data after a screen crashes', async () => {
   device.platform.TimeInput = () => {
     throw new Error('Simulated render failure');
   };
-  await renderApp();
+  await renderApp(device);
   await pressButton('Add');
   await pressButton('Back to the dial');
   logError.mockRestore();

@@ -23,9 +23,7 @@ export function SyncFailureToast(): ReactElement {
     setStatus('retryFailed');
   }
 
-  const cause = getText(
-    lastError === 'quotaExceeded' ? 'syncFailure.quotaExceeded' : 'syncFailure.refused'
-  );
+  const cause = getText(`syncFailure.${lastError ?? 'refused'}`);
   return (
     <ToastCard
       text={getText('notice.saveFailed')}

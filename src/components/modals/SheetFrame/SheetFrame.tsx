@@ -25,10 +25,6 @@ export interface ISheetFrameProps {
   discardGuard?: IDiscardGuard;
   /** Shown in place of the header and the children, which stay mounted. */
   subPage?: ISubPage;
-  /** @deprecated Pass `discardGuard`. */
-  isSwipeLocked?: boolean;
-  /** @deprecated Has no effect. */
-  renderPreview?: (size: number) => ReactNode;
   children: ReactNode;
 }
 
@@ -39,7 +35,6 @@ export function SheetFrame({
   headerAction,
   discardGuard,
   subPage,
-  isSwipeLocked,
   children
 }: ISheetFrameProps): ReactElement {
   const { isTablet } = useWindowLayout();
@@ -79,7 +74,7 @@ export function SheetFrame({
       <Container
         header={header}
         isClosing={isClosing}
-        isGuarded={discardGuard?.isGuarding ?? isSwipeLocked}
+        isGuarded={discardGuard?.isGuarding}
         onClose={closeScreen}
       >
         <View style={subPage && { display: 'none' }}>{children}</View>
