@@ -3,8 +3,9 @@ import { memo, type ReactElement, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { getAnytimeSummaryAtom } from '@/atoms/replanning';
-import { AppText, MAX_FONT_SCALE, TYPOGRAPHY } from '@/components/text/AppText';
+import { AppText, TYPOGRAPHY } from '@/components/text/AppText';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { MAX_FONT_SCALE } from '@/lib/constants/layout';
 import type { TDayKey } from '@/lib/types/calendar';
 import { countVisibleChips } from '@/utils/replanning/chipLayout';
 

@@ -2,13 +2,18 @@ import { localizerAtom } from '@/atoms/locale';
 import { EEditResult } from '@/lib/enums/EEditResult';
 import type { TDayKey } from '@/lib/types/calendar';
 import type { IRuntime } from '@/lib/types/IRuntime';
-import type { Item } from '@/lib/types/Item';
+import type { Item, ITimedWhen } from '@/lib/types/Item';
 import { createDayReader, readDay } from '@/services/days';
 import { commitPlacements } from '@/services/replanning/commitPlacements';
-import { fitItems } from '@/utils/replanning/fitItems';
+import { fitItems, type IFitResult } from '@/utils/replanning/fitItems';
 import { describeFit, summarizeTitles } from '@/utils/replanning/moveDescriptions';
 import { canPostpone, getAnytimeWhen, getPostponedWhen } from '@/utils/replanning/postponing';
 import { readClock } from '@/utils/wallClock';
+
+function commitFit(runtime: IRuntime, fit: IFitResult): EEditResult {
+  const noticeText = describeFit(fit, runtime.store.get(localizerAtom));
+  return commitPlacements(runtime, fit.placements, noticeText);
+}
 
 /** Moves each item to the next gap on `dayKey` that holds it. The toast names any that stay. */
 export function fitItemsIn(
@@ -16,9 +21,12 @@ export function fitItemsIn(
   items: Item[],
   dayKey: TDayKey = readClock(runtime.platform.clock).todayKey
 ): EEditResult {
-  const fit = fitItems(items, readDay(runtime, dayKey), dayKey, readClock(runtime.platform.clock));
-  const noticeText = describeFit(fit, runtime.store.get(localizerAtom));
-  return commitPlacements(runtime, fit.placements, noticeText);
+  const clock = readClock(runtime.platform.clock);
+  return commitFit(runtime, fitItems(items, readDay(runtime, dayKey), dayKey, clock));
+}
+
+export function placeItem(runtime: IRuntime, item: Item, when: ITimedWhen): EEditResult {
+  return commitFit(runtime, { placements: [{ item, when }], unfitItems: [] });
 }
 
 export function makeItemsAnytime(runtime: IRuntime, items: Item[]): EEditResult {

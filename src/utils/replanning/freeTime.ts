@@ -7,7 +7,7 @@ import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/lib/constants/time';
 import type { IClockReading, TDayKey } from '@/lib/types/calendar';
 import type { IOccurrence, TTask } from '@/lib/types/occurrences';
 import { getDurationMin, isTask } from '@/utils/items/itemTimes';
-import { clampNumber, roundToStep, roundUpToStep, sumNumbers } from '@/utils/numbers';
+import { clampNumber, roundToStep, roundUpToStep } from '@/utils/numbers';
 
 const DEFAULT_DAY_START_MIN = 9 * MINUTES_PER_HOUR;
 const TAP_SNAP_STEP_MIN = 15;
@@ -34,11 +34,6 @@ function listGaps(slots: ITimeSlot[], fromMin: number): ITimeSlot[] {
   }
   if (gapStartMin < MINUTES_PER_DAY) gaps.push({ startMin: gapStartMin, endMin: MINUTES_PER_DAY });
   return gaps;
-}
-
-/** A task marked done no longer occupies its time. */
-export function countFreeMinutes(items: IOccurrence[], fromMin: number): number {
-  return sumNumbers(listGaps(items.filter(isBlockingTask), fromMin).map(getDurationMin));
 }
 
 /** Returns the start of the first gap that holds `durationMin`. `slots` must be in order. */
@@ -79,10 +74,10 @@ export function findFreeUntilMin(items: IOccurrence[], nowMin: number): number |
 }
 
 /** A ticked task keeps only the time that has already passed. */
-function listOccupiedSlots(items: IOccurrence[], clock?: IClockReading): ITimeSlot[] {
+function listOccupiedSlots(items: IOccurrence[], clock: IClockReading): ITimeSlot[] {
   return items.filter(isTask).flatMap(({ dayKey, startMin, endMin, isBusy, done }) => {
     if (!isBusy) return [];
-    if (!done || !clock || dayKey < clock.todayKey) return { startMin, endMin };
+    if (!done || dayKey < clock.todayKey) return { startMin, endMin };
     if (dayKey > clock.todayKey || startMin >= clock.minuteOfDay) return [];
     return { startMin, endMin: Math.min(endMin, getSearchStartMin(dayKey, clock)) };
   });
@@ -92,7 +87,7 @@ function listOccupiedSlots(items: IOccurrence[], clock?: IClockReading): ITimeSl
 export function fitSlotToGap(
   items: IOccurrence[],
   minuteOfDay: number,
-  clock?: IClockReading
+  clock: IClockReading
 ): ITimeSlot | null {
   const gap = listGaps(listOccupiedSlots(items, clock), 0).find(
     ({ startMin, endMin }) => startMin <= minuteOfDay && minuteOfDay < endMin
