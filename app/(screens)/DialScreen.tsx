@@ -17,7 +17,8 @@ import { useWindowLayout } from '@/hooks/useWindowLayout';
 export function DialScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const { isLandscape, isShort } = useWindowLayout();
-  const { dialSize, dialColumnWidth, panelWidth, hasWeekStrip, rowCount } = useHomeLayout();
+  const { dialSize, dialColumnWidth, panelWidth, headerMargin, hasWeekStrip, rowCount } =
+    useHomeLayout();
   const dayKey = useAtomValue(selectedDayKeyAtom);
   const shiftDay = useSetAtom(shiftSelectedDayAtom);
 
@@ -31,11 +32,13 @@ export function DialScreen(): ReactElement {
   };
   const hasList = rowCount === 0;
   const isBesideList = hasList && (isLandscape || isShort);
+
+  // Above the glow, which overhangs the dial.
   const header = (
-    <>
+    <View className="z-10" style={{ marginBottom: headerMargin }}>
       <DayHeader dayKey={dayKey} width={panelWidth} />
       {hasWeekStrip && <WeekStrip width={panelWidth} />}
-    </>
+    </View>
   );
   const dial = (
     <DayPager

@@ -2,28 +2,22 @@ import { type Atom, atom } from 'jotai';
 import { selectAtom } from 'jotai/utils';
 import * as v from 'valibot';
 
+import { accessLabelAtom, entitlementAtom } from '@/atoms/access';
 import { clockAtom } from '@/atoms/clock';
 import { getDayAtom, getDoneUntimedItemsAtom, getOpenUntimedIdsAtom } from '@/atoms/days';
 import { createPreferenceAtom } from '@/atoms/preferences';
 import { selectedDayKeyAtom } from '@/atoms/selectedDay';
 import { listDayKeys } from '@/utils/dayKeys';
 import { type IAgendaRow, listAgendaRows } from '@/utils/home/agendaRows';
-import { buildListEntries, type TListAnchor } from '@/utils/home/listEntries';
+import { buildListEntries } from '@/utils/home/listEntries';
 import { areValuesEqual } from '@/utils/json';
 
 export const isListOpenAtom = createPreferenceAtom('isListOpen', v.boolean(), false);
 
-/** Where the day's list is scrolled to when it opens. */
-export const listAnchorAtom = atom<TListAnchor>('now');
-
-export const toggleListAtom = atom(null, (get, set) => {
-  set(isListOpenAtom, !get(isListOpenAtom));
-});
-
-export const showAnytimeListAtom = atom(null, (_get, set) => {
-  set(listAnchorAtom, 'anytime');
-  set(isListOpenAtom, true);
-});
+/** Undefined once a product is owned. */
+export const accessChipLabelAtom = atom((get) =>
+  get(entitlementAtom).status === 'active' ? undefined : get(accessLabelAtom)
+);
 
 /** The rows below the dial. The value keeps its identity until a row changes. */
 export function createAgendaRowsAtom(rowCount: number): Atom<IAgendaRow[]> {

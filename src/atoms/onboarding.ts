@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import { isReadOnlyAtom } from '@/atoms/access';
 import { clockAtom, todayKeyAtom } from '@/atoms/clock';
 import { getDayAtom } from '@/atoms/days';
+import { areCalendarsShownAtom } from '@/atoms/deviceCalendar';
 import { localizerAtom } from '@/atoms/locale';
 import { createPreferenceAtom } from '@/atoms/preferences';
 import { routinesAtom } from '@/atoms/routines';
@@ -42,7 +43,7 @@ const CARD_CONDITIONS: Record<TCardName, (get: Getter) => boolean> = {
       get(todayItemsAtom),
       get(localizerAtom).getText('onboarding.sleepTitle')
     ),
-  calendars: () => false,
+  calendars: (get) => !get(areCalendarsShownAtom),
   lateHint: (get) => isHintDue(get, 'lateHint'),
   dragHint: (get) => get(settingsAtom).dragEnabled && isHintDue(get, 'dragHint')
 };

@@ -1,8 +1,8 @@
-import { useAtomValue, useSetAtom } from 'jotai';
+import { useAtom, useAtomValue, useSetAtom } from 'jotai';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { isListOpenAtom, toggleListAtom } from '@/atoms/home';
+import { isListOpenAtom } from '@/atoms/home';
 import { shiftSelectedDayAtom } from '@/atoms/selectedDay';
 import { hasToastAtom } from '@/atoms/toasts';
 import { RoundButton } from '@/components/buttons/RoundButton';
@@ -20,9 +20,8 @@ export const DayFooter = memo(function DayFooter(): ReactElement {
   const { getText } = useLocalizer();
   const { openNewItem } = useScreens();
   const { isLandscape, isShort, isTablet } = useWindowLayout();
-  const isListOpen = useAtomValue(isListOpenAtom);
+  const [isListOpen, setIsListOpen] = useAtom(isListOpenAtom);
   const hasToast = useAtomValue(hasToastAtom);
-  const toggleList = useSetAtom(toggleListAtom);
   const shiftDay = useSetAtom(shiftSelectedDayAtom);
 
   // A short window has no height to spare for a toast, and a tablet has the width for one.
@@ -32,7 +31,7 @@ export const DayFooter = memo(function DayFooter(): ReactElement {
     <>
       {!isToastInline && <ToastSlot className="px-3" />}
       <SwipeArea
-        className="flex-row items-center gap-1 pl-2 pr-4"
+        className="flex-row items-center gap-2 pl-2 pr-4"
         style={{ minHeight: FOOTER_HEIGHT }}
         onSwipeSideways={shiftDay}
         onSwipeUp={openNewItem}
@@ -46,7 +45,7 @@ export const DayFooter = memo(function DayFooter(): ReactElement {
             icon="list"
             tone={isListOpen ? 'filled' : 'quiet'}
             label={getText(isListOpen ? 'home.hideList' : 'home.showList')}
-            onPress={toggleList}
+            onPress={() => setIsListOpen(!isListOpen)}
           />
         )}
         <RoundButton

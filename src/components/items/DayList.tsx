@@ -3,7 +3,7 @@ import { type ReactElement, useRef } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { clockAtom } from '@/atoms/clock';
-import { listAnchorAtom, listEntriesAtom } from '@/atoms/home';
+import { listEntriesAtom } from '@/atoms/home';
 import { DayListEntry } from '@/components/items/DayListEntry';
 import { OnboardingCard } from '@/components/onboarding/OnboardingCard';
 import { AppText } from '@/components/text/AppText';
@@ -36,8 +36,7 @@ export function DayList(): ReactElement {
   function handleContentSizeChange(): void {
     if (hasScrolledRef.current) return;
     hasScrolledRef.current = true;
-    const index = findAnchorIndex(entries, store.get(listAnchorAtom), store.get(clockAtom));
-    store.set(listAnchorAtom, 'now');
+    const index = findAnchorIndex(entries, store.get(clockAtom));
     listRef.current?.scrollToOffset({ offset: index * rowHeight, animated: false });
   }
 

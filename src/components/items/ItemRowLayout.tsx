@@ -52,7 +52,7 @@ export function ItemRowLayout({
           variant="row"
           color={isDimmed ? 'secondary' : 'text'}
           numberOfLines={isCompact ? 1 : 2}
-          className="shrink"
+          className="min-w-0 shrink"
         >
           {item.title}
         </AppText>

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 
 import { activeCardAtom } from '@/atoms/onboarding';
 
+import { CalendarsCard } from './parts/CalendarsCard';
 import { HintCard } from './parts/HintCard';
 import { SleepCard } from './parts/SleepCard';
 
@@ -11,6 +12,6 @@ export const OnboardingCard = memo(function OnboardingCard(): ReactElement | nul
   const name = useAtomValue(activeCardAtom);
   if (!name) return null;
   if (name === 'sleep') return <SleepCard />;
-  if (name === 'calendars') return null;
+  if (name === 'calendars') return <CalendarsCard />;
   return <HintCard key={name} name={name} />;
 });

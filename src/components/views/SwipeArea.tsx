@@ -6,9 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { ISwipeTracker } from '@/hooks/home/useDayPaging';
 import { createGestureGuard, GestureGuardContext } from '@/providers/GestureGuardContext';
-import { getSwipeStep } from '@/utils/home/swipes';
-
-const ACTIVATION_DISTANCE = 20;
+import { getSwipeStep, SWIPE_ACTIVATION_DISTANCE } from '@/utils/home/swipes';
 
 interface ISwipeAreaProps extends Pick<ViewProps, 'className' | 'style' | 'children'> {
   /** Identifies the gesture in tests. */
@@ -34,7 +32,7 @@ export function SwipeArea({
     const { beginGesture, endGesture } = gestureGuard;
     const gesture = Gesture.Pan()
       .withTestId(gestureTestId)
-      .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+      .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
       .onBegin(({ absoluteX, absoluteY }) => origin.set({ x: absoluteX, y: absoluteY }))
       .onStart(({ absoluteX, absoluteY }) => {
         // The translation restarts from 0 on activation, so it cannot tell the axis.
@@ -55,7 +53,7 @@ export function SwipeArea({
           scheduleOnRN(onSwipeUp);
         }
       });
-    return onSwipeUp ? gesture.activeOffsetY(-ACTIVATION_DISTANCE) : gesture;
+    return onSwipeUp ? gesture.activeOffsetY(-SWIPE_ACTIVATION_DISTANCE) : gesture;
   }, [gestureGuard, gestureTestId, isSideways, onSwipeSideways, onSwipeUp, origin, tracker]);
 
   return (

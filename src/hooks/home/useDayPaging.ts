@@ -13,6 +13,8 @@ import { isMotionReducedAtom } from '@/atoms/motion';
 import { shiftSelectedDayAtom } from '@/atoms/selectedDay';
 import { SETTLE_DURATION_MS } from '@/lib/constants/layout';
 
+export const SETTLE_TIMING = { duration: SETTLE_DURATION_MS, easing: Easing.out(Easing.cubic) };
+
 /** Worklets that make content follow a sideways swipe. */
 export interface ISwipeTracker {
   moveBy(distanceX: number): void;
@@ -64,9 +66,7 @@ export function useDayPaging(pageWidth: number): IDayPaging {
         'worklet';
         const index = targetIndex.get() + step;
         targetIndex.set(index);
-        position.set(
-          withTiming(index, { duration: SETTLE_DURATION_MS, easing: Easing.out(Easing.cubic) })
-        );
+        position.set(withTiming(index, SETTLE_TIMING));
       }
     }),
     [pageWidth, position, targetIndex]

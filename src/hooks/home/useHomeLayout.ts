@@ -9,7 +9,7 @@ import { computeHomeLayout, type IHomeLayout } from '@/utils/home/homeLayout';
 export function useHomeLayout(): IHomeLayout {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const fontScale = useFontScale();
-  const { width, height, isLandscape, isShort } = useWindowLayout();
+  const { width, height, isLandscape, isShort, isTablet } = useWindowLayout();
   const isListOpen = useAtomValue(isListOpenAtom);
 
   return computeHomeLayout({
@@ -18,6 +18,7 @@ export function useHomeLayout(): IHomeLayout {
     fontScale,
     isLandscape,
     isShort,
+    isTablet,
     isListOpen
   });
 }

@@ -8,17 +8,22 @@ export const FOOTER_HEIGHT = 64;
 const HEADER_HEIGHT = { fixed: 70, text: 28 };
 const ROW_TEXT_HEIGHT = 24;
 const CARD_HEIGHT = 60;
+const MAX_HEADER_MARGIN = 12;
 const MIN_DIAL_SIZE = 120;
+const READABLE_DIAL_SIZE = 320;
 const SIDE_PANEL_WIDTH = { fraction: 0.45, min: 320, max: 400 };
 const DIAL_FRACTION_WITH_LIST = { stacked: 0.52, sideBySide: 0.42 };
 
-// In order of preference. The first that leaves the dial `minDialSize` or the full width is used.
-const PORTRAIT_VARIANTS = [
-  { hasWeekStrip: true, rowCount: 2, extraHeight: TOUCH_TARGET_SIZE, minDialSize: 340 },
-  { hasWeekStrip: true, rowCount: 1, extraHeight: CARD_HEIGHT, minDialSize: 310 }
-];
-const COMPACT_VARIANT = { hasWeekStrip: false, rowCount: 1, extraHeight: CARD_HEIGHT };
-const SHORT_VARIANT = { ...COMPACT_VARIANT, extraHeight: CARD_HEIGHT - TOUCH_TARGET_SIZE };
+// `extraHeight` is the room for Anytime or a card, beyond that of the rows.
+const VARIANTS = {
+  tablet: { hasWeekStrip: true, rowCount: 2, extraHeight: CARD_HEIGHT },
+  tall: { hasWeekStrip: true, rowCount: 2, extraHeight: TOUCH_TARGET_SIZE },
+  medium: { hasWeekStrip: true, rowCount: 1, extraHeight: CARD_HEIGHT },
+  compact: { hasWeekStrip: false, rowCount: 1, extraHeight: CARD_HEIGHT },
+  short: { hasWeekStrip: false, rowCount: 1, extraHeight: CARD_HEIGHT - TOUCH_TARGET_SIZE }
+};
+
+type TVariant = typeof VARIANTS.tall;
 
 /** `width` and `height` are those of the safe area. */
 interface IHomeWindow {
@@ -27,6 +32,7 @@ interface IHomeWindow {
   fontScale: number;
   isLandscape: boolean;
   isShort: boolean;
+  isTablet: boolean;
   isListOpen: boolean;
 }
 
@@ -36,6 +42,8 @@ export interface IHomeLayout {
   dialColumnWidth: number;
   /** The width of the header, the week strip and the footer. */
   panelWidth: number;
+  /** The gap below the header, where the window has height to spare. */
+  headerMargin: number;
   hasWeekStrip: boolean;
   /** The most rows below the dial. It is 0 while the list shows. */
   rowCount: number;
@@ -46,37 +54,50 @@ function computeLandscapeLayout({ width, height, isShort }: IHomeWindow): IHomeL
   const panelWidth = Math.round(clampNumber(width * fraction, min, max));
   const dialColumnWidth = width - panelWidth;
   const dialSize = Math.min(dialColumnWidth, height);
-  return { dialSize, dialColumnWidth, panelWidth, hasWeekStrip: !isShort, rowCount: 0 };
+  return {
+    dialSize,
+    dialColumnWidth,
+    panelWidth,
+    headerMargin: 0,
+    hasWeekStrip: !isShort,
+    rowCount: 0
+  };
+}
+
+function getBodyHeight({ height, fontScale }: IHomeWindow, { hasWeekStrip }: TVariant): number {
+  const headerHeight = HEADER_HEIGHT.fixed + HEADER_HEIGHT.text * fontScale;
+  return height - headerHeight - FOOTER_HEIGHT - (hasWeekStrip ? WEEK_STRIP_HEIGHT : 0);
+}
+
+function getDialHeight(homeWindow: IHomeWindow, variant: TVariant): number {
+  const rowHeight = Math.max(TOUCH_TARGET_SIZE, ROW_TEXT_HEIGHT * homeWindow.fontScale);
+  return getBodyHeight(homeWindow, variant) - variant.rowCount * rowHeight - variant.extraHeight;
+}
+
+function selectVariant(homeWindow: IHomeWindow): TVariant {
+  if (homeWindow.isShort) return VARIANTS.short;
+  const minDialSize = Math.min(homeWindow.width, READABLE_DIAL_SIZE);
+  return (
+    [homeWindow.isTablet ? VARIANTS.tablet : VARIANTS.tall, VARIANTS.medium].find(
+      (variant) => getDialHeight(homeWindow, variant) >= minDialSize
+    ) ?? VARIANTS.compact
+  );
 }
 
 function computePortraitLayout(homeWindow: IHomeWindow): IHomeLayout {
-  const { width, height, fontScale, isShort, isListOpen } = homeWindow;
-  const rowHeight = Math.max(TOUCH_TARGET_SIZE, ROW_TEXT_HEIGHT * fontScale);
-  const headerHeight = HEADER_HEIGHT.fixed + HEADER_HEIGHT.text * fontScale;
-
-  function getBodyHeight({ hasWeekStrip }: typeof COMPACT_VARIANT): number {
-    return height - headerHeight - FOOTER_HEIGHT - (hasWeekStrip ? WEEK_STRIP_HEIGHT : 0);
-  }
-
-  function getDialHeight(variant: typeof COMPACT_VARIANT): number {
-    return getBodyHeight(variant) - variant.rowCount * rowHeight - variant.extraHeight;
-  }
-
-  const variant = isShort
-    ? SHORT_VARIANT
-    : (PORTRAIT_VARIANTS.find(
-        (candidate) => getDialHeight(candidate) >= Math.min(width, candidate.minDialSize)
-      ) ?? COMPACT_VARIANT);
+  const { width, isShort, isListOpen } = homeWindow;
+  const variant = selectVariant(homeWindow);
   const { stacked, sideBySide } = DIAL_FRACTION_WITH_LIST;
   const dialColumnWidth = isListOpen && isShort ? Math.round(width * sideBySide) : width;
   const dialHeight = isListOpen
-    ? getBodyHeight(variant) * (isShort ? 1 : stacked)
-    : getDialHeight(variant);
+    ? getBodyHeight(homeWindow, variant) * (isShort ? 1 : stacked)
+    : getDialHeight(homeWindow, variant);
 
   return {
     dialSize: Math.floor(clampNumber(dialHeight, MIN_DIAL_SIZE, dialColumnWidth)),
     dialColumnWidth,
     panelWidth: width,
+    headerMargin: clampNumber(Math.floor((dialHeight - width) / 3), 0, MAX_HEADER_MARGIN),
     hasWeekStrip: variant.hasWeekStrip,
     rowCount: isListOpen ? 0 : variant.rowCount
   };

@@ -2,8 +2,6 @@ import type { IClockReading } from '@/lib/types/calendar';
 import type { IOccurrence } from '@/lib/types/occurrences';
 import { getItemState } from '@/utils/items/itemTimes';
 
-export type TListAnchor = 'now' | 'anytime';
-
 /** `key` is an item's id. */
 export type TListEntry =
   | { type: 'timed'; key: string; item: IOccurrence }
@@ -20,14 +18,12 @@ export function buildListEntries(items: IOccurrence[], anytimeIds: string[]): TL
   ];
 }
 
-/** Returns the index of the entry that the list opens on. At `now`, that is the last past item. */
+/** Returns the index of the entry that the list opens on. For today, that is the last past item. */
 export function findAnchorIndex(
   entries: TListEntry[],
-  anchor: TListAnchor,
   clock: Pick<IClockReading, 'todayKey' | 'minuteOfDay'>
 ): number {
   const items = entries.flatMap((entry) => (entry.type === 'timed' ? entry.item : []));
-  if (anchor === 'anytime') return items.length;
   if (items[0]?.dayKey !== clock.todayKey) return 0;
   const nowIndex = items.findIndex((item) => getItemState(item, clock) !== 'past');
   return Math.max(0, (nowIndex === -1 ? items.length : nowIndex) - 1);

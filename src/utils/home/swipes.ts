@@ -1,3 +1,6 @@
+/** Further than a finger may move during a tap or a long press, so those gestures win first. */
+export const SWIPE_ACTIVATION_DISTANCE = 20;
+
 const MIN_SWIPE_DISTANCE = 24;
 const MOMENTUM_SECONDS = 0.1;
 

@@ -18,15 +18,20 @@ interface IAgendaProps {
 
 /** What lies below the dial: the due and next rows, Anytime, and a first-launch card. */
 export function Agenda({ dayKey, rowCount }: IAgendaProps): ReactElement {
-  const { isTablet } = useWindowLayout();
+  const { isTablet, isShort } = useWindowLayout();
   const rows = useAtomValue(useMemo(() => createAgendaRowsAtom(rowCount), [rowCount]));
+
+  // A tablet has its rows side by side. In a short window, one row fills the height of a card.
+  const rowClassName = `${isTablet ? 'flex-1' : ''} ${isShort ? 'py-2' : ''}`;
 
   return (
     <OverflowScrollView>
-      <View className={isTablet ? 'w-[520px] self-center' : undefined}>
-        <View testID="agenda-rows" className="px-2.5">
+      <View className="w-full max-w-[680px] self-center">
+        <View testID="agenda-rows" className={`px-2.5 ${isTablet ? 'flex-row gap-8' : ''}`}>
           {rows.map((row) => (
-            <AgendaRow key={row.item.id} dayKey={dayKey} {...row} />
+            <View key={row.item.id} className={rowClassName}>
+              <AgendaRow dayKey={dayKey} {...row} />
+            </View>
           ))}
         </View>
         <View className="px-[22px]">

@@ -6,6 +6,7 @@ import { Touchable } from '@/components/buttons/Touchable';
 import { AppText } from '@/components/text/AppText';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRuntime } from '@/hooks/useRuntime';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { createSleepRoutine } from '@/services/onboarding/sleepRoutine';
 import { SLEEP_COLOR } from '@/utils/onboarding/cards';
 
@@ -15,6 +16,7 @@ import { CardFrame } from './CardFrame';
 export function SleepCard(): ReactElement {
   const runtime = useRuntime();
   const { getText, formatTimes } = useLocalizer();
+  const { isNarrow } = useWindowLayout();
   const times = useAtomValue(sleepTimesAtom);
   const setIsAdjusting = useSetAtom(isAdjustingSleepAtom);
 
@@ -24,8 +26,10 @@ export function SleepCard(): ReactElement {
         className="min-h-11 flex-1 justify-center"
         onPress={() => setIsAdjusting((isAdjusting) => !isAdjusting)}
       >
-        <AppText variant="subtitle">{getText('onboarding.sleepQuestion')}</AppText>
-        <AppText variant="label" color={SLEEP_COLOR}>
+        <AppText variant={isNarrow ? 'caption' : 'paragraph'}>
+          {getText('onboarding.sleepQuestion')}
+        </AppText>
+        <AppText variant={isNarrow ? 'subtitle' : 'label'} color={SLEEP_COLOR}>
           {formatTimes(times)}
         </AppText>
       </Touchable>

@@ -2,12 +2,12 @@ import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
-import { accessLabelAtom, entitlementAtom } from '@/atoms/access';
 import { todayKeyAtom } from '@/atoms/clock';
-import { hasPreviewsAtom } from '@/atoms/home';
+import { accessChipLabelAtom, hasPreviewsAtom } from '@/atoms/home';
 import { selectDayAtom } from '@/atoms/selectedDay';
 import { AlertPermissionChip } from '@/components/alerts/AlertPermissionChip';
 import { Chip } from '@/components/buttons/Chip';
+import { AllDayChips } from '@/components/deviceCalendar/AllDayChips';
 import { FreeUntilChip } from '@/components/replanning/FreeUntilChip';
 import { LeftoversChip } from '@/components/replanning/LeftoversChip';
 import { DaysOffChip } from '@/components/routines/DaysOffChip';
@@ -23,8 +23,7 @@ export function DayChips({ dayKey }: { dayKey: TDayKey }): ReactElement {
   const { openScreen } = useScreens();
   const todayKey = useAtomValue(todayKeyAtom);
   const hasPreviews = useAtomValue(hasPreviewsAtom);
-  const { status } = useAtomValue(entitlementAtom);
-  const accessLabel = useAtomValue(accessLabelAtom);
+  const accessLabel = useAtomValue(accessChipLabelAtom);
   const selectDay = useSetAtom(selectDayAtom);
 
   const isToday = dayKey === todayKey;
@@ -45,10 +44,11 @@ export function DayChips({ dayKey }: { dayKey: TDayKey }): ReactElement {
         onPress={isToday ? undefined : () => selectDay(todayKey)}
       />
       <FreeUntilChip dayKey={dayKey} />
+      <AllDayChips dayKey={dayKey} />
       <DaysOffChip dayKey={dayKey} />
       <LeftoversChip dayKey={dayKey} />
       {hasPreviews && <Chip label={localizer.getText('home.beyondHorizon')} />}
-      {status !== 'active' && (
+      {accessLabel !== undefined && (
         <Chip label={accessLabel} onPress={() => openScreen(ERoute.PAYWALL)} />
       )}
       <AlertPermissionChip />
