@@ -29,12 +29,15 @@ export default function DevPanel({ platform, onClose }: IDevPanelProps): ReactEl
   const clock = useAtomValue(clockAtom);
   const alertStatus = useAtomValue(alertStatusAtom);
   const [, renderAgain] = useReducer((renderCount: number) => renderCount + 1, 0);
-  const [pendingAlerts, setPendingAlerts] = useState<IAlert[]>([]);
+  const [alerts, setAlerts] = useState<IAlert[]>([]);
 
   const { snapshot, liveTask } = platform.widgets;
   const frame = snapshot && buildWidgetFrames(snapshot, clock, 1)[0];
 
-  useEffect(() => void platform.notifier.pending().then(setPendingAlerts), [alertStatus, platform]);
+  useEffect(() => {
+ const { notifier } = platform;
+ void Promise.all([notifier.listDelivered(), notifier.pending()]).then((lists) => setAlerts(lists.flat()));
+ }, [alertStatus, platform]);
 
   function handlePressControl(runControl: () => void): void {
     runControl();
@@ -83,18 +86,13 @@ export default function DevPanel({ platform, onClose }: IDevPanelProps): ReactEl
           value={liveTask ? `${liveTask.title} ${liveTask.timesLabel}` : 'none'}
         />
       </RowGroup>
-      <RowGroup heading={`${pendingAlerts.length} pending alerts`}>
-        {pendingAlerts.map(({ id, title, body, payload }) => (
+      <RowGroup heading="Delivered and pending alerts">
+        {alerts.map(({ id, title, body, payload }) => (
           <View key={id} className="px-4 pt-2">
             <AppText variant="caption">{`${payload.wallTime} ${title}\n${body}`}</AppText>
             <ChipRow>
               <Chip label="tap" onPress={() => handleRespond({ action: 'open', payload })} />
-              {payload.itemId && (
-                <Chip
-                  label="mark done"
-                  onPress={() => handleRespond({ action: 'done', payload })}
-                />
-              )}
+              {payload.actions?.map((action) => (<Chip key={action} label={action} onPress={() => handleRespond({ action, payload })} />))}
             </ChipRow>
           </View>
         ))}
