@@ -27,8 +27,8 @@ it('renders the dial with a button for each item, in order', async () => {
 it.each([
   [['Calendar'], 'January 2027'],
   [['Routines'], '08:00–08:30'],
-  [['Routines', 'Create'], 'Active'],
-  [['Settings'], 'Evening summary'],
+  [['Routines', 'Create'], 'Reminder'],
+  [['Settings'], 'Theme'],
   [['Settings', 'Licences'], 'OFL-1.1'],
   [['Trial: 3 days left'], '$19.99 a year'],
   [['Add a note'], 'Day note'],

@@ -6,7 +6,7 @@ import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 
 /** Keeps what lies above it clear of the keyboard and the home bar, without a render. */
 export const KeyboardSpacer = memo(function KeyboardSpacer({
-  backgroundColor
+  backgroundColor = 'transparent'
 }: {
   backgroundColor?: string;
 }): ReactElement {
