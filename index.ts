@@ -1,5 +1,4 @@
 import { registerRootComponent } from 'expo';
-import { selectionAsync } from 'expo-haptics';
 import { createElement } from 'react';
 
 import { createRuntime } from '@/services/runtime';
@@ -13,24 +12,27 @@ import { createDeviceCalendar } from './modules/device-calendar';
 import { registerBackgroundTasks } from './modules/device-services/backgroundTask';
 import { deviceFiles } from './modules/device-services/deviceFiles';
 import { captureFocus } from './modules/device-services/deviceFocus';
+import { playDeviceHapticTick } from './modules/device-services/deviceHaptics';
 import { deviceClock, getDeviceLocale } from './modules/device-services/deviceLocale';
 import { DeviceTimeInput } from './modules/device-services/DeviceTimeInput';
 import { subscribeToKeyCommands } from './modules/key-commands';
 import { createDeviceBilling } from './modules/store-billing';
 
 const keyValueStore = openKeyValueStore('halora');
+const logger = createErrorLog(openKeyValueStore('halora-log'), deviceClock);
 
 const runtime = createRuntime({
   keyValueStore,
   clock: deviceClock,
-  logger: createErrorLog(openKeyValueStore('halora-log'), deviceClock),
+  logger,
   syncStore: createDeviceSyncStore(),
   ...createDeviceAlertServices(deviceClock, keyValueStore),
   billing: createDeviceBilling(),
   calendar: createDeviceCalendar(deviceClock),
   files: deviceFiles,
   getDeviceLocale,
-  playHapticTick: () => void selectionAsync(),
+  playHapticTick: () =>
+    void playDeviceHapticTick().catch((error: unknown) => logger.logError('playHapticTick', error)),
   subscribeToKeyCommands,
   captureFocus,
   TimeInput: DeviceTimeInput

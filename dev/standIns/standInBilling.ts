@@ -9,7 +9,7 @@ import { createEmitter } from '@/utils/emitter';
 
 export const BILLING_MODES = ['success', 'cancelled', 'slow', 'unreachable', 'pending'] as const;
 
-const PRICES: Record<TProduct, string> = { monthly: '$2.99', yearly: '$19.99', lifetime: '$49.99' };
+const PRICES: Record<TProduct, number> = { monthly: 2.99, yearly: 19.99, lifetime: 49.99 };
 const PERIOD_DAYS = { monthly: 30, yearly: 365 };
 const SLOW_DELAY_MS = 3000;
 const ACCOUNT_KEY = 'ownership';
@@ -59,7 +59,9 @@ export function createStandInBilling(clock: IClock, accountStore: IKeyValueStore
       const isNewCustomer = accountStore.getString(ACCOUNT_KEY) === undefined;
       return PRODUCTS.map((product) => ({
         product,
-        displayPrice: PRICES[product],
+        displayPrice: `$${PRICES[product]}`,
+        price: PRICES[product],
+        currencyCode: 'USD',
         isTrialEligible: isNewCustomer && product !== 'lifetime'
       }));
     },

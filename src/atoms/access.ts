@@ -1,9 +1,12 @@
 import { atom } from 'jotai';
+import * as v from 'valibot';
 
 import { clockAtom } from '@/atoms/clock';
 import { createQueryAtom } from '@/atoms/database';
 import { localizerAtom } from '@/atoms/locale';
+import { createPreferenceAtom } from '@/atoms/preferences';
 import { settingsAtom } from '@/atoms/settings';
+import { PENDING_PURCHASE_TTL_MS, PRODUCTS, TRIAL_DURATION_MS } from '@/lib/constants/access';
 import { MINUTES_PER_HOUR, MS_PER_DAY, MS_PER_MINUTE } from '@/lib/constants/time';
 import { storedEntitlementCheck, storedTrialRestart } from '@/storage/storedValues';
 import { getTrialRemainingMs, resolveEntitlement } from '@/utils/purchases/access';
@@ -24,7 +27,28 @@ export const entitlementAtom = atom((get) =>
 
 export const isReadOnlyAtom = atom((get) => get(entitlementAtom).status === 'expired');
 
-/** The owned plan's name, the trial's remaining time, or "Read-only". */
+export const ownedProductAtom = atom((get) => {
+  const { status, product } = get(entitlementAtom);
+  return status === 'active' ? product : null;
+});
+
+/** The store last reported a subscription, but too long ago for it to be honored. */
+export const isSubscriptionUncheckedAtom = atom(
+  (get) => get(isReadOnlyAtom) && get(entitlementAtom).product !== null
+);
+
+export const pendingPurchaseAtom = createPreferenceAtom(
+  'pendingPurchase',
+  v.nullable(v.object({ product: v.picklist(PRODUCTS), startedAt: v.number() })),
+  null
+);
+
+export const isPurchasePendingAtom = atom((get) => {
+  const purchase = get(pendingPurchaseAtom);
+  return purchase !== null && get(clockAtom).nowMs - purchase.startedAt < PENDING_PURCHASE_TTL_MS;
+});
+
+/** The owned product's name, the trial's remaining time, or "Read-only". */
 export const accessLabelAtom = atom((get) => {
   const { getText, formatDuration } = get(localizerAtom);
   const { status, product } = get(entitlementAtom);
@@ -32,6 +56,7 @@ export const accessLabelAtom = atom((get) => {
   if (status === 'expired') return getText('paywall.expired');
 
   const remainingMs = getTrialRemainingMs(get(clockAtom).nowMs, get(trialStartAtom));
+  if (remainingMs > TRIAL_DURATION_MS - MS_PER_DAY / 2) return getText('paywall.trialStart');
   if (remainingMs >= MS_PER_DAY)
     return getText('paywall.trialDays', { count: Math.round(remainingMs / MS_PER_DAY) });
   const remainingMin = Math.ceil(remainingMs / MS_PER_MINUTE);

@@ -9,7 +9,7 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useScreens } from '@/hooks/useScreens';
 import { ERoute } from '@/lib/enums/ERoute';
-import { showNotice } from '@/services/notices';
+import { createErrorHandler } from '@/services/errorReports';
 
 export function PurchaseGroup(): ReactElement {
   const runtime = useRuntime();
@@ -21,13 +21,13 @@ export function PurchaseGroup(): ReactElement {
   function handleManage(): void {
     runtime.platform.billing
       .openSubscriptionSettings()
-      .catch(() => showNotice(runtime, 'paywall.unreachable'));
+      .catch(createErrorHandler(runtime, 'openSubscriptionSettings', 'paywall.unreachable'));
   }
 
   return (
     <RowGroup heading={getText('paywall.heading')} caption={outcomeText ?? undefined}>
       <Row
-        label={getText('paywall.currentPlan')}
+        label={getText('paywall.access')}
         value={accessLabel}
         icon="chevronRight"
         onPress={() => openScreen(ERoute.PAYWALL)}

@@ -12,7 +12,8 @@ export function useOffers(): [TOffers, () => void] {
   const [offers, setOffers] = useState<TOffers>('loading');
 
   useEffect(() => {
-    if (offers === 'loading') loadOffers(runtime).then(setOffers, () => setOffers('unreachable'));
+    if (offers === 'loading')
+      void loadOffers(runtime).then((result) => setOffers(result ?? 'unreachable'));
   }, [offers, runtime]);
 
   return [offers, () => setOffers('loading')];

@@ -6,6 +6,10 @@ export interface IProductOffer {
   product: TProduct;
   /** Formatted by the store in the account's currency. */
   displayPrice: string;
+  /** The same amount as a number, in whole units of the currency. */
+  price: number;
+  /** ISO 4217. */
+  currencyCode: string;
   isTrialEligible: boolean;
 }
 

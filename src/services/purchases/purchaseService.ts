@@ -1,4 +1,4 @@
-import { isReadOnlyAtom } from '@/atoms/access';
+import { isReadOnlyAtom, pendingPurchaseAtom } from '@/atoms/access';
 import type { TProduct } from '@/lib/constants/access';
 import type { IProductOffer, TPurchaseOutcome } from '@/lib/types/Billing';
 import type { IOwnership } from '@/lib/types/Entitlement';
@@ -16,12 +16,18 @@ const STORE_QUERY_TIMEOUT_MS = 15_000;
 export type TBillingOutcome =
   TPurchaseOutcome | 'restored' | 'nothingToRestore' | 'failed' | 'unreachable';
 
-function storeOwnership({ database, platform }: IRuntime, ownership: IOwnership): void {
+export function forgetPendingPurchase({ store }: IRuntime): void {
+  store.set(pendingPurchaseAtom, null);
+}
+
+function storeOwnership(runtime: IRuntime, ownership: IOwnership): void {
+  const { database, platform, store } = runtime;
+  if (store.get(pendingPurchaseAtom)?.product === ownership.product) forgetPendingPurchase(runtime);
   storedEntitlementCheck.write(database, { ...ownership, checkedAt: platform.clock.getNowMs() });
 }
 
-/** Asks the store what the account owns. A failed check leaves the cached answer as it is. */
-export const recheckEntitlement = defineExclusiveTask(async (runtime) => {
+/** Tells whether the store answered. A failed check leaves the cached answer as it is. */
+async function checkOwnership(runtime: IRuntime): Promise<boolean> {
   const previousCheck = storedEntitlementCheck.read(runtime.database);
   const ownership = await applyTimeout(
     runtime.platform.billing.entitlement(),
@@ -34,10 +40,19 @@ export const recheckEntitlement = defineExclusiveTask(async (runtime) => {
     storedEntitlementCheck.read(runtime.database)
   );
   if (ownership && !isSuperseded) storeOwnership(runtime, ownership);
+  return ownership !== null;
+}
+
+export const recheckEntitlement = defineExclusiveTask(async (runtime) => {
+  await checkOwnership(runtime);
 });
 
-export function loadOffers({ platform }: IRuntime): Promise<IProductOffer[]> {
-  return applyTimeout(platform.billing.products(), STORE_QUERY_TIMEOUT_MS);
+/** Checks ownership first, so that nobody is sold what they have. Null means that the store is unreachable. */
+export async function loadOffers(runtime: IRuntime): Promise<IProductOffer[] | null> {
+  if (!(await checkOwnership(runtime))) return null;
+  return applyTimeout(runtime.platform.billing.products(), STORE_QUERY_TIMEOUT_MS).catch(
+    createErrorHandler(runtime, 'loadOffers')
+  );
 }
 
 export async function purchaseProduct(
@@ -47,6 +62,11 @@ export async function purchaseProduct(
   const outcome = await runtime.platform.billing
     .purchase(product)
     .catch(createErrorHandler(runtime, 'purchaseProduct'));
+  if (outcome === 'pending')
+    runtime.store.set(pendingPurchaseAtom, {
+      product,
+      startedAt: runtime.platform.clock.getNowMs()
+    });
   if (outcome === 'purchased') {
     // Access starts now, even if the connection drops before the recheck.
     storeOwnership(runtime, { product, expiresAt: null });

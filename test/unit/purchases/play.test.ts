@@ -1,11 +1,16 @@
 import { PRODUCT_IDS } from '../../../modules/store-billing/src/catalog';
 import { createPlayBilling } from '../../../modules/store-billing/src/playBilling';
 
-const PAID_PHASE = { formattedPrice: '¥450', isFree: false, billingPeriod: 'P1M' };
+const PAID_PHASE = {
+  formattedPrice: '¥450',
+  priceMicros: 450_000_000,
+  currencyCode: 'JPY',
+  billingPeriod: 'P1M'
+};
 const BASE_OFFER = { offerToken: 'base', phases: [PAID_PHASE] };
 const TRIAL_OFFER = {
   offerToken: 'trial',
-  phases: [{ formattedPrice: 'Free', isFree: true, billingPeriod: 'P1W' }, PAID_PHASE]
+  phases: [{ formattedPrice: 'Free', priceMicros: 0, billingPeriod: 'P1W' }, PAID_PHASE]
 };
 
 const buildPurchase = (product, fields = {}) => ({
@@ -39,6 +44,8 @@ it.each([
     expect((await billing.products())[0]).toEqual({
       product: 'monthly',
       displayPrice: '¥450',
+      price: 450,
+      currencyCode: 'JPY',
       isTrialEligible
     });
   }

@@ -32,12 +32,20 @@ it.each([
       {
         productId: PRODUCT_IDS.yearly,
         displayPrice: '19,99 €',
+        price: 19.99,
+        currencyCode: 'EUR',
         isEligibleForIntroOffer,
         freeTrialPeriod
       }
     ];
     expect(await createBilling({ getProducts: { products } }).products()).toEqual([
-      { product: 'yearly', displayPrice: '19,99 €', isTrialEligible }
+      {
+        product: 'yearly',
+        displayPrice: '19,99 €',
+        price: 19.99,
+        currencyCode: 'EUR',
+        isTrialEligible
+      }
     ]);
   }
 );

@@ -1,4 +1,4 @@
-import { DAYS_PER_WEEK } from '@/lib/constants/time';
+import { DAYS_PER_WEEK, MONTHS_PER_YEAR } from '@/lib/constants/time';
 import type { TDayKey, TWeekday } from '@/lib/types/calendar';
 import type { IQuickEntryOptions } from '@/lib/types/quickEntry';
 import { addDays, countDaysBetween, getWeekday, getWeekStart, isDayKey } from '@/utils/dayKeys';
@@ -6,7 +6,6 @@ import type { IPhraseFields } from '@/utils/quickEntry/grammar/phrase';
 
 const MAX_DAYS_TO_NUMERIC_DATE = 120;
 const MAX_DAY_OFFSET = 999;
-const MONTHS_PER_YEAR = 12;
 const YEAR_FIRST_LANGUAGES = ['ja', 'ko', 'zh-Hans'];
 const MONTH_FIRST_LOCALE = /^(?:en-(?:US|CA|PH|PR|GU|VI|AS)|es-(?:PA|PR))\b/;
 

@@ -1,10 +1,11 @@
 import { todayKeyAtom } from '@/atoms/clock';
-import { routineHistoriesAtom } from '@/atoms/routines';
+import { routineHistoriesAtom, routineOverviewsAtom } from '@/atoms/routines';
 import { ITEM_COLORS } from '@/lib/constants/palettes';
 import { EEditResult } from '@/lib/enums/EEditResult';
 import { readDay } from '@/services/days';
 import { deleteRoutine } from '@/services/routines/routineEdits';
 import { addDays } from '@/utils/dayKeys';
+import { areValuesEqual } from '@/utils/json';
 
 import { buildRepeat, buildTimes, buildWhen } from '../../../support/builders';
 import {
@@ -90,17 +91,18 @@ function editRoutine({ device, random, routine, title }) {
     { weekdays: WEEKDAY_CHOICES.find((days) => days.length !== routine.repeat.weekdays.length) }
   ]);
   const shouldApply = 'active' in fields || random.getChance(0.7);
-  const write = describeRevision(
-    device,
-    routine.id,
-    { ...fields, isDeleted: false },
-    shouldApply ? 0 : 31
-  );
   const changes = fields.weekdays
     ? { repeat: buildRepeat(fields.weekdays, ANCHOR_DAY_KEY) }
     : fields;
+  // A field that returns to its current value cancels its pending change at once.
+  const current = device.store.get(routineOverviewsAtom).find(({ id }) => id === routine.id);
+  const isHeldBack = !shouldApply && !areValuesEqual(current, { ...current, ...changes });
+  const writes = [
+    describeRevision(device, routine.id, fields, isHeldBack ? 31 : 0),
+    describeRevision(device, routine.id, { isDeleted: false })
+  ];
   const result = updateRoutine(device, routine.id, changes, shouldApply);
-  return { routineWrites: result === EEditResult.UNCHANGED ? [] : [write] };
+  return { routineWrites: result === EEditResult.UNCHANGED ? [] : writes };
 }
 
 function removeRoutine({ device, routine }) {

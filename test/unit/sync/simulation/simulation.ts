@@ -6,6 +6,7 @@ import { MS_PER_DAY, MS_PER_HOUR } from '@/lib/constants/time';
 import { SyncError } from '@/lib/errors/SyncError';
 import { applyTimeChange } from '@/services/clock';
 import { readDay } from '@/services/days';
+import { joinQueuedDays } from '@/services/migration/joinHalves';
 import { listRecords, readAllEntries } from '@/storage/buckets';
 import { countUnsentRecords } from '@/storage/partitionIndex';
 import { addDays } from '@/utils/dayKeys';
@@ -115,6 +116,7 @@ async function runStep(context, trueTimeMs) {
   if (trueTimeMs < faults.offlineUntilMs || random.getChance(0.55)) return runEditUntilCrash(step);
   await syncDevices(device);
   restartIfCrashed(device);
+  await joinQueuedDays(device);
 }
 
 /** Runs three devices through random edits and faults. Throws if an edit is lost, doubled or revived. */
