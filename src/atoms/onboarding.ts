@@ -11,6 +11,7 @@ import { routinesAtom } from '@/atoms/routines';
 import { selectedDayKeyAtom } from '@/atoms/selectedDay';
 import { settingsAtom } from '@/atoms/settings';
 import { MINUTES_PER_HOUR } from '@/lib/constants/time';
+import type { IItemTimes } from '@/lib/types/Item';
 import {
   CARD_NAMES,
   findHintSubjects,
@@ -68,7 +69,7 @@ export const markHintShownAtom = atom(null, (get, set, name: TCardName) => {
     set(shownHintSubjectsAtom, { ...subjects, [name]: get(hintSubjectsAtom)[name] });
 });
 
-export const sleepTimesAtom = atom({
+export const sleepTimesAtom = atom<IItemTimes>({
   startMin: 23 * MINUTES_PER_HOUR,
   endMin: 31 * MINUTES_PER_HOUR
 });

@@ -13,8 +13,8 @@ import { estimateTextWidthEm } from '@/utils/textWidth';
 import { DayChips } from './parts/DayChips';
 import { HeaderButtons } from './parts/HeaderButtons';
 
-// Four buttons, the page's padding and a gap.
-const RESERVED_WIDTH = 4 * 45 + 2 * 16 + 4;
+// Four buttons, the page's padding, and a gap with room for an error in the width estimate.
+const RESERVED_WIDTH = 4 * 45 + 2 * 16 + 12;
 
 // Text shrinks to fit a line of fixed height, so no day's name moves the dial.
 const WEEKDAY_LINE_HEIGHT = 34;
