@@ -28,7 +28,11 @@ export const RoutineFields = memo(function RoutineFields({
       fields: [{ kind: EFieldKind.TIMES, name: 'times', isHidden: layout.isList }],
       footer: layout.hasLength && <LengthChips form={form} />
     },
-    { fields: [{ kind: EFieldKind.REPEAT, name: 'recurrence' }], isUnframed: true },
+    {
+      heading: getText('repeat.title'),
+      fields: [{ kind: EFieldKind.REPEAT, name: 'recurrence' }],
+      isUnframed: true
+    },
     {
       fields: [
         { kind: EFieldKind.SWITCH, name: 'alerts', label: getText('item.alerts') },

@@ -67,6 +67,7 @@ export type TFieldSpec = { isHidden?: boolean } & (
 );
 
 export interface IFieldGroup {
+  heading?: string;
   fields: TFieldSpec[];
   /** The fields draw their own cards. */
   isUnframed?: boolean;

@@ -23,7 +23,7 @@ import {
 import { pickItemDetails } from '@/utils/items/itemFields';
 import { buildInstanceId, getLocalId } from '@/utils/items/itemIds';
 import { isSplit } from '@/utils/items/itemTimes';
-import { isDayOff, isKeptOnDaysOff, isRoutineDay } from '@/utils/routines/instances';
+import { isRoutineDay, isSkippedOnDay } from '@/utils/routines/instances';
 
 function buildNoticeText({ store }: IRuntime, drafts: IDraft[]): string {
   const localizer = store.get(localizerAtom);
@@ -53,7 +53,7 @@ function willFillDay(
 ): boolean {
   const isSkipped = store
     .get(daysOffAtom)
-    .some((daysOff) => isDayOff(daysOff, dayKey) && !isKeptOnDaysOff(daysOff, routine));
+    .some((daysOff) => isSkippedOnDay(daysOff, routine, dayKey));
   const hasStarted = dayKey >= store.get(todayKeyAtom);
   return hasStarted && !isSkipped && isRoutineDay({ ...routine, deletion: null }, dayKey);
 }

@@ -18,10 +18,13 @@ export function describeDay(dayKey: TDayKey, todayKey: TDayKey, localizer: ILoca
 
 /** Says when `draft` takes place: `Mon, Wed, Fri · 18:00–19:00`. Today is not named. */
 export function describeSchedule(draft: IDraft, todayKey: TDayKey, localizer: ILocalizer): string {
-  const { kind, dayKey, recurrence } = draft;
+  const { kind, recurrence } = draft;
+  const { repeat } = recurrence;
+  const dayKey = repeat?.anchorDayKey ?? draft.dayKey;
+  const date = dayKey !== todayKey && describeDay(dayKey, todayKey, localizer);
   return joinSummary([
-    recurrence.repeat !== null && describeRepeat(recurrence.repeat, localizer),
-    !recurrence.repeat && dayKey !== todayKey && describeDay(dayKey, todayKey, localizer),
+    repeat !== null && describeRepeat(repeat, localizer),
+    repeat && date ? localizer.getText('item.fromDay', { date }) : date,
     kind === 'anytime'
       ? localizer.getText('anytime.title')
       : localizer.formatTimes(getDraftTimes(draft))

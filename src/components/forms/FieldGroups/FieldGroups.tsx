@@ -2,6 +2,7 @@ import { useAtomValue } from 'jotai';
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { AppText } from '@/components/text/AppText';
 import { Fold } from '@/components/views/Fold';
 import type { IEditorForm, IFieldGroup, TFieldSpec } from '@/lib/types/forms';
 
@@ -43,8 +44,19 @@ export function FieldGroups({ form, groups, onSubmit }: IFieldGroupsProps): Reac
 
   return (
     <View className={isReadOnly ? 'pointer-events-none' : ''}>
-      {groups.map(({ fields, isUnframed, footer }, groupIndex) => (
+      {groups.map(({ heading, fields, isUnframed, footer }, groupIndex) => (
         <Fragment key={fields[0].name}>
+          {heading && (
+            <AppText
+              role="heading"
+              aria-level={2}
+              variant="overline"
+              color="secondary"
+              className="px-4 pt-2"
+            >
+              {heading}
+            </AppText>
+          )}
           <View className={isUnframed ? '' : 'overflow-hidden rounded-xl bg-field'}>
             {fields.map(renderField)}
           </View>

@@ -5,10 +5,10 @@ import { ChoiceRow } from '@/components/rows/ChoiceRow';
 import { Row } from '@/components/rows/Row';
 import { SwitchRow } from '@/components/rows/SwitchRow';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { EARLY_ALERT_OPTIONS_MIN } from '@/lib/constants/limits';
 import { EFieldKind } from '@/lib/enums/EFieldKind';
 import type { IEditorValues } from '@/lib/types/drafts';
 import type { IEditorForm, TFieldSpec } from '@/lib/types/forms';
+import { listEarlyAlertOptions } from '@/utils/alerts/earlyAlertOptions';
 import { describeRepeat } from '@/utils/routines/describeRepeat';
 
 import { ColorField } from './ColorField';
@@ -30,7 +30,7 @@ export const FieldRow = memo(function FieldRow({
   ...spec
 }: TFieldRowProps): ReactElement {
   const localizer = useLocalizer();
-  const { getText, formatDuration } = localizer;
+  const { getText } = localizer;
 
   function handleChange(value: TFilledField['value']): void {
     form.setManualValues({ [spec.name]: value });
@@ -66,10 +66,7 @@ export const FieldRow = memo(function FieldRow({
         return (
           <ChoiceRow
             label={getText('item.earlyAlert')}
-            options={EARLY_ALERT_OPTIONS_MIN.map((value) => ({
-              value,
-              label: value === 0 ? getText('item.noEarlyAlert') : formatDuration(value)
-            }))}
+            options={listEarlyAlertOptions(localizer)}
             value={field.value}
             onChange={handleChange}
           />
