@@ -24,7 +24,7 @@ export function registerBackgroundTasks(runtime: IRuntime): void {
 
   registerAlertActionTask(async (response) => {
     applyTimeChange(runtime);
-    applyAlertResponse(runtime, response);
+    await applyAlertResponse(runtime, response);
     await runBackgroundRefresh(runtime);
   }).catch(handleError);
 }

@@ -95,8 +95,8 @@ if (Platform.OS === 'android') {
       expect(listDay(tablet)).toEqual(['Write 10:00-11:10']);
     });
 
-    it('is not applied again when the listener receives it', () => {
-      applyAlertResponse(device, { action: 'extend', payload });
+    it('is not applied again when the listener receives it', async () => {
+      await applyAlertResponse(device, { action: 'extend', payload });
       expect(listDay(device)).toEqual(['Write 10:00-11:10']);
     });
   });

@@ -1,9 +1,10 @@
 import { eventOccurrencesByDayAtom } from '@/atoms/deviceCalendar';
 import { reconcileAlerts } from '@/services/alerts/refillAlerts';
+import { showCalendars } from '@/services/deviceCalendar/calendarService';
 import { updateSettings } from '@/services/edits/settingEdits';
 
 import { buildItem } from './builders';
-import { createTestDevice, TODAY } from './testDevice';
+import { createTestDevice, restartDevice, TODAY } from './testDevice';
 
 export function createDeviceWithoutSummary(options?) {
   const device = createTestDevice(options);
@@ -38,4 +39,13 @@ export function setCalendarEvent(device, title, start, end, dayKey = TODAY) {
     eventOccurrencesByDayAtom,
     new Map([[dayKey, [buildItem(title, start, end, fields)]]])
   );
+}
+
+/** Restarts `device` with one event today in its calendars, which the new process has yet to read. */
+export async function restartWithUnreadEvent(device, title, start, end) {
+  device.platform.calendar.setEvents([
+    { id: title, title, start: `${TODAY}T${start}:00Z`, end: `${TODAY}T${end}:00Z`, allDay: false }
+  ]);
+  await showCalendars(device);
+  restartDevice(device);
 }

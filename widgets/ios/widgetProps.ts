@@ -13,8 +13,16 @@ import type { IWidgetArc } from '@/utils/widgets/widgetArcs';
 // them, and the extension has 30 MB, so each list is packed into one string.
 
 const COLOR_TOKENS = ['page', 'text', 'secondary', 'neutral', ...ITEM_COLORS] as const;
-const { size, ringRadii, ringWidths, markMin, gapMin, opacities } = WIDGET_DIAL;
-const DIAL_MEASURES = [size, ringRadii, ringWidths, markMin, gapMin, opacities] as const;
+
+// The length of a reminder and of the hand, and what an arc leaves free before the next.
+const MARK_MIN = 14;
+const GAP_MIN = 4;
+
+// A stroke cannot be outlined, so opacity alone shows the state.
+const OPACITIES = { track: 0.1, past: 0.25, current: 1, upcoming: 0.6 };
+
+const { size, ringRadii, ringWidths } = WIDGET_DIAL;
+const DIAL_MEASURES = [size, ringRadii, ringWidths, MARK_MIN, GAP_MIN, OPACITIES] as const;
 const DIAL_JSON = JSON.stringify(DIAL_MEASURES);
 
 export type TDialMeasures = typeof DIAL_MEASURES;

@@ -3,14 +3,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { dismissedAlertProblemAtom, reportedAlertProblemAtom } from '@/atoms/alerts';
-import { AppIcon } from '@/components/AppIcon';
 import { Chip } from '@/components/buttons/Chip';
 import { Touchable } from '@/components/buttons/Touchable';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRuntime } from '@/hooks/useRuntime';
 import { fixAlertProblem } from '@/services/alerts/alertService';
 
-/** Says that upcoming alerts cannot ring on time, and leads to the fix. It is absent otherwise. */
+/** Says that upcoming alerts cannot ring on time, and leads to the fix. Its cross is a second target. */
 export function AlertPermissionChip(): ReactElement | null {
   const runtime = useRuntime();
   const { getText } = useLocalizer();
@@ -19,22 +18,19 @@ export function AlertPermissionChip(): ReactElement | null {
 
   if (!problem) return null;
   return (
-    <View className="max-w-full flex-row items-center">
-      <View className="shrink">
-        <Chip
-          label={getText(problem === 'inexact' ? 'alerts.chipLate' : 'alerts.chipOff')}
-          leadingIcon="alertOff"
-          color="orange"
-          onPress={() => fixAlertProblem(runtime)}
-        />
-      </View>
+    <View className="max-w-full justify-center">
+      <Chip
+        label={getText(problem === 'inexact' ? 'alerts.chipLate' : 'alerts.chipOff')}
+        leadingIcon="alertOff"
+        icon="close"
+        color="orange"
+        onPress={() => fixAlertProblem(runtime)}
+      />
       <Touchable
         aria-label={getText('alerts.hideChip')}
-        className="-my-1.5 h-11 w-11 justify-center pl-2"
+        className="absolute -right-1.5 h-11 w-11"
         onPress={() => dismissProblem(problem)}
-      >
-        <AppIcon name="close" size={16} color="secondary" />
-      </Touchable>
+      />
     </View>
   );
 }

@@ -6,6 +6,7 @@ import type { IRuntime } from '@/lib/types/IRuntime';
 import type { Item, ITimedWhen } from '@/lib/types/Item';
 import type { IAlertPayload, IAlertResponse } from '@/lib/types/Notifier';
 import { findItem, showDay } from '@/services/days';
+import { loadCalendarEvents } from '@/services/deviceCalendar/loadEvents';
 import { setItemDone } from '@/services/items/itemEdits';
 import { showNotice } from '@/services/notices';
 import { extendTask } from '@/services/replanning/replanEdits';
@@ -33,8 +34,12 @@ function snoozeAlert(runtime: IRuntime, itemId: string, when: ITimedWhen): void 
   showNotice(runtime, 'alerts.snoozed', { time });
 }
 
-function extendItem(runtime: IRuntime, item: Item): void {
-  if (getItemKind(item.when) === 'task') extendTask(runtime, item.id, ALERT_EXTENSION_MIN);
+async function extendItem(runtime: IRuntime, item: Item): Promise<void> {
+  if (getItemKind(item.when) === 'task') {
+    // The action may have started the process, and tasks must move around events.
+    await loadCalendarEvents(runtime);
+    extendTask(runtime, item.id, ALERT_EXTENSION_MIN);
+  }
   const { when } = findItem(runtime, item.id) ?? item;
   if (!isTimed(when)) return;
 
@@ -46,10 +51,10 @@ function extendItem(runtime: IRuntime, item: Item): void {
 }
 
 /** Opens the alert's day and applies its action. An action that was applied before is ignored. */
-export function applyAlertResponse(
+export async function applyAlertResponse(
   runtime: IRuntime,
   { action, payload, isBackground }: IAlertResponse
-): void {
+): Promise<void> {
   if (!isBackground) showDay(runtime, payload.dayKey);
   const itemId = getActionItemId(payload);
   if (action === 'open' || itemId === undefined) return;
@@ -65,7 +70,7 @@ export function applyAlertResponse(
   const item = findItem(runtime, itemId);
   if (!item || item.done) return;
   if (action === 'done') setItemDone(runtime, item, true);
-  else extendItem(runtime, item);
+  else await extendItem(runtime, item);
 }
 
 function isAnswered(runtime: IRuntime, payload: IAlertPayload): boolean {

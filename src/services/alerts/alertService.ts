@@ -51,9 +51,8 @@ export function startAlertService(runtime: IRuntime): TUnsubscribe {
     subscribeAfterFrame(runtime, ['timeChanged'], () => void reconcileAlerts(runtime)),
     subscribeAfterFrame(runtime, ['alertingItemSaved'], () => void requestAlertPermission(runtime)),
     runtime.store.sub(trialEndMsAtom, startRefill),
-    runtime.platform.notifier.subscribe((response) => {
-      applyAlertResponse(runtime, response);
-      startRefill();
-    })
+    runtime.platform.notifier.subscribe(
+      (response) => void applyAlertResponse(runtime, response).then(startRefill)
+    )
   ]);
 }

@@ -13,6 +13,7 @@ import type { TUnsubscribe } from '@/lib/types/TUnsubscribe';
 import { createDayReader } from '@/services/days';
 import { defineExclusiveTask } from '@/services/exclusiveTask';
 import { combineSubscriptions, subscribeAfterFrame } from '@/services/subscriptions';
+import { waitForCalendarEvents } from '@/services/widgets/calendarEvents';
 import { readClock } from '@/utils/wallClock';
 import { areCachedValuesEqual } from '@/utils/widgets/dayCache';
 import { findLiveTask, listLiveSegments } from '@/utils/widgets/liveTask';
@@ -36,6 +37,7 @@ function isPublished(
 /** Publishes the snapshot unless the widgets already have it. It never rejects. */
 export const publishWidgetSnapshot = defineExclusiveTask(async (runtime) => {
   const { platform, store } = runtime;
+  await waitForCalendarEvents(runtime);
   const clock = readClock(platform.clock);
   const snapshot = buildWidgetSnapshot(
     clock.todayKey,
@@ -84,6 +86,7 @@ async function showLiveTask(runtime: IRuntime): Promise<void> {
 export const updateLiveActivity = defineExclusiveTask(async (runtime) => {
   const { platform, store } = runtime;
   try {
+    await waitForCalendarEvents(runtime);
     await publishLiveSchedule(runtime);
     await showLiveTask(runtime);
     store.set(isLiveTaskRefusedAtom, false);

@@ -3,7 +3,12 @@ import { applyAlertResponse } from '@/services/alerts/alertResponses';
 import { setItemDone } from '@/services/items/itemEdits';
 import { getLocalId } from '@/utils/items/itemIds';
 
-import { createDeviceWithoutSummary, getAlerts, listAlerts } from '../../support/alertHelpers';
+import {
+  createDeviceWithoutSummary,
+  getAlerts,
+  listAlerts,
+  restartWithUnreadEvent
+} from '../../support/alertHelpers';
 import { buildWhen } from '../../support/builders';
 import {
   addItem,
@@ -37,15 +42,15 @@ async function listDelivered() {
 it.each([
   ['a tap', { action: 'open' }, TOMORROW],
   ['an action in the background', { action: 'done', isBackground: true }, TODAY]
-])('shows the right day after %s', (_, response, expected) => {
-  applyAlertResponse(device, { ...response, payload: { dayKey: TOMORROW } });
+])('shows the right day after %s', async (_, response, expected) => {
+  await applyAlertResponse(device, { ...response, payload: { dayKey: TOMORROW } });
   expect(device.store.get(selectedDayKeyAtom)).toBe(expected);
 });
 
-it('ticks an item from an alert that version 1 scheduled', () => {
+it('ticks an item from an alert that version 1 scheduled', async () => {
   addItem(device, 'Run', '10:00', '11:00');
   const payload = { dayKey: TODAY, itemId: getLocalId(getItem(device, 'Run').id) };
-  applyAlertResponse(device, { action: 'done', payload });
+  await applyAlertResponse(device, { action: 'done', payload });
   expect(getItem(device, 'Run').done).toBe(true);
 });
 
@@ -54,27 +59,40 @@ describe("a task's end alert", () => {
 
   it('extends the task that ended, and moves the next', async () => {
     addItem(device, 'Shower', '11:00', '11:15');
-    (await deliverAlert('Run ended. Next: Shower'))('extend');
+    await (
+      await deliverAlert('Run ended. Next: Shower')
+    )('extend');
     expect(listDay(device)).toEqual(['Run 10:00-11:10', 'Shower 11:10-11:25']);
   });
 
   it('extends once when the response arrives again after a restart', async () => {
     const pressAction = await deliverAlert('Run ended');
-    pressAction('extend');
+    await pressAction('extend');
     restartDevice(device);
-    pressAction('extend');
+    await pressAction('extend');
     expect(listDay(device)).toEqual(['Run 10:00-11:10']);
   });
 
   it('rings again when a fixed task leaves no room', async () => {
     addItem(device, 'Dentist', '11:00', '12:00', { fixed: true, alerts: false });
-    (await deliverAlert('Run ended'))('extend');
+    await (
+      await deliverAlert('Run ended')
+    )('extend');
     expect(await listAlerts(device)).toEqual(['01-07T11:10 Run ended']);
+  });
+
+  it('stops at a calendar event when the action starts the process', async () => {
+    const pressAction = await deliverAlert('Run ended');
+    await restartWithUnreadEvent(device, 'Board meeting', '11:05', '12:00');
+    await pressAction('extend');
+    expect(listDay(device)[0]).toBe('Run 10:00-11:05');
   });
 
   it('extends a split task from its morning', async () => {
     addItem(device, 'Sleep', '23:00', '07:00');
-    (await deliverAlert('Sleep ended'))('extend');
+    await (
+      await deliverAlert('Sleep ended')
+    )('extend');
     expect(await listAlerts(device)).toEqual(['01-08T07:10 Sleep ended']);
   });
 });
@@ -88,7 +106,7 @@ describe("a reminder's alert at 23:55", () => {
   });
 
   it('rings again in 10 minutes, across a restart and midnight, without moving', async () => {
-    pressAction('extend');
+    await pressAction('extend');
     restartDevice(device);
     setTime(device, `${TOMORROW}T00:01:00Z`);
     expect([await listAlerts(device), listDay(device)]).toEqual([
@@ -98,8 +116,10 @@ describe("a reminder's alert at 23:55", () => {
   });
 
   it('can be snoozed a second time', async () => {
-    pressAction('extend');
-    (await deliverAlert('Meds'))('extend');
+    await pressAction('extend');
+    await (
+      await deliverAlert('Meds')
+    )('extend');
     expect(await listAlerts(device)).toEqual(['01-08T00:15 Meds']);
   });
 
@@ -108,8 +128,8 @@ describe("a reminder's alert at 23:55", () => {
     ['deleted', () => deleteItem(device, getMeds())],
     ['moved', () => updateItem(device, getMeds(), { when: buildWhen('20:00') })]
   ])('does not ring again once the reminder is %s', async (_, applyChange) => {
-    pressAction('extend');
-    applyChange();
+    await pressAction('extend');
+    await applyChange();
     expect(await listAlerts(device)).toEqual([]);
   });
 
@@ -123,13 +143,13 @@ describe("a reminder's alert at 23:55", () => {
     ['Done', () => pressAction('done')],
     ['10 more minutes', () => pressAction('extend')]
   ])('is removed by %s', async (_, applyChange) => {
-    applyChange();
+    await applyChange();
     expect(await listDelivered()).toEqual([]);
   });
 
   it('stays when its Done could not be saved', async () => {
     device.platform.keyValueStore.shouldFailWrites = true;
-    pressAction('done');
+    await pressAction('done');
     expect(await listDelivered()).toEqual(['Meds']);
   });
 });

@@ -7,7 +7,7 @@ import { publishWidgetSnapshot, updateLiveActivity } from '@/services/widgets/wi
 import { getClockReading } from '@/utils/wallClock';
 import { buildWidgetFrames } from '@/utils/widgets/frames';
 
-import { setCalendarEvent } from '../../support/alertHelpers';
+import { restartWithUnreadEvent, setCalendarEvent } from '../../support/alertHelpers';
 import { dayItemsArbitrary } from '../../support/arbitraries';
 import { buildWhen } from '../../support/builders';
 import {
@@ -91,8 +91,8 @@ describe('the live activity', () => {
     expect((await getLiveTask()).endMs).toBe(Date.parse(`${TOMORROW}T02:00:00Z`));
   });
 
-  it('shows a calendar event', async () => {
-    setCalendarEvent(device, 'Board meeting', '10:15', '10:45');
+  it('shows a calendar event from the first update of a process', async () => {
+    await restartWithUnreadEvent(device, 'Board meeting', '10:15', '10:45');
     expect(await getLiveTask()).toMatchObject({ title: 'Board meeting', color: 'neutral' });
   });
 
@@ -114,6 +114,15 @@ describe('the live activity', () => {
     applyChange();
     expect(await getLiveTask()).toBeNull();
   });
+});
+
+it('has calendar events in the first snapshot of a process', async () => {
+  const device = createTestDevice();
+  await restartWithUnreadEvent(device, 'Board meeting', '14:00', '15:00');
+  await publishWidgetSnapshot(device);
+  expect(device.platform.widgets.snapshot.days[1].items).toMatchObject([
+    { title: 'Board meeting' }
+  ]);
 });
 
 describe('a published snapshot', () => {
