@@ -26,6 +26,9 @@ export const syncStateAtom = atom((get): SyncState => ({
 
 export const syncPhaseAtom = atom<TSyncPhase>('syncing');
 
+/** Null where the device's own account is used, and while sync is off. */
+export const syncAccountNameAtom = atom<string | null>(null);
+
 /** The number of records that the running cycle has pulled. */
 export const pulledCountAtom = atom(0);
 

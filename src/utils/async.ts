@@ -19,13 +19,31 @@ export function createTimeSlicer(): () => Promise<void> {
   };
 }
 
-/** Settles like `promise`, or rejects after `timeoutMs`. The underlying call is not cancelled. */
+/** Like `values.map`, but it yields to rendering and input after each time slice. */
+export async function mapInSlices<TValue, TResult>(
+  values: readonly TValue[],
+  transform: (value: TValue) => TResult,
+  yieldIfDue = createTimeSlicer()
+): Promise<TResult[]> {
+  const results: TResult[] = [];
+  for (const value of values) {
+    await yieldIfDue();
+    results.push(transform(value));
+  }
+  return results;
+}
+
+/** Settles like `promise`, or rejects after `timeoutMs`. Only `onTimeout` can cancel the underlying call. */
 export function applyTimeout<TResult>(
   promise: Promise<TResult>,
-  timeoutMs: number
+  timeoutMs: number,
+  onTimeout?: () => void
 ): Promise<TResult> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new TimeoutError(timeoutMs)), timeoutMs);
+    const timer = setTimeout(() => {
+      reject(new TimeoutError(timeoutMs));
+      onTimeout?.();
+    }, timeoutMs);
     promise.finally(() => clearTimeout(timer)).then(resolve, reject);
   });
 }

@@ -1,100 +1,90 @@
-import { createHash } from 'node:crypto';
-
+import { memoizeByKey } from '@/lib/memoize';
 import { parseRecord } from '@/utils/records/parseRecord';
 import { getPartitionKey } from '@/utils/records/recordTypes';
 
-// Drive may return fewer files than `pageSize`.
-const PAGE_SIZE = 5;
+import { createFaultSource } from './faultSource';
+import { buildErrorReply, createScriptedDriveFolder } from './scriptedDriveFolder';
 
-function buildResponse(status, body, headers = {}) {
-  return {
-    status,
-    headers: new Map(Object.entries(headers)),
-    text: async () => (typeof body === 'string' ? body : JSON.stringify(body))
-  };
+export const FIRST_ACCOUNT = 'first@example.com';
+
+function buildResponse({ status = 200, body, headers = {} }, getByteCount = (length) => length) {
+  const bytes = Buffer.from(typeof body === 'string' ? body : JSON.stringify(body));
+  const text = bytes.toString('utf8', 0, getByteCount(bytes.length));
+  return { status, headers: new Map(Object.entries(headers)), text: async () => text };
 }
 
 export function buildErrorResponse(status, reason, headers?) {
-  return buildResponse(status, { error: { code: status, errors: [{ reason }] } }, headers);
+  return buildResponse(buildErrorReply(status, reason, headers));
 }
 
-/** Behaves as version 3 of the Drive API is documented to, for the app data folder. It opens no socket. */
-export function createScriptedDrive() {
-  const files = new Map();
+/**
+ * Drive and its authorization, with no socket. Its faults are `cutBody`, `throttling`, `lostReply`,
+ * `expiredAccessToken`, `expiredChangeToken`, `emptyPage` and `incompleteListing`.
+ */
+export function createScriptedDrive(faults = createFaultSource()) {
+  const accountsByToken = new Map();
   let condition = null;
   let idCount = 0;
 
-  function storeFile(metadata, content) {
-    if (condition === 'full') return buildErrorResponse(403, 'storageQuotaExceeded');
-    files.set(metadata.id, {
-      metadata: { ...metadata, md5Checksum: createHash('md5').update(content).digest('hex') },
-      content
-    });
-    return buildResponse(200, { id: metadata.id });
-  }
-
-  function listFiles(query) {
-    const name = query.get('q')?.match(/^name = '(.+)'$/)[1];
-    const visibleFiles = query.get('spaces') === 'appDataFolder' ? [...files.values()] : [];
-    const matches = visibleFiles
-      .map(({ metadata }) => metadata)
-      .filter((metadata) => !name || metadata.name === name);
-    const end = Number(query.get('pageToken')) + PAGE_SIZE;
-    return buildResponse(200, {
-      files: matches.slice(end - PAGE_SIZE, end),
-      nextPageToken: end < matches.length ? String(end) : undefined
-    });
-  }
-
-  function createFile({ headers, body }) {
-    const boundary = headers['Content-Type'].split('boundary=')[1];
-    const [metadataText, content] = `\r\n${body}`
-      .split(`\r\n--${boundary}`)
-      .slice(1, 3)
-      .map((part) => part.split('\r\n\r\n')[1]);
-    const metadata = JSON.parse(metadataText);
-    if (metadata.parents?.[0] !== 'appDataFolder')
-      return buildErrorResponse(403, 'insufficientScopes');
-    return files.has(metadata.id)
-      ? buildErrorResponse(409, 'fileIdInUse')
-      : storeFile(metadata, content);
-  }
+  const getFolder = memoizeByKey(Infinity, (accountName) =>
+    createScriptedDriveFolder(accountName, faults, () => condition === 'full')
+  );
+  const { files, storeFile, eraseFiles } = getFolder(FIRST_ACCOUNT);
 
   async function fetchResponse(url, request) {
+    await faults.waitForLatency();
     if (condition === 'offline') throw new TypeError('Network request failed');
-    if (request.headers.Authorization !== 'Bearer valid')
-      return buildErrorResponse(401, 'authError');
 
-    const { pathname, searchParams } = new URL(url);
-    if (pathname === '/drive/v3/about')
-      return buildResponse(200, { user: { permissionId: 'user' } });
-    if (pathname === '/drive/v3/files') return listFiles(searchParams);
-    if (pathname === '/drive/v3/files/generateIds')
-      return buildResponse(200, { ids: [`file-${++idCount}`] });
-    if (pathname === '/upload/drive/v3/files') return createFile(request);
+    const accessToken = request.headers.Authorization.replace('Bearer ', '');
+    if (faults.takeFault('expiredAccessToken')) accountsByToken.delete(accessToken);
+    if (!accountsByToken.has(accessToken)) return buildErrorResponse(401, 'authError');
+    if (faults.takeFault('throttling'))
+      return buildErrorResponse(403, 'userRateLimitExceeded', {
+        'Retry-After': faults.pickRetryAfterSeconds()
+      });
 
-    const file = files.get(pathname.split('/').at(-1));
-    if (!file) return buildErrorResponse(404, 'notFound');
-    return request.method === 'PATCH'
-      ? storeFile(file.metadata, request.body)
-      : buildResponse(200, file.content);
+    const reply = getFolder(accountsByToken.get(accessToken)).handleRequest(new URL(url), request);
+    if (faults.takeFault('lostReply')) return buildErrorResponse(502, 'badGateway');
+
+    // On Android a broken download resolves with status 200 and the bytes that arrived.
+    return buildResponse(reply, faults.takeFault('cutBody') ? faults.pickIndex : undefined);
+  }
+
+  // Play services keeps handing out a token, valid or not, until it is cleared.
+  function createAuth() {
+    const installId = `install-${++idCount}`;
+    const tokensByAccount = new Map();
+
+    function authorizeAccount(accountName) {
+      if (condition === 'signedOut') return { code: 'signedOut' };
+      if (!tokensByAccount.has(accountName)) {
+        tokensByAccount.set(accountName, `token-${++idCount}`);
+        accountsByToken.set(tokensByAccount.get(accountName), accountName);
+      }
+      return { accessToken: tokensByAccount.get(accountName) };
+    }
+
+    const auth = {
+      /** What the user picks in the consent screen. Null closes it. */
+      chosenAccount: FIRST_ACCOUNT,
+      getInstallId: async () => installId,
+      getAccessToken: async (accountName) => authorizeAccount(accountName ?? FIRST_ACCOUNT),
+      clearAccessToken: async () => tokensByAccount.clear() ?? {},
+      requestConsent: async () =>
+        auth.chosenAccount ? authorizeAccount(auth.chosenAccount) : { code: 'needsConsent' }
+    };
+    return auth;
   }
 
   return {
     files,
+    storeFile,
+    getFolder,
     fetchResponse,
-    createAuth() {
-      const installId = `install-${++idCount}`;
-      return {
-        getInstallId: async () => installId,
-        getAccessToken: async () =>
-          condition === 'signedOut' ? { code: 'signedOut' } : { accessToken: 'valid' },
-        clearAccessToken: async () => ({}),
-        requestConsent: async () => ({})
-      };
-    },
+    createAuth,
+    queueFault: faults.queueFault,
     setCondition: (nextCondition) => (condition = nextCondition),
-    eraseData: () => files.clear(),
+    eraseData: eraseFiles,
     addRawRecord(value) {
       const name = `${getPartitionKey(parseRecord(value) ?? value)}.json`;
       const id = `other-release-${name}`;

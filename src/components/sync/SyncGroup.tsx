@@ -2,14 +2,20 @@ import { useAtomValue } from 'jotai';
 import { type ReactElement, useState } from 'react';
 
 import { clockAtom } from '@/atoms/clock';
-import { pulledCountAtom, syncPhaseAtom, syncStateAtom } from '@/atoms/sync';
+import { isUpdateNeededAtom } from '@/atoms/database';
+import { pulledCountAtom, syncAccountNameAtom, syncPhaseAtom, syncStateAtom } from '@/atoms/sync';
 import { Dialog } from '@/components/modals/Dialog';
 import { Row } from '@/components/rows/Row';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRuntime } from '@/hooks/useRuntime';
-import { requestSyncConsent, resumePausedSync, runSyncCycle } from '@/services/sync/syncCycle';
+import type { TSyncPhase } from '@/lib/types/SyncState';
+import { resumePausedSync, turnSyncOff, turnSyncOn } from '@/services/sync/syncActions';
+import { runSyncCycle } from '@/services/sync/syncCycle';
 import { describeInstant } from '@/utils/descriptions';
+
+const PHASES_WITHOUT_ACTION: TSyncPhase[] = ['signedOut', 'offline', 'updateNeeded'];
+const CONFIRMED_ACTIONS = { resume: resumePausedSync, turnOff: turnSyncOff };
 
 export function SyncGroup(): ReactElement {
   const runtime = useRuntime();
@@ -18,14 +24,17 @@ export function SyncGroup(): ReactElement {
   const phase = useAtomValue(syncPhaseAtom);
   const pulledCount = useAtomValue(pulledCountAtom);
   const { lastSyncAt, pendingCount } = useAtomValue(syncStateAtom);
-  const [isConfirmingUpload, setIsConfirmingUpload] = useState(false);
+  const accountName = useAtomValue(syncAccountNameAtom);
+  const isUpdateNeeded = useAtomValue(isUpdateNeededAtom);
+  const [actionToConfirm, setActionToConfirm] = useState<'resume' | 'turnOff' | null>(null);
   const { getText } = localizer;
+  const isConnected = accountName !== null && phase !== 'needsConsent';
 
   function getAction(): { label: string; onPress: () => void } {
     if (phase === 'needsConsent')
-      return { label: getText('sync.turnOn'), onPress: () => requestSyncConsent(runtime) };
+      return { label: getText('sync.turnOn'), onPress: () => turnSyncOn(runtime) };
     if (phase === 'accountChanged' || phase === 'cloudErased')
-      return { label: getText('sync.resume'), onPress: () => setIsConfirmingUpload(true) };
+      return { label: getText('sync.resume'), onPress: () => setActionToConfirm('resume') };
     return { label: getText('sync.syncNow'), onPress: () => runSyncCycle(runtime) };
   }
 
@@ -41,7 +50,9 @@ export function SyncGroup(): ReactElement {
               ? getText('sync.received', { count: pulledCount })
               : getText(`sync.${phase}`)
           }
+          detail={isUpdateNeeded ? getText('notice.updateNeeded') : undefined}
         />
+        {isConnected && <Row label={getText('sync.account')} detail={accountName} />}
         <Row
           label={getText('sync.lastSync')}
           value={
@@ -50,22 +61,27 @@ export function SyncGroup(): ReactElement {
               : describeInstant(lastSyncAt, clock, localizer)
           }
         />
-        {phase !== 'signedOut' && phase !== 'offline' && (
-          <Row labelColor="accent" {...getAction()} />
+        {!PHASES_WITHOUT_ACTION.includes(phase) && <Row labelColor="accent" {...getAction()} />}
+        {isConnected && (
+          <Row
+            labelColor="accent"
+            label={getText('sync.turnOff')}
+            onPress={() => setActionToConfirm('turnOff')}
+          />
         )}
       </RowGroup>
-      {isConfirmingUpload && (
+      {actionToConfirm && (
         <Dialog
-          title={getText('sync.resumeQuestion')}
-          detail={getText('sync.resumeDetail')}
+          title={getText(`sync.${actionToConfirm}Question`)}
+          detail={getText(`sync.${actionToConfirm}Detail`)}
           actions={[
             {
-              label: getText('sync.resume'),
+              label: getText(`sync.${actionToConfirm}`),
               tone: 'primary',
-              onPress: () => resumePausedSync(runtime)
+              onPress: () => CONFIRMED_ACTIONS[actionToConfirm](runtime)
             }
           ]}
-          onClose={() => setIsConfirmingUpload(false)}
+          onClose={() => setActionToConfirm(null)}
         />
       )}
     </>

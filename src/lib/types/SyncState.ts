@@ -1,7 +1,9 @@
+import type { SYNC_FAILURES } from '@/lib/constants/syncFailures';
 import type { TSyncErrorCode } from '@/lib/types/SyncStore';
 
-export type TSyncFailure = Extract<TSyncErrorCode, 'refused' | 'quotaExceeded'>;
-export type TSyncPhase = 'syncing' | 'idle' | 'accountChanged' | TSyncErrorCode;
+export type TSyncFailure = (typeof SYNC_FAILURES)[number];
+export type TSyncPhase =
+  'syncing' | 'idle' | 'accountChanged' | 'updateNeeded' | TSyncErrorCode | TSyncFailure;
 
 export interface SyncState {
   /** Epoch milliseconds. */

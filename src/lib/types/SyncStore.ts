@@ -13,6 +13,8 @@ export interface IPullPage {
   records: unknown[];
   cursor: string;
   hasMore: boolean;
+  /** Why part of this page could not be read. `cursor` leaves that part unread. */
+  errorCode?: TSyncErrorCode;
 }
 
 export interface IPushResult {
@@ -20,6 +22,8 @@ export interface IPushResult {
   cloudRecords: unknown[];
   /** Why the remaining records were not accepted. */
   errorCode: TSyncErrorCode | null;
+  /** Replaces the cursor that was passed, so that the next pull skips this upload. */
+  cursor?: string;
 }
 
 /** The user's private cloud storage. `push` and `pull` reject with a `SyncError`. */
@@ -27,9 +31,16 @@ export interface SyncStore {
   status(): Promise<TCloudStatus>;
   /** `since` is the cursor of an earlier page, or null to read everything. */
   pull(since: string | null): Promise<IPullPage>;
-  push(records: TRecord[]): Promise<IPushResult>;
+  /** `cursor` is the latest one. It tells the store what this device has read. */
+  push(records: TRecord[], cursor?: string | null): Promise<IPushResult>;
   /** Calls `listener` when a pull is worthwhile: on a remote, account or connectivity change. */
   subscribe(listener: () => void): TUnsubscribe;
   /** Shows the platform's consent prompt. Present on stores that can report `needsConsent`. */
   requestConsent?(): Promise<void>;
+  /** Turns sync off on this device alone, until the next `requestConsent`. */
+  withdrawConsent?(): Promise<void>;
+  /** Returns the address of the account that the user chose, or null while there is none. */
+  getAccountName?(): string | null;
+  /** Keeps the app and its timers running in the background until `work` settles. */
+  holdBackgroundTime?(work: () => Promise<void>): Promise<void>;
 }

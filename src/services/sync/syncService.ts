@@ -14,6 +14,7 @@ const EDIT_DEBOUNCE_MS = 1000;
 const EDIT_MAX_WAIT_MS = 5000;
 const FIRST_RETRY_DELAY_MS = MS_PER_MINUTE;
 const MAX_RETRY_DELAY_MS = MS_PER_HOUR;
+const RETRIED_PHASES: TSyncPhase[] = ['refused', 'unavailable', 'timedOut', 'internalError'];
 
 /** Syncs on launch, on resume, when the store signals a change, and shortly after an edit. */
 export function startSyncService(runtime: IRuntime): TUnsubscribe {
@@ -36,10 +37,16 @@ export function startSyncService(runtime: IRuntime): TUnsubscribe {
       if (phase === 'accountChanged' || phase === 'cloudErased')
         showNotice(runtime, 'sync.pausedNotice');
     }
-    if ((phase === 'refused' || phase === 'unavailable') && store.get(isAppActiveAtom)) {
+    if (RETRIED_PHASES.includes(phase) && store.get(isAppActiveAtom)) {
       retryTimer = setTimeout(startCycle, retryDelayMs);
       retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
     }
+  }
+
+  // In the background no timer fires until a cycle holds background time.
+  function handleSyncRequest(): void {
+    if (store.get(isAppActiveAtom)) startCycleAfterEdit();
+    else startCycle();
   }
 
   function handleActivityChange(): void {
@@ -51,7 +58,7 @@ export function startSyncService(runtime: IRuntime): TUnsubscribe {
   startCycle();
   return combineSubscriptions([
     platform.syncStore.subscribe(startCycle),
-    runtime.events.syncRequested.subscribe(startCycleAfterEdit),
+    runtime.events.syncRequested.subscribe(handleSyncRequest),
     store.sub(syncPhaseAtom, handlePhaseChange),
     store.sub(isAppActiveAtom, handleActivityChange),
     startCycleAfterEdit.cancel,

@@ -1,7 +1,9 @@
 import { isAppActiveAtom } from '@/atoms/clock';
 import { isSyncFailureVisibleAtom, syncPhaseAtom, syncStateAtom } from '@/atoms/sync';
+import { SyncError } from '@/lib/errors/SyncError';
 import { startServices } from '@/services/lifecycle';
-import { resumePausedSync, runSyncCycle } from '@/services/sync/syncCycle';
+import { resumePausedSync } from '@/services/sync/syncActions';
+import { runSyncCycle } from '@/services/sync/syncCycle';
 import { storedRejectedRecords } from '@/storage/storedValues';
 
 import { createMemoryCloud } from '../../fakes/memoryCloud';
@@ -9,6 +11,8 @@ import { createMemorySyncStore } from '../../fakes/memorySyncStore';
 import {
   addItem,
   createTestDevice,
+  deleteItem,
+  getItem,
   listDay,
   restartDevice,
   syncDevices
@@ -39,6 +43,35 @@ it.each([
     get(syncStateAtom).pendingCount,
     get(isSyncFailureVisibleAtom)
   ]).toEqual([phase, 1, showsToast]);
+});
+
+it('uploads no deletion until the other changes are in the cloud', async () => {
+  await syncDevices(device);
+  deleteItem(device, getItem(device, 'Run'));
+  addItem(device, 'Ski', '09:00', '12:00', { dayKey: '2026-12-20' });
+  const push = jest.spyOn(syncStore, 'push').mockRejectedValue(new SyncError('offline'));
+  await syncDevices(device);
+  expect(push.mock.calls.flatMap(([records]) => records)).toMatchObject([{ deleted: false }]);
+});
+
+it('logs nothing for being offline', async () => {
+  jest.spyOn(syncStore, 'pull').mockRejectedValue(new SyncError('offline'));
+  await syncDevices(device);
+  expect(device.platform.logger.readLog()).toBe('[]');
+});
+
+it('keeps the cursor behind a page that was merged only in part', async () => {
+  for (let index = 0; index < 50; index++) addItem(device, `Task ${index}`, '09:00', '10:00');
+  await syncDevices(device);
+  const tablet = createTestDevice({ cloud: syncStore.cloud });
+  tablet.database.subscribe(() => (tablet.platform.keyValueStore.shouldFailWrites = true));
+  await syncDevices(tablet);
+
+  tablet.platform.keyValueStore.shouldFailWrites = false;
+  restartDevice(tablet);
+  expect(listDay(tablet).length).toBeLessThan(51);
+  await syncDevices(tablet);
+  expect(listDay(tablet)).toHaveLength(51);
 });
 
 it('keeps a refused change and its error across a restart', async () => {
@@ -102,6 +135,37 @@ describe('with timers', () => {
     await jest.advanceTimersByTimeAsync(120_000);
     await syncDevices(device);
     expect(listCloudTitles()).toEqual(['Run']);
+  });
+
+  describe.each([
+    ['timedOut', 'TimeoutError', () => new Promise(() => {}), 120_000],
+    ['internalError', 'TypeError', () => Promise.reject(new TypeError('bug')), 0]
+  ])('when a push ends as %s', (phase, errorName, failPush, failureDelayMs) => {
+    beforeEach(async () => {
+      jest.spyOn(syncStore, 'push').mockImplementationOnce(failPush);
+      startServices(device);
+      await jest.advanceTimersByTimeAsync(failureDelayMs);
+    });
+
+    it('reports that cause', () => {
+      const { get } = device.store;
+      expect([
+        get(syncPhaseAtom),
+        get(syncStateAtom).lastError,
+        get(isSyncFailureVisibleAtom)
+      ]).toEqual([phase, phase, true]);
+    });
+
+    it('logs the error', () => {
+      expect(JSON.parse(device.platform.logger.readLog())).toMatchObject([
+        { operation: 'runSyncCycle', name: errorName }
+      ]);
+    });
+
+    it('retries by itself', async () => {
+      await jest.advanceTimersByTimeAsync(60_000);
+      expect(listCloudTitles()).toEqual(['Run']);
+    });
   });
 
   it('retries a refused push by itself', async () => {

@@ -13,7 +13,7 @@ beforeEach(async () => {
   jest.useFakeTimers();
   transport = createScriptedCloudKit().transport;
   store = createCloudKitStore(transport);
-  await transport.createZone();
+  await store.pull(null);
 });
 afterEach(() => jest.useRealTimers());
 
@@ -72,4 +72,27 @@ it('does not report a temporarily unavailable account as signed out', async () =
     .spyOn(transport, 'getUserRecordName')
     .mockResolvedValueOnce({ code: 'accountTemporarilyUnavailable' });
   expect(await store.status()).toEqual({ state: 'unavailable' });
+});
+
+it('reads a zone of version 1 while the account is full', async () => {
+  const server = createScriptedCloudKit();
+  server.addRawRecord(buildNotes(1)[0]);
+  server.setCondition('full');
+  expect((await createCloudKitStore(server.transport).pull(null)).records).toHaveLength(1);
+});
+
+it('gives two devices that start together the same generation', async () => {
+  const server = createScriptedCloudKit();
+  const stores = [createCloudKitStore(server.transport), createCloudKitStore(server.transport)];
+  const [first, second] = await Promise.all(stores.map((newStore) => newStore.pull(null)));
+  expect(first.cursor).toBe(second.cursor);
+});
+
+it('notices an erased zone that version 1 recreated', async () => {
+  const server = createScriptedCloudKit();
+  const oldStore = createCloudKitStore(server.transport);
+  const { cursor } = await oldStore.pull(null);
+  server.eraseData();
+  await server.transport.createZone();
+  await expect(oldStore.pull(cursor)).rejects.toMatchObject({ code: 'cloudErased' });
 });

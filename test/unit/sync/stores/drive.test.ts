@@ -1,4 +1,5 @@
 import { createDriveStore } from '../../../../modules/cloud-sync/src/driveStore';
+import { createMemoryKeyValueStore } from '../../../fakes/memoryKeyValueStore';
 import { buildErrorResponse, createScriptedDrive } from '../../../fakes/scriptedDrive';
 import { buildNoteRecord } from '../../../support/builders';
 
@@ -13,7 +14,7 @@ beforeEach(() => {
   server = createScriptedDrive();
   auth = server.createAuth();
   fetchResponse = jest.fn(server.fetchResponse);
-  store = createDriveStore(auth, fetchResponse);
+  store = createDriveStore(auth, fetchResponse, createMemoryKeyValueStore());
 });
 afterEach(() => jest.useRealTimers());
 
@@ -63,7 +64,11 @@ it('creates one file when a create succeeds but answers with an error', async ()
 
 it('writes one file for each install and month', async () => {
   await store.push([note, { ...note, id: '2027-02-01' }]);
-  await createDriveStore(server.createAuth(), server.fetchResponse).push([note]);
+  await createDriveStore(
+    server.createAuth(),
+    server.fetchResponse,
+    createMemoryKeyValueStore()
+  ).push([note]);
   expect([...server.files.values()].map(({ metadata }) => metadata.name)).toEqual([
     '2027-01.json',
     '2027-02.json',
@@ -72,10 +77,32 @@ it('writes one file for each install and month', async () => {
 });
 
 it('keeps the records of two overlapping pushes', async () => {
-  await store.push([note]);
+  const { cursor } = await store.push([note]);
   await Promise.all([
-    store.push([{ ...note, id: '2027-01-08' }]),
-    store.push([{ ...note, id: '2027-01-09' }])
+    store.push([{ ...note, id: '2027-01-08' }], cursor),
+    store.push([{ ...note, id: '2027-01-09' }], cursor)
   ]);
   expect((await store.pull(null)).records).toHaveLength(3);
+});
+
+it('keeps an upload whose reply was lost before the changes list it', async () => {
+  const { cursor } = await store.push([note]);
+  fetchResponse.mockImplementationOnce(async (url, request) => {
+    await server.fetchResponse(url, request);
+    throw new TypeError('Network request failed');
+  });
+  await expect(store.push([{ ...note, id: '2027-01-08' }], cursor)).rejects.toMatchObject({
+    code: 'offline'
+  });
+  await store.push([{ ...note, id: '2027-01-09' }], cursor);
+  expect((await store.pull(null)).records).toHaveLength(3);
+});
+
+it('aborts a request after 30 seconds and reports a timeout', async () => {
+  fetchResponse.mockReturnValue(new Promise(() => {}));
+  const error = await runWithTimers(store.status().catch((reason) => reason));
+  expect([error.name, fetchResponse.mock.calls[0][1].signal.aborted]).toEqual([
+    'TimeoutError',
+    true
+  ]);
 });
