@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 
 import { noticeAtom } from '@/atoms/notice';
 import { selectedDayKeyAtom } from '@/atoms/selectedDay';
+import { markTouchHandledAtom } from '@/atoms/touchShield';
 import { useRuntime } from '@/hooks/useRuntime';
 import { ERoute } from '@/lib/enums/ERoute';
 import type { IRuntime } from '@/lib/types/IRuntime';
@@ -38,6 +39,8 @@ export function useScreens(): IScreens {
 
   return useMemo(() => {
     const openScreen: IScreens['openScreen'] = (route, params) => {
+      // A gesture opens a screen without passing through Touchable.
+      runtime.store.set(markTouchHandledAtom);
       runtime.store.set(noticeAtom, null);
       navigation.dispatch(CommonActions.navigate(route, params));
       if (!hasEditAccess(runtime)) requestPaywallOnce(runtime, route);

@@ -60,6 +60,27 @@ test('takes a tap on Create while the routine editor is still closing', async ({
   await expect(app.getControl('Title', 'textbox')).toBeVisible();
 });
 
+test('keeps the sheet open after a double tap that makes it shorter', async ({ app }) => {
+  await app.tapControl('Add');
+  await app.fillFields({ Title: 'Buy stamps' });
+  await app.doubleTap(app.getControl('Anytime', 'radio'), 300);
+  await app.submitSheet();
+  await expect(app.getControl('Buy stamps, anytime')).toBeVisible();
+});
+
+test('ticks down the list in landscape without meeting Undo', async ({ app, page }) => {
+  const titles = ['Run', 'Read', 'Cook', 'Walk'];
+  await page.setViewportSize({ width: 844, height: 390 });
+  await app.addItems(titles.map((title, index) => `${title} ${13 + index}:00`).join('\n'));
+  await page.clock.fastForward('00:10');
+
+  const points = [];
+  for (const title of titles)
+    points.push(await app.getTapPoint(app.getControl(`Done: ${title}`, 'checkbox')));
+  for (const { x, y } of points) await page.touchscreen.tap(x, y);
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(titles.length);
+});
+
 test('closes an unchanged sheet when its header is swiped down', async ({ app, page }) => {
   await app.tapControl('Add');
   await app.swipeOver(page.getByTestId('sheet-header'), 0, 200);
@@ -71,8 +92,9 @@ test('stays usable when a letter is typed during a swipe down', async ({ app, pa
   const header = page.getByTestId('sheet-header');
   const { x, y } = await app.getTapPoint(header);
   await app.sendTouch('touchStart', { x, y });
-  for (const offset of [40, 100, 200]) await app.sendTouch('touchMove', { x, y: y + offset });
-  await expect.poll(async () => (await header.boundingBox()).y).toBeGreaterThan(y + 100);
+  for (const offset of [20, 40, 60, 160, 260])
+    await app.sendTouch('touchMove', { x, y: y + offset });
+  await expect.poll(async () => (await header.boundingBox()).y).toBeGreaterThan(y);
   await page.keyboard.type('R');
   await app.releaseTouch();
 

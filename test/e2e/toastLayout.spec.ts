@@ -9,7 +9,7 @@ const VIEWPORTS = [
   { width: 390, height: 844 }
 ];
 
-/** Names the controls that lie under any part of the toast, and any part that is off screen. */
+/** Names the top screen's controls that lie under any part of the toast, and any part that is off screen. */
 function listToastProblems(page) {
   return page.getByRole('alert').evaluate((toast) => {
     const { left, top, right, bottom } = toast.getBoundingClientRect();
@@ -20,7 +20,7 @@ function listToastProblems(page) {
         if (elements.length === 0) problems.add('off screen');
         for (const element of elements) {
           const control = element.closest('button, input, textarea, [aria-checked], [role=tab]');
-          if (control && !toast.contains(control))
+          if (control && !toast.contains(control) && !control.closest('[aria-hidden=true]'))
             problems.add(control.ariaLabel ?? control.textContent);
         }
       }

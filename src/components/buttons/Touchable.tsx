@@ -3,6 +3,7 @@ import { type ReactElement, type RefObject, use, useRef } from 'react';
 import { Pressable, type PressableProps, type View } from 'react-native';
 
 import { lastPressedControlAtom } from '@/atoms/focus';
+import { markTouchHandledAtom } from '@/atoms/touchShield';
 import { GestureGuardContext } from '@/providers/GestureGuardContext';
 
 export interface ITouchableProps extends Omit<PressableProps, 'onPress'> {
@@ -25,6 +26,7 @@ export function Touchable({
   function handlePress(): void {
     if (gestureGuard?.isGestureActive()) return;
     store.set(lastPressedControlAtom, { viewRef });
+    store.set(markTouchHandledAtom);
     onPress();
   }
 

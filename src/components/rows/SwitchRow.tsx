@@ -1,6 +1,8 @@
+import { useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { Pressable, Switch, View } from 'react-native';
 
+import { markTouchHandledAtom } from '@/atoms/touchShield';
 import { type IRowLabelProps, RowLabel } from '@/components/rows/RowLabel';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -12,13 +14,20 @@ interface ISwitchRowProps extends IRowLabelProps {
 /** The system's switch. A tap on the label toggles it too, and a screen reader stops only once. */
 export function SwitchRow({ isOn, onChange, ...labelProps }: ISwitchRowProps): ReactElement {
   const { palette } = useTheme();
+  const markTouchHandled = useSetAtom(markTouchHandledAtom);
+
+  function handleToggle(): void {
+    markTouchHandled();
+    onChange(!isOn);
+  }
+
   return (
     <View className="flex-row items-center pr-4">
       <Pressable
         aria-hidden
         tabIndex={-1}
         className="min-h-[50px] flex-1 flex-row items-center pl-4 pr-2"
-        onPress={() => onChange(!isOn)}
+        onPress={handleToggle}
       >
         <RowLabel {...labelProps} />
       </Pressable>
@@ -30,7 +39,7 @@ export function SwitchRow({ isOn, onChange, ...labelProps }: ISwitchRowProps): R
         style={{ alignSelf: 'center' }}
         thumbColor={palette.switchThumb}
         trackColor={{ false: palette.hairline, true: palette.green }}
-        onValueChange={onChange}
+        onValueChange={handleToggle}
       />
     </View>
   );

@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useLayoutEffect } from 'react';
 import { type GestureResponderEvent, View, type ViewProps } from 'react-native';
 
 import { lastPressedControlAtom } from '@/atoms/focus';
-import { recordTouchAtom, shieldedPointAtom, shieldLastTouchAtom } from '@/atoms/touchShield';
+import { beginTouchAtom, shieldedPointAtom, shieldLastTouchAtom } from '@/atoms/touchShield';
 
 const DOUBLE_TAP_TIMEOUT_MS = 400;
 const SHIELD_SIZE = 64;
@@ -48,10 +48,10 @@ function TouchShield(): ReactElement | null {
  * point for the length of a double tap. Touches elsewhere are unaffected.
  */
 export function TouchShieldArea({ children, ...viewProps }: ViewProps): ReactElement {
-  const recordTouch = useSetAtom(recordTouchAtom);
+  const beginTouch = useSetAtom(beginTouchAtom);
 
   function handleTouchStart({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): boolean {
-    recordTouch({ pageX, pageY });
+    beginTouch({ pageX, pageY });
     return false;
   }
 

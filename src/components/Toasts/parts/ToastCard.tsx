@@ -51,7 +51,7 @@ export function ToastCard({
     <FadeInView style={{ maxWidth: '100%' }}>
       <View
         role={onRetry ? 'alert' : 'status'}
-        className="flex-row items-center rounded-3xl border bg-field px-2"
+        className={`flex-row items-center rounded-3xl border bg-field ${onDismiss ? 'pl-2' : 'px-2'}`}
         style={{ borderColor: onRetry ? palette.red : palette.hairline }}
       >
         {onRetry ? (

@@ -1,7 +1,9 @@
 import { useNavigationState, useRoute } from '@react-navigation/native';
+import { useSetAtom } from 'jotai';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { shieldLastTouchAtom } from '@/atoms/touchShield';
 import { DiscardDialog } from '@/components/modals/DiscardDialog';
 import { Scrim } from '@/components/modals/Scrim';
 import type { IDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -40,6 +42,7 @@ export function SheetFrame({
   const { isTablet } = useWindowLayout();
   const { closeScreen } = useScreens();
   const { sheetRef, firstControlRef } = useSheetFocus();
+  const shieldLastTouch = useSetAtom(shieldLastTouchAtom);
   const route = useRoute();
   const isClosing = useNavigationState(({ routes }) =>
     routes.every(({ key }) => key !== route.key)
@@ -76,6 +79,7 @@ export function SheetFrame({
         isClosing={isClosing}
         isGuarded={discardGuard?.isGuarding}
         onClose={closeScreen}
+        onResize={() => shieldLastTouch()}
       >
         <View style={subPage && { display: 'none' }}>{children}</View>
         {subPage?.content}

@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai';
 import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Modalize } from 'react-native-modalize';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,6 +16,7 @@ import { KeyboardSpacer } from './KeyboardSpacer';
 
 const LANDSCAPE_WIDTH = 440;
 const MARGIN = 16;
+const MIN_SIDE_TOAST_WIDTH = 200;
 
 export interface ISheetContainerProps {
   header: ReactNode;
@@ -24,6 +25,7 @@ export interface ISheetContainerProps {
   isGuarded?: boolean;
   children: ReactNode;
   onClose: () => void;
+  onResize: () => void;
 }
 
 const styles = StyleSheet.create({
@@ -37,16 +39,22 @@ export function BottomSheet({
   isClosing,
   isGuarded = false,
   children,
-  onClose
+  onClose,
+  onResize
 }: ISheetContainerProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { palette } = useTheme();
-  const { isLandscape } = useWindowLayout();
+  const { width, isLandscape } = useWindowLayout();
   const isMotionReduced = useAtomValue(isMotionReducedAtom);
   const swipeProps = useSwipeToClose(isGuarded, onClose);
   const modalizeRef = useRef<Modalize>(null);
 
   useLayoutEffect(() => modalizeRef.current?.open(), []);
+
+  // In landscape, a toast above the sheet would leave no room for a field above the keyboard.
+  const sideWidth = width - insets.left - insets.right - LANDSCAPE_WIDTH - MARGIN;
+  const isToastBeside = isLandscape && sideWidth >= MIN_SIDE_TOAST_WIDTH;
+  const toastSlot = <ToastSlot className="px-3" />;
 
   return (
     <MotionView
@@ -54,6 +62,11 @@ export function BottomSheet({
       pointerEvents="box-none"
       style={StyleSheet.absoluteFill}
     >
+      {isToastBeside && (
+        <View style={{ width: sideWidth, marginLeft: insets.left, marginTop: insets.top + MARGIN }}>
+          {toastSlot}
+        </View>
+      )}
       <Modalize
         ref={modalizeRef}
         adjustToContentHeight
@@ -83,11 +96,12 @@ export function BottomSheet({
         }}
         HeaderComponent={
           <>
-            <ToastSlot className="px-3" />
+            {!isToastBeside && toastSlot}
             {header}
           </>
         }
         FooterComponent={<KeyboardSpacer backgroundColor={palette.sheet} />}
+        onLayout={onResize}
         // Android's Back goes to the navigator, where the discard guard sees it.
         onBackButtonPress={() => false}
         {...swipeProps}

@@ -11,7 +11,12 @@ import { KeyboardSpacer } from './KeyboardSpacer';
 const CARD_WIDTH = 480;
 const CARD_MARGIN = 24;
 
-export function CenteredCard({ header, isClosing, children }: ISheetContainerProps): ReactElement {
+export function CenteredCard({
+  header,
+  isClosing,
+  children,
+  onResize
+}: ISheetContainerProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <MotionView
@@ -33,6 +38,7 @@ export function CenteredCard({ header, isClosing, children }: ISheetContainerPro
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerClassName="px-4 pb-4"
+          onLayout={onResize}
         >
           {children}
         </ScrollView>
