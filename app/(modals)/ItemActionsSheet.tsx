@@ -19,6 +19,7 @@ import { useScreens } from '@/hooks/useScreens';
 import type { ERoute } from '@/lib/enums/ERoute';
 import type { IScreenProps } from '@/lib/types/routes';
 import { setItemDone } from '@/services/items/itemEdits';
+import { makeItemsAnytime } from '@/services/replanning/rescheduleEdits';
 import { isTimed } from '@/utils/items/itemTimes';
 import { describeWhen } from '@/utils/replanning/describeWhen';
 
@@ -55,6 +56,11 @@ export function ItemActionsSheet({
         />
         {isTimed(item.when) ? (
           <TimedActions item={item} onDone={closeScreen}>
+            <Row
+              label={localizer.getText('replan.makeAnytime')}
+              labelColor="accent"
+              onPress={() => editAndClose(() => makeItemsAnytime(runtime, [item]))}
+            />
             {editRow}
           </TimedActions>
         ) : (

@@ -34,9 +34,9 @@ test('restarts the morning from a task that has ended', async ({ app, page }) =>
   await app.openApp();
   await app.addItems('Shower 7:00-7:15', 'Breakfast 7:15-7:35', 'Study 7:45-9:00');
   await page.clock.fastForward('01:40:00');
-  await page.clock.setSystemTime(new Date('2027-01-07T07:40:00Z'));
   await app.tapControl('Show list');
   await app.tapControl('Shower, 07:00–07:15, past');
+  await page.clock.setSystemTime(new Date('2027-01-07T07:40:00Z'));
   await app.submitSheet('Start now');
   await app.expectItems([
     'Shower, 07:40–07:55, current',
@@ -66,10 +66,7 @@ test('names what does not fit and moves it to tomorrow', async ({ app }) => {
 test('drags an Anytime chip onto the ring', async ({ app, page }) => {
   await app.openApp();
   await app.addItems('Buy stamps today');
-  const chip = app.getControl('Buy stamps, anytime');
-  await chip.tap({ trial: true });
-  const { x, y, width, height } = await chip.boundingBox();
-  await app.sendTouch('touchStart', { x: x + width / 2, y: y + height / 2 });
+  await app.sendTouch('touchStart', await app.getTapPoint(app.getControl('Buy stamps, anytime')));
   await page.clock.runFor(1000);
   for (const minuteOfDay of [780, 810, 840])
     await app.sendTouch('touchMove', await app.getDialPoint(minuteOfDay));
@@ -98,6 +95,11 @@ test.describe('the morning after three missed tasks', () => {
       'Mail, 08:00–08:30, upcoming',
       'Gym, 08:30–09:30, upcoming'
     ]);
+  });
+
+  test('lets only one go on a double tap', async ({ app, page }) => {
+    await app.doubleTap(app.getControl('Let go: Gym'));
+    await expect(page.getByRole('button', { name: /^Let go: / })).toHaveCount(2);
   });
 
   test('closes once each has been dealt with', async ({ app }) => {

@@ -5,9 +5,10 @@ import { useWindowDimensions, View } from 'react-native';
 import { getAnytimeSummaryAtom } from '@/atoms/replanning';
 import { AppText, TYPOGRAPHY } from '@/components/text/AppText';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { FONTS } from '@/lib/constants/fonts';
 import { MAX_FONT_SCALE } from '@/lib/constants/layout';
 import type { TDayKey } from '@/lib/types/calendar';
-import { countVisibleChips } from '@/utils/replanning/chipLayout';
+import { layOutChips } from '@/utils/replanning/chipLayout';
 
 import { AnytimeChip } from './parts/AnytimeChip';
 import { OverflowChip } from './parts/OverflowChip';
@@ -28,7 +29,7 @@ export const AnytimeChips = memo(function AnytimeChips({
   if (totalCount === 0) return null;
 
   const heading = getText('anytime.title');
-  const visibleCount = countVisibleChips({
+  const { visibleCount, maxChipWidth } = layOutChips({
     heading,
     titles: firstItems.map(({ title }) => title),
     totalCount,
@@ -41,11 +42,13 @@ export const AnytimeChips = memo(function AnytimeChips({
       className="h-11 flex-row items-center gap-1.5"
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <AppText variant="chip" color="secondary">
+      <AppText variant="chip" color="secondary" style={FONTS.roundedHeavy}>
         {heading}
       </AppText>
       {firstItems.slice(0, visibleCount).map((item) => (
-        <AnytimeChip key={item.id} item={item} />
+        <View key={item.id} className="shrink" style={{ maxWidth: maxChipWidth }}>
+          <AnytimeChip item={item} />
+        </View>
       ))}
       {totalCount > visibleCount && <OverflowChip count={totalCount - visibleCount} />}
     </View>

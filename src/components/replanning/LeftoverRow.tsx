@@ -23,7 +23,7 @@ export function LeftoverRow({ item }: { item: IOccurrence }): ReactElement {
   const { title } = item;
 
   return (
-    <View className="pl-1 pr-4">
+    <View className="py-1 pl-1 pr-4">
       <View className="flex-row items-center">
         <TickCircle item={item} />
         <AppText variant="row" numberOfLines={2} className="flex-1 py-1 pr-2">
@@ -33,7 +33,7 @@ export function LeftoverRow({ item }: { item: IOccurrence }): ReactElement {
           {formatTimes(item.when)}
         </AppText>
       </View>
-      <ChipRow className="pl-12">
+      <ChipRow className="-mt-2 ml-12">
         {ACTIONS.map(({ labelKey, applyAction }) => (
           <Chip
             key={labelKey}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { IRuntime } from '@/lib/types/IRuntime';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -8,15 +7,10 @@ import { RowGroup } from '@/components/rows/RowGroup';
 import { useReplanTarget } from '@/hooks/replanning/useReplanTarget';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRuntime } from '@/hooks/useRuntime';
-import type { EEditResult } from '@/lib/enums/EEditResult';
 import type { Item } from '@/lib/types/Item';
 import { isEditAccepted } from '@/services/edits/commitEdit';
 import { replanTask } from '@/services/replanning/replanEdits';
-import {
-  canMoveToTomorrow,
-  makeItemsAnytime,
-  moveItemsToTomorrow
-} from '@/services/replanning/rescheduleEdits';
+import { canMoveToTomorrow, moveItemsToTomorrow } from '@/services/replanning/rescheduleEdits';
 import type { TReplanAction } from '@/utils/replanning/replanDay';
 
 import { ReplanButtons } from './parts/ReplanButtons';
@@ -39,6 +33,9 @@ export function TimedActions({ item, children, onDone }: ITimedActionsProps): Re
   const [unfitTasks, setUnfitTasks] = useState<Item[]>([]);
   const isDialogOpen = unfitTasks.length > 0;
 
+  // The dialog has its own Move to tomorrow, for other tasks.
+  const hasMoveRow = !isDialogOpen && canMoveToTomorrow(runtime, item);
+
   // A closing sheet has lost focus, so a double tap edits once.
   function handleReplan(action: TReplanAction): void {
     if (!navigation.isFocused()) return;
@@ -48,8 +45,8 @@ export function TimedActions({ item, children, onDone }: ITimedActionsProps): Re
     else onDone();
   }
 
-  function handleMove(moveItems: (runtime: IRuntime, items: Item[]) => EEditResult): void {
-    if (navigation.isFocused() && isEditAccepted(moveItems(runtime, [item]))) onDone();
+  function handleMove(): void {
+    if (navigation.isFocused() && isEditAccepted(moveItemsToTomorrow(runtime, [item]))) onDone();
   }
 
   function handleDialogClose(): void {
@@ -60,21 +57,18 @@ export function TimedActions({ item, children, onDone }: ITimedActionsProps): Re
   return (
     <View className="gap-4">
       {target && <ReplanButtons target={target} onReplan={handleReplan} />}
-      <RowGroup>
-        {!isDialogOpen && canMoveToTomorrow(runtime, item) && (
-          <Row
-            label={getText('replan.moveToTomorrow')}
-            labelColor="accent"
-            onPress={() => handleMove(moveItemsToTomorrow)}
-          />
-        )}
-        <Row
-          label={getText('replan.makeAnytime')}
-          labelColor="accent"
-          onPress={() => handleMove(makeItemsAnytime)}
-        />
-        {children}
-      </RowGroup>
+      {(hasMoveRow || children) && (
+        <RowGroup>
+          {hasMoveRow && (
+            <Row
+              label={getText('replan.moveToTomorrow')}
+              labelColor="accent"
+              onPress={handleMove}
+            />
+          )}
+          {children}
+        </RowGroup>
+      )}
       {isDialogOpen && <UnfitDialog tasks={unfitTasks} onClose={handleDialogClose} />}
     </View>
   );

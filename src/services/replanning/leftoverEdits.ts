@@ -3,7 +3,7 @@ import type { EEditResult } from '@/lib/enums/EEditResult';
 import type { IRuntime } from '@/lib/types/IRuntime';
 import type { Item } from '@/lib/types/Item';
 import { applyItemChanges, buildDoneChange } from '@/services/items/itemEdits';
-import { summarizeTitles } from '@/utils/replanning/moveDescriptions';
+import { formatFirstTitles } from '@/utils/replanning/moveDescriptions';
 
 export function markItemsDone(runtime: IRuntime, items: Item[]): EEditResult {
   const changes = items.map((item) => buildDoneChange(runtime, item, true));
@@ -16,6 +16,6 @@ export function dismissItems(runtime: IRuntime, items: Item[]): EEditResult {
     runtime,
     items.map((item) => ({ type: 'update', item, fields: { dismissed: true } })),
     'leftovers.dismissed',
-    { titles: summarizeTitles(items, runtime.store.get(localizerAtom)) }
+    { titles: formatFirstTitles(items, runtime.store.get(localizerAtom)) }
   );
 }

@@ -6,7 +6,7 @@ import type { Item, ITimedWhen } from '@/lib/types/Item';
 import { createDayReader, readDay } from '@/services/days';
 import { commitPlacements } from '@/services/replanning/commitPlacements';
 import { fitItems, type IFitResult } from '@/utils/replanning/fitItems';
-import { describeFit, summarizeTitles } from '@/utils/replanning/moveDescriptions';
+import { describeFit, formatFirstTitles } from '@/utils/replanning/moveDescriptions';
 import { canPostpone, getAnytimeWhen, getPostponedWhen } from '@/utils/replanning/postponing';
 import { readClock } from '@/utils/wallClock';
 
@@ -35,7 +35,7 @@ export function makeItemsAnytime(runtime: IRuntime, items: Item[]): EEditResult 
   return commitPlacements(
     runtime,
     items.map((item) => ({ item, when: getAnytimeWhen(item.when, todayKey) })),
-    localizer.getText('replan.madeAnytime', { titles: summarizeTitles(items, localizer) })
+    localizer.getText('replan.madeAnytime', { titles: formatFirstTitles(items, localizer) })
   );
 }
 
@@ -52,6 +52,6 @@ export function moveItemsToTomorrow(runtime: IRuntime, items: Item[]): EEditResu
   return commitPlacements(
     runtime,
     movableItems.map((item) => ({ item, when: getPostponedWhen(item.when, todayKey) })),
-    localizer.getText('replan.postponed', { titles: summarizeTitles(movableItems, localizer) })
+    localizer.getText('replan.postponed', { titles: formatFirstTitles(movableItems, localizer) })
   );
 }

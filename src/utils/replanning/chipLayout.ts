@@ -3,8 +3,11 @@ import { sumNumbers } from '@/utils/numbers';
 import { estimateTextWidthEm } from '@/utils/textWidth';
 
 // A chip's padding and border, and the gap before it.
-const CHIP_PADDING = 24;
+const CHIP_PADDING = 22;
 const CHIP_GAP = 6;
+
+// A longer title is shortened as far as this, so that it does not hide the items after it.
+const MIN_TRUNCATED_TITLE_EM = 7;
 
 interface IChipLine {
   heading: string;
@@ -15,22 +18,30 @@ interface IChipLine {
   fontSize: number;
 }
 
-/** Counts the titles that fit between the heading and the "+N" chip. The first is always shown. */
-export function countVisibleChips({
-  heading,
-  titles,
-  totalCount,
-  width,
-  fontSize
-}: IChipLine): number {
-  const getChipWidth = (label: string): number =>
-    Math.max(TOUCH_TARGET_SIZE, estimateTextWidthEm(label) * fontSize + CHIP_PADDING) + CHIP_GAP;
-  const availableWidth = width - estimateTextWidthEm(heading) * fontSize;
-  const chipWidths = titles.map(getChipWidth);
+interface IChipLayout {
+  visibleCount: number;
+  /** Undefined when no limit is needed. */
+  maxChipWidth?: number;
+}
 
-  for (let count = titles.length; count > 1; count -= 1) {
-    const overflowWidth = count < totalCount ? getChipWidth(`+${totalCount - count}`) : 0;
-    if (sumNumbers(chipWidths.slice(0, count)) + overflowWidth <= availableWidth) return count;
+/** Fits titles between the heading and the "+N" chip. The first one is always shown. */
+export function layOutChips(line: IChipLine): IChipLayout {
+  const { heading, titles, totalCount, width, fontSize } = line;
+  const getChipWidth = (label: string): number =>
+    Math.max(TOUCH_TARGET_SIZE, estimateTextWidthEm(label) * fontSize + CHIP_PADDING);
+  const truncatedWidth = MIN_TRUNCATED_TITLE_EM * fontSize + CHIP_PADDING;
+  const availableWidth = width - estimateTextWidthEm(heading) * fontSize;
+
+  for (let visibleCount = titles.length; visibleCount > 1; visibleCount -= 1) {
+    const labels = titles.slice(0, visibleCount);
+    if (visibleCount < totalCount) labels.push(`+${totalCount - visibleCount}`);
+    const widths = labels.map((label) => Math.min(getChipWidth(label), truncatedWidth));
+    const spareWidth = availableWidth - sumNumbers(widths) - widths.length * CHIP_GAP;
+    if (spareWidth < 0) continue;
+
+    const longCount = widths.filter((chipWidth) => chipWidth === truncatedWidth).length;
+    if (longCount === 0) return { visibleCount };
+    return { visibleCount, maxChipWidth: truncatedWidth + spareWidth / longCount };
   }
-  return 1;
+  return { visibleCount: 1 };
 }

@@ -7,7 +7,7 @@ import type { ITaskMove } from '@/utils/replanning/taskMoves';
 const MAX_NAMED_ITEMS = 3;
 
 /** Names the first few of `items` and counts the rest: `Mail, Lunch, Gym +2`. */
-export function summarizeTitles(items: Item[], { formatTitles }: ILocalizer): string {
+export function formatFirstTitles(items: Item[], { formatTitles }: ILocalizer): string {
   const titles = formatTitles(items.slice(0, MAX_NAMED_ITEMS));
   return items.length > MAX_NAMED_ITEMS ? `${titles} +${items.length - MAX_NAMED_ITEMS}` : titles;
 }
@@ -36,7 +36,7 @@ export function describeMoves(moves: ITaskMove[], localizer: ILocalizer): string
   const laterTasks = moves.slice(1).map(({ entry }) => entry.task);
   return [
     describeMove(moves[0], localizer),
-    localizer.getText('replan.alsoMoved', { titles: summarizeTitles(laterTasks, localizer) })
+    localizer.getText('replan.alsoMoved', { titles: formatFirstTitles(laterTasks, localizer) })
   ].join('\n');
 }
 
@@ -50,9 +50,9 @@ export function describeFit({ placements, unfitItems }: IFitResult, localizer: I
   }
   if (placements.length > 1) {
     const items = placements.map(({ item }) => item);
-    lines.push(getText('replan.fittedIn', { titles: summarizeTitles(items, localizer) }));
+    lines.push(getText('replan.fittedIn', { titles: formatFirstTitles(items, localizer) }));
   }
   if (unfitItems.length > 0)
-    lines.push(getText('replan.noGap', { titles: summarizeTitles(unfitItems, localizer) }));
+    lines.push(getText('replan.noGap', { titles: formatFirstTitles(unfitItems, localizer) }));
   return lines.join('\n');
 }
