@@ -7,6 +7,9 @@ import { TickCircle } from '@/components/items/TickCircle';
 import { AppText } from '@/components/text/AppText';
 import type { IOccurrence } from '@/lib/types/occurrences';
 
+// A time is never cut, and at this scale the longest range still fits a 320-point row.
+const MAX_TIME_FONT_SCALE = 1.5;
+
 interface IItemRowLayoutProps {
   item: IOccurrence;
   /** The screen reader name. */
@@ -14,7 +17,7 @@ interface IItemRowLayoutProps {
   timeText: string;
   /** How many more items share the row. */
   otherCount?: number;
-  /** Keeps the title to one line. */
+  /** Keeps to one line. Otherwise the time moves below a title that leaves it no room. */
   isCompact?: boolean;
   isPast?: boolean;
   onPress: () => void;
@@ -45,14 +48,14 @@ export function ItemRowLayout({
       )}
       <Touchable
         aria-label={label}
-        className="flex-1 flex-row items-center gap-2 pr-3"
+        className={`flex-1 flex-row items-center gap-x-2 pr-3 ${isCompact ? '' : 'flex-wrap content-center justify-between'}`}
         onPress={onPress}
       >
         <AppText
           variant="row"
           color={isDimmed ? 'secondary' : 'text'}
-          numberOfLines={isCompact ? 1 : 2}
-          className="min-w-0 shrink"
+          numberOfLines={1}
+          className="shrink"
         >
           {item.title}
         </AppText>
@@ -64,7 +67,8 @@ export function ItemRowLayout({
         <AppText
           variant="label"
           color={isDimmed ? 'secondary' : item.color}
-          className="ml-auto max-w-[65%] shrink-0 text-right"
+          maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
+          className={isCompact ? 'ml-auto shrink-0' : undefined}
         >
           {timeText}
         </AppText>

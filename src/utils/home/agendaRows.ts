@@ -14,8 +14,12 @@ export interface IAgendaRow {
 function listNextRows(items: IOccurrence[], clock: TWallClock, rowCount: number): IAgendaRow[] {
   const item = rowCount > 0 ? findNextItem(items, clock) : undefined;
   if (!item) return [];
-  const laterItems = items.slice(items.indexOf(item) + 1);
-  return [{ item, dueIds: [] }, ...listNextRows(laterItems, clock, rowCount - 1)];
+
+  // Tomorrow's repeat of an item adds nothing to today's row, and is easily ticked by mistake.
+  const laterRows = listNextRows(items.slice(items.indexOf(item) + 1), clock, rowCount - 1).filter(
+    (row) => row.item.dayKey === item.dayKey || row.item.title !== item.title
+  );
+  return [{ item, dueIds: [] }, ...laterRows];
 }
 
 /**

@@ -33,6 +33,11 @@ it('leaves out ticked items and the running task', () => {
   expect(getTitles(listRows(items, '12:30'))).toEqual(['Gym']);
 });
 
+it("does not follow an item with tomorrow's repeat of it", () => {
+  const lunchTomorrow = buildItem('Lunch', '12:00', '13:00', { dayKey: TOMORROW });
+  expect(getTitles(listRows([LUNCH, lunchTomorrow], '10:00'))).toEqual(['Lunch']);
+});
+
 it('never treats a calendar event of no length as due', () => {
   expect(listRows([{ ...MEDS, source: 'calendar', isEditable: false }], '12:30')).toEqual([]);
 });

@@ -22,12 +22,12 @@ export function Agenda({ dayKey, rowCount }: IAgendaProps): ReactElement {
   const rows = useAtomValue(useMemo(() => createAgendaRowsAtom(rowCount), [rowCount]));
 
   // A tablet has its rows side by side. In a short window, one row fills the height of a card.
-  const rowClassName = `${isTablet ? 'flex-1' : ''} ${isShort ? 'py-2' : ''}`;
+  const rowClassName = `${isTablet ? 'flex-1 rounded-xl bg-card' : ''} ${isShort ? 'py-2' : ''}`;
 
   return (
     <OverflowScrollView>
       <View className="w-full max-w-[680px] self-center">
-        <View testID="agenda-rows" className={`px-2.5 ${isTablet ? 'flex-row gap-8' : ''}`}>
+        <View testID="agenda-rows" className={`px-2.5 ${isTablet ? 'flex-row gap-3' : ''}`}>
           {rows.map((row) => (
             <View key={row.item.id} className={rowClassName}>
               <AgendaRow dayKey={dayKey} {...row} />

@@ -14,7 +14,7 @@ export function CardButton({ label, onPress }: ICardButtonProps): ReactElement {
   const { scheme } = useTheme();
   return (
     <Touchable
-      className={`min-h-11 max-w-[50%] justify-center rounded-3xl px-3 ${scheme === 'dark' ? 'bg-field' : 'bg-page'}`}
+      className={`min-h-11 max-w-full justify-center rounded-3xl px-3 ${scheme === 'dark' ? 'bg-field' : 'bg-page'}`}
       onPress={onPress}
     >
       <AppText variant="label" color="accent" className="text-center">

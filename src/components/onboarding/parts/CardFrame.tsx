@@ -21,7 +21,7 @@ export function CardFrame({ name, children }: ICardFrameProps): ReactElement {
       testID="onboarding-card"
       className="mx-3 mt-1 min-h-14 flex-row items-center rounded-2xl bg-card py-1 pl-3"
     >
-      <View className="flex-1 flex-row items-center gap-1">{children}</View>
+      <View className="flex-1 flex-row flex-wrap items-center gap-1">{children}</View>
       <RoundButton
         icon="close"
         tone="quiet"

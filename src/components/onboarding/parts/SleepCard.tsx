@@ -23,7 +23,7 @@ export function SleepCard(): ReactElement {
   return (
     <CardFrame name="sleep">
       <Touchable
-        className="min-h-11 flex-1 justify-center"
+        className="min-h-11 max-w-full grow justify-center"
         onPress={() => setIsAdjusting((isAdjusting) => !isAdjusting)}
       >
         <AppText variant={isNarrow ? 'caption' : 'paragraph'}>

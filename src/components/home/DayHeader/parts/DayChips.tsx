@@ -43,6 +43,7 @@ export function DayChips({ dayKey }: { dayKey: TDayKey }): ReactElement {
         icon={isToday ? undefined : 'back'}
         onPress={isToday ? undefined : () => selectDay(todayKey)}
       />
+      <AlertPermissionChip />
       <FreeUntilChip dayKey={dayKey} />
       <AllDayChips dayKey={dayKey} />
       <DaysOffChip dayKey={dayKey} />
@@ -51,7 +52,6 @@ export function DayChips({ dayKey }: { dayKey: TDayKey }): ReactElement {
       {accessLabel !== undefined && (
         <Chip label={accessLabel} onPress={() => openScreen(ERoute.PAYWALL)} />
       )}
-      <AlertPermissionChip />
     </ScrollView>
   );
 }
