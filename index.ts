@@ -1,12 +1,13 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
+import { runRemoteRefresh } from '@/services/lifecycle';
 import { createRuntime } from '@/services/runtime';
 import { createErrorLog } from '@/storage/errorLog';
 import { openKeyValueStore } from '@/storage/mmkv';
 
 import { Root } from './app/Root';
-import { createDeviceSyncStore } from './modules/cloud-sync';
+import { createDeviceSyncStore, registerCloudPushHandler } from './modules/cloud-sync';
 import { createDeviceAlertServices } from './modules/device-alerts';
 import { createDeviceCalendar } from './modules/device-calendar';
 import { registerBackgroundTasks } from './modules/device-services/backgroundTask';
@@ -25,7 +26,7 @@ const runtime = createRuntime({
   keyValueStore,
   clock: deviceClock,
   logger,
-  syncStore: createDeviceSyncStore(),
+  syncStore: createDeviceSyncStore(keyValueStore),
   ...createDeviceAlertServices(deviceClock, keyValueStore),
   billing: createDeviceBilling(),
   calendar: createDeviceCalendar(deviceClock),
@@ -39,4 +40,5 @@ const runtime = createRuntime({
 });
 
 registerBackgroundTasks(runtime);
+registerCloudPushHandler(() => runRemoteRefresh(runtime), logger);
 registerRootComponent(() => createElement(Root, { runtime }));

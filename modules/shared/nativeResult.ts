@@ -1,3 +1,5 @@
+import { AppError } from '@/lib/errors/AppError';
+
 // A native function makes one platform call and returns plain data or a failure. It never throws.
 
 export interface INativeFailure {
@@ -19,6 +21,6 @@ export async function unwrapResult<TData extends object>(
   call: TNativeResult<TData>
 ): Promise<TData> {
   const result = await call;
-  if (isFailure(result)) throw new Error(`Native call failed with code "${result.code}"`);
+  if (isFailure(result)) throw new AppError(`Native call failed with code "${result.code}"`);
   return result;
 }

@@ -2,18 +2,8 @@ import { MS_PER_DAY } from '@/lib/constants/time';
 import { EDatabaseKey } from '@/lib/enums/EDatabaseKey';
 import type { IDatabase } from '@/lib/types/IDatabase';
 import type { IStoredEntry, TRecord } from '@/lib/types/records';
-import {
-  findStoredEntry,
-  listPartitionBucketKeys,
-  listRecords,
-  readAllEntries,
-  readBucket
-} from '@/storage/buckets';
-import {
-  isPrunableTombstone,
-  listPartitionKeys,
-  updatePartitionIndex
-} from '@/storage/partitionIndex';
+import { findStoredEntry, listRecords, readAllEntries, readBucket } from '@/storage/buckets';
+import { isPrunableTombstone, updatePartitionIndex } from '@/storage/partitionIndex';
 import { updatePointers } from '@/storage/pointers';
 import { storedPartitionIndex } from '@/storage/storedValues';
 import { groupValues } from '@/utils/collections';
@@ -58,10 +48,6 @@ export function storeUnsentRecords(database: IDatabase, records: TRecord[]): voi
   );
 }
 
-export function markAllRecordsUnsent(database: IDatabase): void {
-  storeUnsentRecords(database, listRecords(readAllEntries(database)));
-}
-
 /** Derives the partition index and the pointers again from every bucket. */
 export function rebuildIndexes(database: IDatabase): void {
   const entries = readAllEntries(database);
@@ -98,11 +84,4 @@ export function pruneBucketTombstones(
       bucket.filter((entry) => !isExpiredTombstone(entry, cutoffMs))
     );
   });
-}
-
-export function pruneTombstones(database: IDatabase, cutoffMs: number): void {
-  for (const bucketKey of listPartitionKeys(database, 'tombstoneCount').flatMap(
-    listPartitionBucketKeys
-  ))
-    pruneBucketTombstones(database, bucketKey, cutoffMs);
 }

@@ -1,10 +1,11 @@
+import { MINUTES_PER_DAY } from '@/lib/constants/time';
 import type { TDayKey } from '@/lib/types/calendar';
 import type { Item, TWhen } from '@/lib/types/Item';
 import type { TRecord } from '@/lib/types/records';
 import { addDays, getWeekday } from '@/utils/dayKeys';
 import { pickItemContent } from '@/utils/items/itemFields';
 import { buildInstanceId } from '@/utils/items/itemIds';
-import { isTimed } from '@/utils/items/itemTimes';
+import { getEndMin, isTimed } from '@/utils/items/itemTimes';
 import { resolveItem } from '@/utils/items/resolveItem';
 import { joinTimes, listRoutinePairs } from '@/utils/migration/routineHalves';
 import { applyRecordEdit, buildTombstone } from '@/utils/records/stampedFields';
@@ -14,6 +15,9 @@ import { listInstanceIds } from '@/utils/routines/instances';
 function joinWhen(evening: Item, morning: Item): TWhen | null {
   if (evening.title !== morning.title || !isTimed(evening.when) || !isTimed(morning.when))
     return null;
+
+  // Another device's joined evening can arrive before its tombstone of the morning.
+  if (getEndMin(evening.when) - MINUTES_PER_DAY === morning.when.endMin) return evening.when;
   const times = joinTimes(evening.when, morning.when);
   return times && { dayKey: evening.when.dayKey, ...times };
 }
@@ -77,7 +81,7 @@ export function joinNight(
     for (const morning of mornings) {
       const when = joinWhen(evening, morning);
       if (!when) continue;
-      storeItem(evening, when, morning.updatedAt + 1);
+      if (when !== evening.when) storeItem(evening, when, morning.updatedAt + 1);
       removeItem(morning.id, morning.updatedAt + 1);
       mornings.delete(morning);
       break;

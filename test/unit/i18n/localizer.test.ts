@@ -43,11 +43,11 @@ it("formats a 12-hour time in the language's own order", () => {
   expect(createDeviceLocalizer(['ja'], { clockFormat: '12h' }).formatTime(930)).toBe('午後3:30');
 });
 
-it.each(['%{time}', '{{time}}', '$& $1', 'R&D <draft>'])(
+it.each(['%{times}', '{{times}}', '$& $1', 'R&D <draft>'])(
   'inserts the title %s as typed',
   (title) => {
-    expect(createDeviceLocalizer(['en']).getText('dial.next', { title, time: '12:30' })).toBe(
-      `Next: ${title} at 12:30`
+    expect(createDeviceLocalizer(['en']).getText('dial.past', { title, times: '12:30' })).toBe(
+      `${title}, 12:30, past`
     );
   }
 );
