@@ -5,8 +5,8 @@
 }
 
 /* On a device, `pointerEvents: 'none'` on a closing sheet's card applies to all its descendants. */
-[aria-hidden='true'] :is(:has([aria-modal]), [aria-modal], [aria-modal] *) {
-  pointer-events: none !important;
+[aria-hidden='true']:has([aria-modal]) {
+  interactivity: inert;
 }
 
 /* gluestack positions toasts against the window, in containers that take pointer events. */
@@ -22,7 +22,7 @@
   pointer-events: auto;
 }
 
-[role='dialog']:focus {
+[tabindex='-1']:focus {
   outline: none;
 }
 

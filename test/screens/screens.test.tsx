@@ -30,7 +30,7 @@ it.each([
   [['Routines', 'Create'], 'Reminder'],
   [['Settings'], 'Theme'],
   [['Settings', 'Licences'], 'OFL-1.1'],
-  [['Trial: 3 days left'], '$19.99 a year'],
+  [['Everything is free for 3 days'], '$19.99 a year'],
   [['Add a note'], 'Day note'],
   [[/min left/], 'Running late'],
   [['Coffee, 08:00–08:30, past'], 'This day only']
@@ -67,7 +67,7 @@ it("takes a start time from the system's picker", async () => {
 it('shows the paywall on a launch after the trial', async () => {
   advanceDays(device, 4);
   await renderApp(device);
-  expect(screen.getByText('Keep your day in view')).toBeOnTheScreen();
+  expect(screen.getByText('Keep planning your days')).toBeOnTheScreen();
 });
 
 it('returns to the dial with its data after a screen crashes', async () => {

@@ -16,7 +16,7 @@ interface IFoldContentProps extends IFoldProps {
 }
 
 function FoldContent({ isOpen, isAnimating, children }: IFoldContentProps): ReactElement {
-  const progress = useSharedValue(isAnimating ? 0 : 1);
+  const progress = useSharedValue(isAnimating && isOpen ? 0 : 1);
   const contentHeight = useSharedValue(0);
 
   useEffect(() => {
@@ -49,9 +49,11 @@ function FoldContent({ isOpen, isAnimating, children }: IFoldContentProps): Reac
 }
 
 /** Expands and collapses its children, which are unmounted while it is closed. */
-export function Fold({ isOpen, children }: IFoldProps): ReactElement | null {
+export function Fold({ isOpen, children }: IFoldProps): ReactNode {
   const isMotionReduced = useAtomValue(isMotionReducedAtom);
   const [wasOpen, setWasOpen] = useState(isOpen);
+  const [hasBeenClosed, setHasBeenClosed] = useState(!isOpen);
+  if (!isOpen && !hasBeenClosed) setHasBeenClosed(true);
   const isAnimating = isOpen !== wasOpen && !isMotionReduced;
 
   useTouchShield(isOpen);
@@ -61,6 +63,8 @@ export function Fold({ isOpen, children }: IFoldProps): ReactElement | null {
     return () => clearTimeout(timer);
   }, [isOpen, wasOpen]);
 
+  // A fold that has always been open needs no animated views.
+  if (!hasBeenClosed) return children;
   if (!isOpen && !isAnimating) return null;
   return (
     <FoldContent isOpen={isOpen} isAnimating={isAnimating}>

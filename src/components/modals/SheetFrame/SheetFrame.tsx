@@ -1,7 +1,7 @@
 import { useNavigationState, useRoute } from '@react-navigation/native';
 import { useSetAtom } from 'jotai';
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ScrollView, View } from 'react-native';
 
 import { shieldLastTouchAtom } from '@/atoms/touchShield';
 import { DiscardDialog } from '@/components/modals/DiscardDialog';
@@ -47,7 +47,12 @@ export function SheetFrame({
   const isClosing = useNavigationState(({ routes }) =>
     routes.every(({ key }) => key !== route.key)
   );
+  const scrollRef = useRef<ScrollView>(null);
+  const hasSubPage = subPage !== undefined;
 
+  useEffect(() => {
+    if (hasSubPage) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [hasSubPage]);
   useTouchShield(isClosing);
   useKeyCommands({ escape: subPage?.onClose ?? closeScreen });
 
@@ -76,6 +81,7 @@ export function SheetFrame({
       <Scrim isClosing={isClosing} onPress={closeScreen} />
       <Container
         header={header}
+        scrollRef={scrollRef}
         isClosing={isClosing}
         isGuarded={discardGuard?.isGuarding}
         onClose={closeScreen}

@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai';
-import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, type RefObject, useLayoutEffect, useRef } from 'react';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 import { Modalize } from 'react-native-modalize';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,6 +20,7 @@ const MIN_SIDE_TOAST_WIDTH = 200;
 
 export interface ISheetContainerProps {
   header: ReactNode;
+  scrollRef: RefObject<ScrollView | null>;
   isClosing: boolean;
   /** True if `onClose` will ask a question instead of closing. */
   isGuarded?: boolean;
@@ -36,6 +37,7 @@ const styles = StyleSheet.create({
 
 export function BottomSheet({
   header,
+  scrollRef,
   isClosing,
   isGuarded = false,
   children,
@@ -69,6 +71,7 @@ export function BottomSheet({
       )}
       <Modalize
         ref={modalizeRef}
+        contentRef={scrollRef as RefObject<ScrollView>}
         adjustToContentHeight
         panGestureComponentEnabled
         withOverlay={false}

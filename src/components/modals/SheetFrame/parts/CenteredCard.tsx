@@ -13,6 +13,7 @@ const CARD_MARGIN = 24;
 
 export function CenteredCard({
   header,
+  scrollRef,
   isClosing,
   children,
   onResize
@@ -35,6 +36,7 @@ export function CenteredCard({
       <View className="max-h-[860px] shrink overflow-hidden rounded-[28px] bg-sheet">
         {header}
         <ScrollView
+          ref={scrollRef}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerClassName="px-4 pb-4"

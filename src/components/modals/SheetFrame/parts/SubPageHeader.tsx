@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useCallback, useEffect } from 'react
 import { BackHandler, Keyboard } from 'react-native';
 
 import { RoundButton } from '@/components/buttons/RoundButton';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useTouchShield } from '@/hooks/useTouchShield';
 
@@ -25,6 +26,7 @@ export function SubPageHeader({
   const { getText } = useLocalizer();
 
   useTouchShield();
+  useAnnouncement(title);
   useEffect(() => Keyboard.dismiss(), []);
   useFocusEffect(
     useCallback(() => {
