@@ -23,7 +23,7 @@ function hasLeftoverBefore(tokens: IToken[], index: number): boolean {
   if (hasRole(neighbor, 'month') && hasRole(outer, 'in')) return true;
   // "de 8 em 8 horas" is an interval.
   if (isNumber(neighbor) && hasRole(first, 'in')) return true;
-  // An impossible time: "25時30分", "25 Uhr morgen".
+  // An impossible time: "31時30分", "25 Uhr morgen".
   if (hasRole(neighbor, 'hourMark') && isNumber(outer)) return true;
   if (!isNumber(neighbor) || isLabelled(tokens, index - 1)) return false;
 
@@ -40,7 +40,7 @@ function hasLeftoverAfter(tokens: IToken[], index: number): boolean {
   if (isNumber(neighbor)) return neighbor.isAttached || !isWordPrefix(tokens, index);
   // "9am till late" is half a range, while "5pm to catch the train" and 3点到公司 are not.
   if (hasRole(neighbor, 'to') && hasRole(neighbor, 'until')) return !isWordPrefix(tokens, index);
-  if (!outer) return hasRole(neighbor, 'to', 'plus', 'minus');
+  if (!outer) return hasRole(neighbor, 'to', 'plus', 'minus', 'count');
   return isJoinedToValue(neighbor, hasRole(outer, 'at') ? tokens[index + 2] : outer);
 }
 

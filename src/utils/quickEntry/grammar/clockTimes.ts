@@ -97,7 +97,10 @@ function readHourThenMinutes(tokens: IToken[], index: number): ITimeMatch[] {
 
   // Two bare numbers, as in "3 15" or "3 y 4", are a time only after a preposition.
   const { values, endIndex } = minutes;
-  const isSpelledOut = values.fraction || !(values.plus || hasRole(tokens[index], 'digits'));
+  const hasSpokenMinutes =
+    values.plus && (values.minute ?? 0) > 12 && !hasRole(tokens[endIndex - 1], 'digits');
+  const isSpelledOut =
+    values.fraction || hasSpokenMinutes || !(values.plus || hasRole(tokens[index], 'digits'));
   let placement = Math.max(hour.placement, isSpelledOut ? EPlacement.BEFORE_BREAK : 0);
   if (match.values.hourMark) placement = EPlacement.ANYWHERE;
   return [hour, { ...hour, minute: hour.minute + getOffsetMin(values), endIndex, placement }];

@@ -33,9 +33,10 @@ function getPlacement(tokens: IToken[], prefixTokens: IToken[], time: ITimeMatch
 
   // "Bake at 220" is not 2:20.
   if (hasRole(first, 'compactClock') && first.text.length === 3) return time.placement;
-  const { until, to } = prefixTokens[0].roles;
+  const { from, until, to } = prefixTokens[0].roles;
   return Math.max(
     time.placement,
+    from ? EPlacement.BESIDE_PHRASE : 0,
     until && to ? EPlacement.BEFORE_BREAK : 0,
     ...prefixTokens.map((token) => token.roles.at ?? 0)
   );

@@ -17,7 +17,9 @@ const DAY_PART_HOURS: Record<EDayPart, [number, number]> = {
   [EDayPart.MIDDAY]: [10, 18],
   [EDayPart.AFTERNOON]: [12, 22],
   [EDayPart.EVENING]: [16, 28],
-  [EDayPart.NIGHT]: [18, 30]
+
+  // "5 at night" is 05:00 in some languages and 17:00 in others, so it is not read.
+  [EDayPart.NIGHT]: [18, 29]
 };
 
 /** Returns the minute that `point` means within `dayPart`, or null if they contradict each other. */

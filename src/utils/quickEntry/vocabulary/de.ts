@@ -44,12 +44,13 @@ export const DE: TVocabulary = {
     [EPlacement.AT_EDGE]: 'gegen|so gegen',
     [EPlacement.ANYWHERE]: 'um'
   },
-  approximately: 'etwa|ungefähr|circa|zirka|ca|ca.|genau|exakt|pünktlich',
+  approximately:
+    'etwa|in etwa|so etwa|ungefähr|so ungefähr|so circa|circa|zirka|ca|ca.|genau|exakt|pünktlich',
   from: 'von',
-  to: 'bis|bis um',
+  to: 'bis|bis um|aber vor',
   between: 'zwischen',
   until: 'bis|bis um|bis zum|vor|spätestens|bis spätestens|spätestens um',
-  timeSuffix: 'pünktlich|ungefähr|circa',
+  timeSuffix: 'pünktlich|ungefähr|circa|in etwa',
   eveningActivity: 'abendessen|abendbrot|bett|schlafen',
 
   hourUnit: 'stunde|stunden|std',

@@ -19,12 +19,20 @@ export const EN: TVocabulary = {
 
   namedTime: {
     720: 'mid day|mid-day|twelve noon|12:00 noon',
-    1440: 'twelve midnight|12:00 midnight'
+    1440: 'mid-night|twelve midnight|12:00 midnight'
   },
+  hourMark: 'sharp|ish|-ish',
   hourOffset: { 30: 'half' },
   minutesPast: 'after',
   minutesTo: 'before|till|til',
   meridiem: { [EDayPart.AM]: 'a' },
+  dayPart: {
+    [EDayPart.AM]: 'early morning|early in the morning|in the early morning',
+    [EDayPart.MIDDAY]: 'lunchtime|at lunchtime',
+    [EDayPart.AFTERNOON]: 'late afternoon|in the late afternoon',
+    [EDayPart.EVENING]: 'early evening|in the early evening',
+    [EDayPart.NIGHT]: 'late at night'
+  },
   dayPartNoun: {
     [EDayPart.AM]: 'morning|mornings',
     [EDayPart.AFTERNOON]: 'afternoon|afternoons',
@@ -43,14 +51,14 @@ export const EN: TVocabulary = {
   },
   approximately: 'about|around|approx|approximately|roughly|exactly',
   from: 'later than',
-  to: "til|'til|through|thru|but before",
-  between: 'between',
-  until: "til|'til|up to|up until|before",
+  to: "til|untill|'til|through|thru|but before",
+  between: 'between|in between',
+  until: "til|untill|'til|up to|up until|before",
   timeSuffix: 'sharp|ish|-ish|onwards|on the dot|approximately|or so',
   eveningActivity: 'dinner|supper|drinks|bed|bedtime|sleep',
 
   hourUnit: { 12: 'h|-hour|more hour|more hours|extra hour|extra hours' },
-  minuteUnit: '-minute|-min|more minutes|extra minutes|additional minutes',
+  minuteUnit: '-minute|-minutes|-min|more minutes|extra minutes|additional minutes',
   in: 'in',
   laterSuffix: 'from now',
 
@@ -97,5 +105,6 @@ export const EN: TVocabulary = {
     at the weekend|on the weekend|after next|a week from`,
   unsupportedPrefix: 'by|since|not|no|than|within|twice|times|a week',
   unsupportedSuffix: 'ago|later|earlier|early|late|est|et|pt|ist|eastern|pacific',
+  homonym: 'early morning|lunchtime|late afternoon|early evening',
   plain: '7-eleven|black friday|good friday|cyber monday|good morning|good night'
 };

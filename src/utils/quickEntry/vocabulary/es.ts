@@ -17,7 +17,8 @@ export const ES: TVocabulary = {
     episodios|parte|sala|aula|habitación|puerta|número|nº|versión|talla`,
 
   namedTime: { 720: 'mediodía|medio día', 1440: 'medianoche|media noche' },
-  hourMark: 'horas|hs|hrs',
+  hourMark: 'horas|hs|hrs|en punto',
+  minutesPast: 'pasadas las|pasadas de las',
   minutesTo: 'para las|para la|para el',
   plus: 'y|con',
   minus: 'menos',
@@ -44,7 +45,7 @@ export const ES: TVocabulary = {
     [EPlacement.BESIDE_PHRASE]: 'a',
     [EPlacement.BEFORE_BREAK]: 'las|para las|para la',
     [EPlacement.AT_EDGE]: 'a la|sobre la|sobre las|hacia la|desde las|después de las',
-    [EPlacement.ANYWHERE]: 'a las|hacia las|a eso de las|alrededor de las|a partir de las'
+    [EPlacement.ANYWHERE]: 'a las|al las|hacia las|a eso de las|alrededor de las|a partir de las'
   },
   approximately: 'unos|unas|aproximadamente',
   from: 'de|desde',

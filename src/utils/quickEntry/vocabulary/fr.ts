@@ -8,7 +8,7 @@ export const FR: TVocabulary = {
     quatorze, quinze, seize`,
   tens: `dix, vingt, trente, quarante, cinquante, soixante, soixante-dix,
     quatre-vingts|quatre-vingt, quatre-vingt-dix|quatre vingt dix`,
-  numberJoiner: '-|et',
+  numberJoiner: '-|et|-et-',
   fraction: { 15: 'quart', 30: 'demi|demie|demi-', 45: 'trois quarts|trois-quarts|trois quart' },
   ordinal: 'premier|première, deuxième|second, troisième, quatrième',
   ordinalMark: 'er|e|ème',
@@ -21,10 +21,10 @@ export const FR: TVocabulary = {
   plus: 'et|passé de|passées de',
   minus: 'moins|moins le',
   dayPart: {
-    [EDayPart.AM]: 'du matin|du mat|le matin|au matin|dans la matinée|en matinée',
+    [EDayPart.AM]: 'du matin|du mat|le matin|au matin|dans la matinée|de la matinée|en matinée',
     [EDayPart.AFTERNOON]: `de l'après-midi|de l'après midi|de l'aprem|l'après-midi|l'après midi|
-      dans l'après-midi`,
-    [EDayPart.EVENING]: 'du soir|le soir|au soir|dans la soirée|en soirée',
+      dans l'après-midi|dans l'après midi`,
+    [EDayPart.EVENING]: 'du soir|le soir|au soir|dans la soirée|de la soirée|en soirée',
     [EDayPart.NIGHT]: 'de la nuit|la nuit|dans la nuit'
   },
   dayPartNoun: {
@@ -40,8 +40,11 @@ export const FR: TVocabulary = {
     [EDayPart.NIGHT]: 'cette nuit'
   },
 
-  at: { [EPlacement.NOWHERE]: 'à|ce|vers|pour|dès|après|à partir de|aux alentours de' },
-  approximately: 'environ',
+  at: {
+    [EPlacement.NOWHERE]:
+      'à|ce|vers|pour|dès|après|à partir de|aux alentours de|autour de|plutôt vers'
+  },
+  approximately: 'environ|à peu près',
   from: 'de|du',
   to: "à|au|jusqu'à|jusqu'au",
   between: 'entre',
@@ -50,7 +53,7 @@ export const FR: TVocabulary = {
   eveningActivity: 'dîner|souper|soirée|coucher|dormir',
 
   hourUnit: { 8: 'heure|heures' },
-  minuteUnit: "mn|'",
+  minuteUnit: "mn|'|-minutes",
   for: 'pendant|durant',
   lengthPrefix: "de|d'|pour",
   in: 'dans',
@@ -89,7 +92,7 @@ export const FR: TVocabulary = {
   connective: 'avec|à|au|chez|dans|en|pour|sur|et|puis',
   owner: "pour|de|d'|du|la|un|avec|chez",
   unsupported: `hier|le mois prochain|ce week-end|fois par jour|
-    fois par semaine|sauf`,
+    fois par semaine|sauf|sam à`,
   unsupportedPrefix: "il y a|depuis|que|d'ici",
   unsupportedSuffix: 'dernier|plus tard|plus tôt|suivantes',
   plain: 'mardi gras|vendredi saint'

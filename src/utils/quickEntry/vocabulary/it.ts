@@ -15,6 +15,7 @@ export const IT: TVocabulary = {
     stanza|binario|numero|n.|versione|taglia`,
 
   namedTime: { 720: 'mezzogiorno|mezzodì', 1440: 'mezzanotte' },
+  hourMark: 'in punto',
   minutesTo: "alle|all'|a",
   plus: 'e',
   minus: 'meno',
@@ -46,7 +47,7 @@ export const IT: TVocabulary = {
     [EPlacement.ANYWHERE]: `alle|all'|ore|alle ore|le ore|dalle ore|verso le|verso l'|circa alle|
       intorno alle|a partire dalle`
   },
-  approximately: 'circa',
+  approximately: 'circa|più o meno',
   from: "dalle|dall'|dalla|dal|da",
   to: "alle|all'|alla|al|a|fino",
   between: 'tra|fra',
@@ -101,5 +102,5 @@ export const IT: TVocabulary = {
     volte al giorno|volte a settimana|tranne|eccetto`,
   unsupportedPrefix: 'scorso|scorsa|scorsi|scorse|ultimi|ultime|prossimi|prossime',
   unsupportedSuffix: 'fa|scorso|scorsa',
-  plain: 'venerdì santo|martedì grasso'
+  plain: 'ora di pranzo|ora di cena|venerdì santo|martedì grasso'
 };

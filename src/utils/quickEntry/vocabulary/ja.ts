@@ -8,7 +8,15 @@ export const JA: TVocabulary = {
   ordinal: '第1|第一, 第2|第二, 第3|第三, 第4|第四',
   label: '第|ページ|問題|会議室|p.',
 
-  namedTime: { 720: '正午', 1440: '真夜中|零時' },
+  namedTime: {
+    720: '正午|正午12時',
+    1440: '真夜中|零時',
+    1500: '25時',
+    1560: '26時',
+    1620: '27時',
+    1680: '28時',
+    1740: '29時'
+  },
   hourMark: '時',
   minuteMark: '分',
   fractionSuffix: { 30: '半' },
@@ -18,7 +26,7 @@ export const JA: TVocabulary = {
     [EDayPart.SMALL_HOURS]: '明け方|未明',
     [EDayPart.PM]: '午後|pm',
     [EDayPart.MORNING]: '朝|午前中',
-    [EDayPart.MIDDAY]: '昼|お昼',
+    [EDayPart.MIDDAY]: '昼|お昼|昼食時',
     [EDayPart.EVENING]: '夕方|晩',
     [EDayPart.NIGHT]: '夜|深夜|夜中|真夜中'
   },
@@ -29,7 +37,7 @@ export const JA: TVocabulary = {
   to: 'から|より|ー',
   untilSuffix: 'まで|迄',
   timeSuffix:
-    '頃|ごろ|ころ|くらい|ぐらい|ちょうど|きっかり|ぴったり|丁度|前後|あたり|過ぎ|すぎ|の間',
+    '頃|ごろ|ころ|くらい|ぐらい|ちょうど|きっかり|かっきり|ぴったり|丁度|前後|あたり|過ぎ|すぎ|の間',
   eveningActivity: '夕食|夕飯|ディナー|飲み会|就寝|寝る',
 
   hourUnit: '時間',

@@ -10,13 +10,13 @@ const SINO_KOREAN_NUMBERS = ['십', '이십', '삼십', '사십', '오십'].flat
 
 export const KO: TVocabulary = {
   number: `한, 두, 세|삼, 네, 다섯|오, 여섯, 일곱|칠, 여덟, 아홉, ${SINO_KOREAN_NUMBERS.join(', ')}`,
-  tens: '열, 스물|스무',
+  tens: '열, 스물|스무, 서른, 마흔, 쉰',
   fraction: { 30: '반' },
   ordinal: `첫째|첫째 주|첫째주|첫 번째|첫번째, 둘째|둘째 주|둘째주|두 번째|두번째,
     셋째|셋째 주|셋째주|세 번째|세번째, 넷째|넷째 주|넷째주|네 번째|네번째`,
   label: '페이지|문제|회의실|시즌',
 
-  namedTime: { 720: '정오', 1440: '자정' },
+  namedTime: { 720: '정오|정오 12시|12시 정오', 1440: '자정|자정 12시' },
   hourMark: '시',
   minuteMark: '분',
   fractionSuffix: { 30: '반' },
@@ -28,7 +28,7 @@ export const KO: TVocabulary = {
     [EDayPart.MORNING]: '아침',
     [EDayPart.MIDDAY]: '낮',
     [EDayPart.EVENING]: '저녁',
-    [EDayPart.NIGHT]: '밤'
+    [EDayPart.NIGHT]: '밤|한밤중'
   },
 
   approximately: '대략|정각|정확히',
@@ -41,7 +41,7 @@ export const KO: TVocabulary = {
   minuteUnit: '분|분간|분 동안|분동안',
   lengthSuffix: '동안|정도|쯤',
   lengthPrefix: '지금부터',
-  laterSuffix: '후|뒤|이후|있다가|안에|내에|이내',
+  laterSuffix: '후|뒤|이후|있다가|안|안에|내|내에|이내',
 
   relativeDay: { 0: '오늘|금일', 1: '내일', 2: '모레|내일모레|내일 모레' },
   relativeWeek: { 0: '이번 주|이번주', 1: '다음 주|다음주', 2: '다다음 주|다다음주' },

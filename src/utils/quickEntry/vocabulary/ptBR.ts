@@ -14,7 +14,8 @@ export const PT_BR: TVocabulary = {
     sala|quarto|portão|número|nº|versão|tamanho`,
 
   namedTime: { 720: 'meio-dia|meio dia|meiodia', 1440: 'meia-noite|meia noite|meianoite' },
-  hourMark: 'hora|horas|hs|hrs',
+  hourMark: 'hora|horas|hs|hrs|em ponto',
+  minutesPast: 'depois das',
   minutesTo: 'para as|para a|para o|para|pras|pra|pro',
   plus: 'e',
   dayPart: {

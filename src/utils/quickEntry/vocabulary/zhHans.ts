@@ -26,7 +26,18 @@ export const ZH_HANS: TVocabulary = {
   namedTime: { 720: '中午|正午', 1440: '午夜|零点|零點' },
   hourMark: '点|點|点钟|點鐘|时|時',
   minuteMark: { 1: '分', 5: '個字' },
-  fractionSuffix: { 15: '一刻|1刻', 30: '半|搭半|踏半', 45: '三刻|3刻' },
+  fractionSuffix: {
+    5: '搭一|踏一',
+    10: '搭二|踏二',
+    15: '一刻|1刻|搭三|踏三',
+    20: '搭四|踏四',
+    25: '搭五|踏五',
+    30: '半|搭半|踏半',
+    35: '搭七|踏七',
+    40: '搭八|踏八',
+    45: '三刻|3刻|搭九|踏九',
+    50: '搭十|踏十'
+  },
   plus: '过|過',
   minus: '差',
   dayPartPrefix: {
@@ -82,7 +93,7 @@ export const ZH_HANS: TVocabulary = {
   possessive: '的',
   unsupported: '昨天|昨晚|前天|上周|上週|明年|除了|除外',
   unsupportedPrefix: '周末|週末|個|百',
-  unsupportedSuffix: '多|内|以内|踏|搭一|搭二|搭三|搭四|搭五|搭七|搭八|搭九|搭十',
+  unsupportedSuffix: '多|内|以内',
   plain: `早一点|晚一点|点建议|点意见|前端|后端|后台|
     一下|一起|一点点|一点儿|点心|点外卖|整理|前往|前台|分享|分析|日记|多喝|现在`
 };

@@ -1,4 +1,5 @@
 export const DE = [
+  ['Kaffee so ungefähr um 15 Uhr', 'Kaffee | 15:00'],
   ['Arzt 14.30 Uhr', 'Arzt | 14:30'],
   ['Arzt morgen um 9 Uhr', 'Arzt | 01-12 | 09:00'],
   ['Sport 18-19 Uhr', 'Sport | 18:00-19:00'],

@@ -1,4 +1,8 @@
 export const EN = [
+  ['Flight early morning at 3', 'Flight | 03:00'],
+  ['Early morning run at 7', 'Early morning run | 07:00'],
+  ['Coffee 11-ish', 'Coffee | 11:00'],
+  ['Write from 9 for 2 hours', 'Write | 09:00 | 120 min'],
   ['Run 7-7:45am', 'Run | 07:00-07:45'],
   ['Read 21:00 45m', 'Read | 21:00 | 45 min'],
   ['Read 9pm for 45 min', 'Read | 21:00 | 45 min'],

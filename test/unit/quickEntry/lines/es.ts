@@ -1,4 +1,6 @@
 export const ES = [
+  ['Clase 7 en punto', 'Clase | 07:00'],
+  ['Cine a las 5 de la noche', null],
   ['Cena a las 21:00', 'Cena | 21:00'],
   ['Comida a la 1', 'Comida | 13:00'],
   ['Dentista mañana a las 4 de la tarde', 'Dentista | 01-12 | 16:00'],

@@ -1,4 +1,6 @@
 export const FR = [
+  ['Café autour de 15h', 'Café | 15:00'],
+  ['Appeler Sam à 15h', null],
   ['Dentiste 14h30', 'Dentiste | 14:30'],
   ['Dîner à 20h', 'Dîner | 20:00'],
   ['Sport de 18h à 19h30', 'Sport | 18:00-19:30'],

@@ -1,4 +1,5 @@
 export const IT = [
+  ['Treno otto e quaranta', 'Treno | 08:40'],
   ['Cena alle 21', 'Cena | 21:00'],
   ['Pranzo alle 12:30', 'Pranzo | 12:30'],
   ['Dentista domani alle 14.30', 'Dentista | 01-12 | 14:30'],
