@@ -13,6 +13,8 @@ export async function visitEveryScreen(app, language, inspectScreen) {
   const text = readCatalog(language);
   const stepsByScreen = {
     newItem: [text.home.add],
+    moreOptions: [text.home.add, text.item.more],
+    repeat: [text.home.add, new RegExp(`^${text.repeat.title}`)],
     routineInstance: [/^Lunch/],
     taskActions: [app.center],
     dayNote: [/Bring the blue folder/],
@@ -22,7 +24,7 @@ export async function visitEveryScreen(app, language, inspectScreen) {
     settings: [text.settings.title],
     privacy: [text.settings.title, text.about.privacy],
     licenses: [text.settings.title, text.about.licenses],
-    paywall: [text.settings.title, new RegExp(`^${text.paywall.currentPlan}`)]
+    paywall: [text.settings.title, new RegExp(`^${text.paywall.access}`)]
   };
 
   await app.openApp('', '2027-01-07T11:18:00Z');

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { RoundButton } from '@/components/buttons/RoundButton';
 import { Touchable } from '@/components/buttons/Touchable';
 import { AppText } from '@/components/text/AppText';
-import { FadeInView } from '@/components/views/FadeInView';
+import { MotionView } from '@/components/views/MotionView';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useTheme } from '@/hooks/useTheme';
@@ -48,7 +48,7 @@ export function ToastCard({
   );
 
   return (
-    <FadeInView style={{ maxWidth: '100%' }}>
+    <MotionView animation="fadeIn" style={{ maxWidth: '100%' }}>
       <View
         role={onRetry ? 'alert' : 'status'}
         className={`flex-row items-center rounded-3xl border bg-field ${onDismiss ? 'pl-2' : 'px-2'}`}
@@ -82,6 +82,6 @@ export function ToastCard({
           />
         )}
       </View>
-    </FadeInView>
+    </MotionView>
   );
 }
