@@ -16,7 +16,10 @@ test('returns to the current day with Today', async ({ app, page }) => {
 
 test('copies a day to picked days, and adds nothing the second time', async ({ app }) => {
   await app.addItems('Shift 6:00-14:00');
-  for (const expectedNotice of ['Day copied', 'Those days already have these plans']) {
+  for (const expectedNotice of [
+    'Day copied: 2 added',
+    'Nothing added, 2 skipped: they are already there'
+  ]) {
     await app.tapControl('Calendar');
     await app.tapControl('Copy 7 January to other days');
     await app.tapControl(/ 9 January/, 'checkbox');
@@ -24,6 +27,18 @@ test('copies a day to picked days, and adds nothing the second time', async ({ a
     await app.submitSheet('Copy to 2 days');
     await expect(app.getText(expectedNotice)).toBeVisible();
   }
+  await app.selectWeekday('Saturday');
+  await app.expectItems(['Shift, 06:00–14:00, upcoming']);
+});
+
+test('copies the day that it named when it is left open over midnight', async ({ app, page }) => {
+  await app.addItems('Shift 6:00-14:00');
+  await app.tapControl('Calendar');
+  await app.tapControl('Copy 7 January to other days');
+  await app.tapControl(/ 9 January/, 'checkbox');
+  await page.clock.fastForward('19:00:00');
+  await app.submitSheet('Copy to 1 day');
+  await expect(app.getControl('Friday', 'heading')).toBeVisible();
   await app.selectWeekday('Saturday');
   await app.expectItems(['Shift, 06:00–14:00, upcoming']);
 });

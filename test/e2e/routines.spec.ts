@@ -2,15 +2,57 @@ import { expect, test } from './support/fixtures';
 
 test.beforeEach(({ app }) => app.openApp());
 
-test('creates both halves of the sleep starter', async ({ app }) => {
+async function expectFilledDays(app, expectedDates) {
+  await app.tapControl('Calendar');
+  await expect(app.page.getByRole('button', { name: /, [1-9] items?$/ })).toHaveText(
+    expectedDates.map(String)
+  );
+}
+
+test('lists the sleep starter as one row', async ({ app }) => {
   await app.tapControl('Routines');
   await expect(app.getText('No routines yet')).toBeVisible();
   await app.tapControl('Sleep');
-  for (const weekday of ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'])
-    await app.tapControl(weekday, 'checkbox');
-  await app.tapControl('Split at midnight');
-  await expect(app.getControl('Sleep 23:00–24:00 Saturday, Sunday')).toBeVisible();
-  await expect(app.getControl('Sleep 00:00–07:00 Monday, Sunday')).toBeVisible();
+  await app.tapControl(/^(Save|Split at midnight)$/);
+  await expect(app.getControl(/^Sleep 23:00–07:00 .* Every day$/)).toBeVisible();
+});
+
+test('turns a new night shift into a rota of 4 on and 4 off', async ({ app }) => {
+  await app.tapControl('Add');
+  await app.fillFields({ Title: 'Ward', Start: '19:00', End: '07:00' });
+  await app.tapControl(/^Repeat/);
+  await app.tapControl('Shift cycle', 'radio');
+  await expect(app.getText('4 on, 4 off. Next: 7–10, 15–18 and 23–26 January.')).toBeVisible();
+  await app.tapControl('Done');
+  await app.submitSheet('Split at midnight');
+  await expectFilledDays(app, [7, 8, 9, 10, 11, 15, 16, 17, 18, 19, 23, 24, 25, 26, 27, 31]);
+});
+
+test('repeats in alternate weeks between From and Until', async ({ app }) => {
+  await app.tapControl('Routines');
+  await app.tapControl('Create');
+  await app.fillFields({ Title: 'Art' });
+  for (const weekday of ['Monday', 'Friday']) await app.tapControl(weekday, 'checkbox');
+  await app.tapControl(/^How often/);
+  await app.tapControl('Every 2 weeks', 'radio');
+  for (const name of [/^From/, / 11 January/, /^Until/, / 27 January/, 'Save'])
+    await app.tapControl(name);
+  await expect(
+    app.getControl(/^Art .* Every 2 weeks on Mon and Fri Next: Mon 11 Jan/)
+  ).toBeVisible();
+  await app.submitSheet('Close');
+  await expectFilledDays(app, [11, 15, 25]);
+});
+
+test('repeats on the last Friday of the month', async ({ app }) => {
+  await app.tapControl('Routines');
+  await app.tapControl('Create');
+  for (const name of ['Monthly', 'Day of the week', 'Friday']) await app.tapControl(name, 'radio');
+  await app.tapControl(/^Which one/);
+  await app.tapControl('Last', 'radio');
+  await expect(
+    app.getText('Monthly on the last Friday. Next: 29 January, 26 February and 26 March.')
+  ).toBeVisible();
 });
 
 test('requires a weekday', async ({ app }) => {
@@ -26,7 +68,7 @@ test.describe('with Coffee at 08:00 on weekdays', () => {
 
   async function applyNewStart(app, start) {
     await app.tapControl('Routines');
-    await app.tapControl(/^Coffee .*Friday$/);
+    await app.tapControl(/^Coffee .* Weekdays$/);
     await app.fillFields({ Start: start });
     await app.tapControl('Save');
     await app.tapControl('Apply to upcoming days');
@@ -74,9 +116,51 @@ test.describe('with Coffee at 08:00 on weekdays', () => {
     await app.expectItems(['Tea, 08:00–08:30, upcoming']);
   });
 
+  test('lists a held-back time and applies it on request', async ({ app }) => {
+    await app.tapControl('Routines');
+    await app.tapControl(/^Coffee .* Weekdays$/);
+    await app.fillFields({ Start: '09:00' });
+    await app.tapControl('Save');
+    await app.tapControl('Keep the next 30 days as they are');
+    await expect(app.getText('From 7 February: 09:00–09:30')).toBeVisible();
+    await app.tapControl('Apply now');
+    await app.submitSheet('Close');
+    await app.expectItems(['Coffee, 09:00–09:30, upcoming']);
+  });
+
+  test('offers to keep an edited day when the routine is deleted', async ({ app }) => {
+    await app.tapDial('08:15');
+    await app.fillFields({ Title: 'Tea' });
+    await app.submitSheet();
+    for (const name of ['Routines', /^Coffee .* Weekdays$/, 'Delete']) await app.tapControl(name);
+    await expect(app.getControl('Keep 1 day you edited', 'switch')).toBeChecked();
+    await app.tapControl('Delete');
+    await expect(app.getControl('Routines', 'dialog')).toContainText('No routines yet');
+    await app.submitSheet('Close');
+    await app.expectItems(['Tea, 08:00–08:30, upcoming']);
+  });
+
+  test('takes a fortnight off across two months in five taps', async ({ app }) => {
+    for (const name of ['Calendar', 'Days off', / 21 January/, / 3 February/, 'Save'])
+      await app.tapControl(name);
+    await expect(app.getControl('21 January–3 February 14 days')).toBeVisible();
+    await expect(app.getControl(/ 21 January 2027, day off, 0 items$/)).toBeVisible();
+  });
+
+  test('removes days off through their chip', async ({ app }) => {
+    for (const name of ['Calendar', 'Days off', / 7 January 2027/, / 8 January/, 'Save'])
+      await app.tapControl(name);
+    await expect(app.getControl('Calendar', 'dialog')).toBeVisible();
+    await app.submitSheet('Close');
+    await app.expectItems([]);
+    await app.tapControl('Days off: 7–8 January');
+    await app.submitSheet('Remove days off');
+    await app.expectItems(['Coffee, 08:00–08:30, upcoming']);
+  });
+
   test('lists a paused routine as paused', async ({ app }) => {
     await app.tapControl('Routines');
-    await app.tapControl(/^Coffee .*Friday$/);
+    await app.tapControl(/^Coffee .* Weekdays$/);
     await app.tapControl('Active', 'switch');
     await app.tapControl('Save');
     await expect(app.getControl(/^Coffee .* Paused$/)).toBeVisible();

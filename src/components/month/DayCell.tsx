@@ -32,6 +32,7 @@ interface IDayCellProps {
   isSelected: boolean;
   isCheckbox: boolean;
   isDayOff: boolean;
+  isInNextMonth: boolean;
   /** Unsaved days off, whose effect the ring shows. */
   draftDaysOff?: IDaysOffFields;
   onPress: (dayKey: TDayKey) => void;
@@ -45,6 +46,7 @@ export const DayCell = memo(function DayCell({
   isSelected,
   isCheckbox,
   isDayOff,
+  isInNextMonth,
   draftDaysOff,
   onPress
 }: IDayCellProps): ReactElement {
@@ -53,6 +55,7 @@ export const DayCell = memo(function DayCell({
   const shownOccurrences = draftDaysOff ? omitSkipped(occurrences, draftDaysOff) : occurrences;
   const itemCount = shownOccurrences.filter(({ isPreview }) => !isPreview).length + untimedCount;
   const date = formatDay(dayKey, 'full');
+  const textColor = isInNextMonth ? 'secondary' : getDayTextColor(dayKey, todayKey);
   const backgroundColor = isSelected ? palette.onFill : palette.secondary;
 
   return (
@@ -69,12 +72,12 @@ export const DayCell = memo(function DayCell({
       <OccurrenceRing
         occurrences={shownOccurrences}
         size={RING_SIZE}
-        isDimmed={dayKey < todayKey}
+        isDimmed={dayKey < todayKey || isInNextMonth}
       />
       {isSelected && <View style={[styles.selection, { backgroundColor: palette.accent }]} />}
       <AppText
         variant="label"
-        color={isSelected ? 'onFill' : getDayTextColor(dayKey, todayKey)}
+        color={isSelected ? 'onFill' : textColor}
         maxFontSizeMultiplier={1.3}
         style={styles.date}
       >

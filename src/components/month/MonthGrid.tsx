@@ -15,7 +15,7 @@ import type { TDayKey } from '@/lib/types/calendar';
 import type { IDaysOff } from '@/lib/types/Routine';
 import { orderWeekdays } from '@/utils/dayKeys';
 import { isInRange } from '@/utils/month/dayRanges';
-import { listMonthWeeks, MAX_WEEKS_PER_MONTH } from '@/utils/month/months';
+import { getMonthStart, listMonthWeeks, MAX_WEEKS_PER_MONTH } from '@/utils/month/months';
 
 const ROW_HEIGHT = 50;
 const COMPACT_ROW_HEIGHT = 45;
@@ -83,6 +83,7 @@ export function MonthGrid({
                     isSelected={selectedDayKeys.includes(dayKey)}
                     isCheckbox={isMultiSelect}
                     isDayOff={daysOff.some(({ range }) => isInRange(range, dayKey))}
+                    isInNextMonth={getMonthStart(dayKey) !== monthKey}
                     draftDaysOff={draftDaysOff}
                     onPress={handlePressDay}
                   />

@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { todayKeyAtom } from '@/atoms/clock';
+import { clockAtom } from '@/atoms/clock';
 import { Touchable } from '@/components/buttons/Touchable';
 import { AppText } from '@/components/text/AppText';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -20,9 +20,9 @@ interface IRoutineRowProps {
 
 export function RoutineRow({ routine, onPress }: IRoutineRowProps): ReactElement {
   const localizer = useLocalizer();
-  const todayKey = useAtomValue(todayKeyAtom);
+  const clock = useAtomValue(clockAtom);
   const { title, times, repeat, pendingChanges } = routine;
-  const isRunning = isRunningOn(routine, todayKey);
+  const isRunning = isRunningOn(routine, clock.todayKey);
   const color = isRunning ? routine.color : 'secondary';
 
   return (
@@ -36,14 +36,16 @@ export function RoutineRow({ routine, onPress }: IRoutineRowProps): ReactElement
             {localizer.formatTimes(times)}
           </AppText>
         </View>
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
           {repeat.type === 'weekly' && <WeekdayBadges weekdays={repeat.weekdays} color={color} />}
-          <AppText variant="subtitle" color="secondary" className="shrink">
-            {describeSchedule(routine, todayKey, localizer)}
-          </AppText>
+          {describeSchedule(routine, clock, localizer).map((phrase) => (
+            <AppText key={phrase} variant="subtitle" color="secondary" className="shrink">
+              {phrase}
+            </AppText>
+          ))}
         </View>
       </Touchable>
-      {pendingChanges.length > 0 && <PendingChanges routine={routine} todayKey={todayKey} />}
+      {pendingChanges.length > 0 && <PendingChanges routine={routine} todayKey={clock.todayKey} />}
     </View>
   );
 }

@@ -31,7 +31,7 @@ function describeWeekly({ weekdays, interval }: IWeeklyRepeat, localizer: ILocal
   const { getText, firstWeekday, formatWeekday } = localizer;
   const names = orderWeekdays(firstWeekday)
     .filter((weekday) => weekdays.includes(weekday))
-    .map((weekday) => formatWeekday(weekday, weekdays.length > 2 ? 'weekdayShort' : 'weekday'));
+    .map((weekday) => formatWeekday(weekday, weekdays.length > 1 ? 'weekdayShort' : 'weekday'));
   return getText(interval === 1 ? 'repeat.everyWeekOn' : 'repeat.everyWeeksOn', {
     days: formatList(names, localizer),
     interval

@@ -1,6 +1,7 @@
 import type { ILocalizer } from '@/i18n/localizer';
-import type { TDayKey } from '@/lib/types/calendar';
+import type { IClockReading, TDayKey } from '@/lib/types/calendar';
 import type { IRoutineFields } from '@/lib/types/Routine';
+import { addDays } from '@/utils/dayKeys';
 import { describeDate } from '@/utils/month/describeDays';
 import { describeRepeat } from '@/utils/routines/describeRepeat';
 import type { IPendingChange } from '@/utils/routines/pendingChanges';
@@ -20,34 +21,33 @@ function describeEnd(
 // The weekdays alone tell the next day of a plain weekly routine that has started.
 function describeNextDay(
   routine: IRoutineFields,
-  todayKey: TDayKey,
+  { todayKey, minuteOfDay }: IClockReading,
   localizer: ILocalizer
 ): string | undefined {
-  const { repeat } = routine;
+  const { repeat, times } = routine;
   if (repeat.type === 'weekly' && repeat.interval === 1 && repeat.anchorDayKey <= todayKey)
     return undefined;
-  const dayKey = listNextRanges(routine, todayKey, 1).at(0)?.firstDayKey;
+  const fromDayKey = addDays(todayKey, times.startMin > minuteOfDay ? 0 : 1);
+  const dayKey = listNextRanges(routine, fromDayKey, 1).at(0)?.firstDayKey;
   return (
     dayKey &&
     localizer.getText('routines.next', { date: describeDate(dayKey, todayKey, localizer, 'short') })
   );
 }
 
-/** Returns a line such as `4 on, 4 off · Next: Wed 3 Feb · Until 30 June`. */
+/** Returns phrases such as `4 on, 4 off`, `Next: Wed 3 Feb` and `Until 30 June`. */
 export function describeSchedule(
   routine: IRoutineFields,
-  todayKey: TDayKey,
+  clock: IClockReading,
   localizer: ILocalizer
-): string {
+): string[] {
   const { repeat, active, untilDayKey } = routine;
   return [
     describeRepeat(repeat, localizer),
-    active && describeNextDay(routine, todayKey, localizer),
-    untilDayKey && describeEnd(untilDayKey, todayKey, localizer),
+    active && describeNextDay(routine, clock, localizer),
+    untilDayKey && describeEnd(untilDayKey, clock.todayKey, localizer),
     !active && localizer.getText('routines.paused')
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ].filter((phrase) => typeof phrase === 'string');
 }
 
 /** Returns a line such as `From 7 February: 08:00–09:00`. */

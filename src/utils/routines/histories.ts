@@ -72,11 +72,18 @@ export function buildRoutineHistories(records: TRecord[]): TRoutineHistories {
 }
 
 /** Returns undefined before the routine's first day. */
+export function findPeriodOnDay(
+  history: IRoutineHistory | undefined,
+  dayKey: TDayKey
+): IRoutinePeriod | undefined {
+  return history?.periods.findLast((period) => period.fromDayKey <= dayKey);
+}
+
 export function findStateOnDay(
   history: IRoutineHistory | undefined,
   dayKey: TDayKey
 ): IRoutineState | undefined {
-  return history?.periods.findLast((period) => period.fromDayKey <= dayKey)?.state;
+  return findPeriodOnDay(history, dayKey)?.state;
 }
 
 /** Returns the fields once every revision is in effect. */

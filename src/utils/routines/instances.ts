@@ -1,3 +1,4 @@
+import { MINUTES_PER_DAY } from '@/lib/constants/time';
 import type { TDayKey } from '@/lib/types/calendar';
 import type { IItemContent, Item } from '@/lib/types/Item';
 import type { IOccurrence } from '@/lib/types/occurrences';
@@ -8,11 +9,16 @@ import type {
   IRoutineState,
   Routine
 } from '@/lib/types/Routine';
+import { addDays } from '@/utils/dayKeys';
 import { pickItemDetails } from '@/utils/items/itemFields';
 import { buildInstanceId, getHomeDayKey } from '@/utils/items/itemIds';
 import { isTimed } from '@/utils/items/itemTimes';
 import { isInRange } from '@/utils/month/dayRanges';
-import { findStateOnDay, type TRoutineHistories } from '@/utils/routines/histories';
+import {
+  findPeriodOnDay,
+  findStateOnDay,
+  type TRoutineHistories
+} from '@/utils/routines/histories';
 import { isRepeatDay } from '@/utils/routines/repeats';
 
 /** Everything that decides which instances a day has. */
@@ -61,15 +67,28 @@ export function isRoutineDay(state: IRoutineState, dayKey: TDayKey): boolean {
   return state.deletion === null && isRunningOn(state, dayKey) && isRepeatDay(state.repeat, dayKey);
 }
 
-function hasInstance(
-  { histories, daysOff }: IRoutineSchedule,
-  id: string,
+// When `times` moves across midnight, as from 23:00 to 00:30, the last instance with the old times
+// and the first with the new ones are the same night. The earlier one stays.
+function isCoveredByPreviousNight(
+  schedule: IRoutineSchedule,
+  { id, times }: Pick<Routine, 'id' | 'times'>,
   dayKey: TDayKey
 ): boolean {
-  const state = findStateOnDay(histories.get(id), dayKey);
+  const history = schedule.histories.get(id);
+  if (findPeriodOnDay(history, dayKey)?.fromDayKey !== dayKey) return false;
+  const previousDayKey = addDays(dayKey, -1);
+  const previousEndMin = findStateOnDay(history, previousDayKey)?.times.endMin ?? 0;
+  const isCovered =
+    times.endMin !== null && previousEndMin - MINUTES_PER_DAY > (times.startMin + times.endMin) / 2;
+  return isCovered && hasInstance(schedule, id, previousDayKey);
+}
+
+function hasInstance(schedule: IRoutineSchedule, id: string, dayKey: TDayKey): boolean {
+  const state = findStateOnDay(schedule.histories.get(id), dayKey);
   if (!state || !isRoutineDay(state, dayKey)) return false;
   const routine = { id, times: state.times };
-  return !daysOff.some((range) => isSkippedOnDay(range, routine, dayKey));
+  if (schedule.daysOff.some((daysOff) => isSkippedOnDay(daysOff, routine, dayKey))) return false;
+  return !isCoveredByPreviousNight(schedule, routine, dayKey);
 }
 
 export function listInstanceIds(schedule: IRoutineSchedule, dayKey: TDayKey): string[] {

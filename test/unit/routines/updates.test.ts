@@ -60,6 +60,16 @@ it('applies the other fields to tonight’s instance when the new time has passe
   expect(listTodayAndTomorrow()).toEqual([['Swim 18:00-19:00'], ['Swim 08:00-09:00']]);
 });
 
+it('has one instance each night when the start moves past midnight', () => {
+  updateRoutine(device, routineId, { title: 'Sleep', times: buildTimes('23:00', '07:00') });
+  updateRoutine(device, routineId, { times: buildTimes('00:30', '07:00') });
+  expect([...listTodayAndTomorrow(), listDay(device, '2027-01-09')]).toEqual([
+    ['Sleep 23:00-24:00'],
+    ['Sleep 00:00-07:00'],
+    ['Sleep 00:30-07:00']
+  ]);
+});
+
 it('undoes an update that starts on two days as one edit', () => {
   updateRoutine(device, routineId, { times: MORNING, title: 'Swim' });
   undoLastEdit(device);
