@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useId } from 'react';
 import { View } from 'react-native';
 
-import type { IDialEntry } from '@/utils/dial/dialLayout';
+import { type IDialEntry, isTitleInWedges } from '@/utils/dial/dialLayout';
 
 import { DialCanvas } from './parts/DialCanvas';
 import { DialTitle } from './parts/DialTitle';
@@ -24,6 +24,8 @@ interface IDialFaceProps {
 export function DialFace({ entries, scale, titleTestId, children }: IDialFaceProps): ReactElement {
   const gradientIdPrefix = useId();
   const colors = new Set(entries.map(({ item }) => item.color));
+  const outermostFirst = [...entries].sort((first, second) => first.ringIndex - second.ringIndex);
+  const currentEntries = entries.filter(({ appearance }) => appearance === 'current');
 
   // Keys are indexes, so that a change of day updates the native views instead of replacing them.
   return (
@@ -33,7 +35,7 @@ export function DialFace({ entries, scale, titleTestId, children }: IDialFacePro
           <WedgeGradient key={color} id={gradientIdPrefix + color} color={color} />
         ))}
         <DialTrack />
-        {entries.map(({ item, ringIndex, appearance }, index) => (
+        {outermostFirst.map(({ item, ringIndex, appearance }, index) => (
           <ItemShape
             key={index}
             startMin={item.startMin}
@@ -49,7 +51,13 @@ export function DialFace({ entries, scale, titleTestId, children }: IDialFacePro
       </DialCanvas>
       <HourLabels scale={scale} />
       {entries.map((entry, index) => (
-        <DialTitle key={index} entry={entry} scale={scale} testID={titleTestId} />
+        <DialTitle
+          key={index}
+          entry={entry}
+          isOnBrightWedge={isTitleInWedges(entry, currentEntries)}
+          scale={scale}
+          testID={titleTestId}
+        />
       ))}
     </View>
   );

@@ -2,9 +2,11 @@ import type { IClockReading } from '@/lib/types/calendar';
 import type { TAppearance } from '@/lib/types/dial';
 import type { IOccurrence } from '@/lib/types/occurrences';
 import type { IFontSizeRange } from '@/utils/dial/fontSizes';
+import { getMinuteAt } from '@/utils/dial/polar';
 import { type IRingPlacement, packRings } from '@/utils/dial/ringPacking';
 import { getAppearance } from '@/utils/dial/shapeStyles';
 import { type ITitleLayout, layOutTitles } from '@/utils/dial/titles/titleLayout';
+import { getEndMin } from '@/utils/items/itemTimes';
 
 const TITLE_PRIORITY: TAppearance[] = ['current', 'due', 'upcoming', 'timeless', 'past', 'preview'];
 
@@ -50,4 +52,11 @@ export function layOutDial(
     });
   }
   return { entries, overflow };
+}
+
+/** Tells whether an entry's title lies in the wedge of one of `tasks`. */
+export function isTitleInWedges({ titleLayout }: IDialEntry, tasks: IDialEntry[]): boolean {
+  if (!titleLayout) return false;
+  const titleMin = getMinuteAt(titleLayout.center);
+  return tasks.some(({ item }) => item.startMin <= titleMin && titleMin <= getEndMin(item));
 }

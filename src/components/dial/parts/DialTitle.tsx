@@ -15,12 +15,19 @@ const VERTICAL_PADDING_EM = Platform.OS === 'ios' ? 0.25 : 0;
 
 interface IDialTitleProps {
   entry: IDialEntry;
+  /** A running task's wedge has too little contrast with gray or colored text. */
+  isOnBrightWedge: boolean;
   scale: number;
   testID?: string;
 }
 
 /** Its parent centers it on the dial, and a transform moves it from there. */
-export function DialTitle({ entry, scale, testID }: IDialTitleProps): ReactElement | null {
+export function DialTitle({
+  entry,
+  isOnBrightWedge,
+  scale,
+  testID
+}: IDialTitleProps): ReactElement | null {
   const { scheme } = useTheme();
   if (!entry.titleLayout) return null;
 
@@ -37,7 +44,11 @@ export function DialTitle({ entry, scale, testID }: IDialTitleProps): ReactEleme
         position: 'absolute',
         width: lineCount > 1 ? (width + WRAP_TOLERANCE) * scale : undefined,
         paddingVertical: VERTICAL_PADDING_EM * fontSize * scale,
-        color: getTitleColor(entry.item.color, entry.appearance, scheme),
+        color: getTitleColor(
+          entry.item.color,
+          isOnBrightWedge ? 'current' : entry.appearance,
+          scheme
+        ),
         fontSize: fontSize * scale,
         lineHeight: TITLE_LINE_HEIGHT_EM * fontSize * scale,
         letterSpacing: letterSpacing * scale,

@@ -49,7 +49,7 @@ function balanceLines(lines: string[]): string[] {
   return isValid && narrowerLines[0] !== lines[0] ? balanceLines(narrowerLines) : lines;
 }
 
-/** Fits `title` in `maxWidth`: it shrinks, then wraps to two lines, then tightens, then truncates. */
+/** Fits `title` in `maxWidth`: it shrinks, then tightens, then wraps to two lines, then truncates. */
 export function fitText(
   title: string,
   maxWidth: number,
@@ -61,12 +61,12 @@ export function fitText(
     measureLines(lines, maxWidth, fontSizes.max);
   if (estimateTextWidthEm(title) <= maxWidthEm) return fitLines(title);
 
-  const lines = canWrap ? wrapText(title, maxWidthEm) : [];
-  const isWrapped = lines.length > 1 && !isFirstLineBrokenInWord(lines);
-  if (isWrapped && lines.length === 2) return fitLines(...balanceLines(lines));
-
   const tightLine = tightenLine(title, maxWidth, fontSizes.min);
   if (tightLine) return tightLine;
-  if (isWrapped) return fitLines(lines[0], truncateText(lines.slice(1).join(''), maxWidthEm));
-  return fitLines(truncateText(title, maxWidthEm));
+
+  const lines = canWrap ? wrapText(title, maxWidthEm) : [];
+  if (lines.length < 2 || isFirstLineBrokenInWord(lines))
+    return fitLines(truncateText(title, maxWidthEm));
+  if (lines.length === 2) return fitLines(...balanceLines(lines));
+  return fitLines(lines[0], truncateText(lines.slice(1).join(''), maxWidthEm));
 }
