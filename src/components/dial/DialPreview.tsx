@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useCenterContent } from '@/hooks/dial/useCenterContent';
 import { useDialLayout } from '@/hooks/dial/useDialLayout';
 import { useDay } from '@/hooks/useDay';
 import { DIAL_SIZE } from '@/lib/constants/dial';
 import type { TDayKey } from '@/lib/types/calendar';
+import { getCenterBox } from '@/utils/dial/viewCoordinates';
 
+import { CenterText } from './parts/CenterText';
 import { LiveFace } from './parts/LiveFace';
 
 interface IDialPreviewProps {
@@ -13,13 +16,18 @@ interface IDialPreviewProps {
   size: number;
 }
 
-/** A dial without controls or a center. */
+/** A dial without controls, for the day that a swipe reveals. */
 export function DialPreview({ dayKey, size }: IDialPreviewProps): ReactElement {
   const scale = size / DIAL_SIZE;
-  const { entries } = useDialLayout(useDay(dayKey), scale);
+  const items = useDay(dayKey);
+  const { entries } = useDialLayout(items, scale);
+  const content = useCenterContent(dayKey, items);
   return (
-    <View style={{ width: size, height: size }}>
+    <View aria-hidden style={{ width: size, height: size }}>
       <LiveFace dayKey={dayKey} entries={entries} scale={scale} />
+      <View className="absolute items-center justify-center" style={getCenterBox(scale)}>
+        <CenterText content={content} scale={scale} />
+      </View>
     </View>
   );
 }

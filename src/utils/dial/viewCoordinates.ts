@@ -1,7 +1,11 @@
 import { DIAL_SIZE } from '@/lib/constants/dial';
+import { TOUCH_TARGET_SIZE } from '@/lib/constants/layout';
 import type { IPoint } from '@/utils/dial/polar';
 
 // `scale` is the number of points per dial unit.
+
+// A box of this size stays inside the center's radius.
+const CENTER_BOX = { width: 116, height: 78 };
 
 interface IBox {
   left: number;
@@ -24,4 +28,9 @@ export function getBoxAround(center: IPoint, width: number, height: number, scal
     width: width * scale,
     height: height * scale
   };
+}
+
+export function getCenterBox(scale: number): IBox {
+  const height = Math.max(CENTER_BOX.height, TOUCH_TARGET_SIZE / scale);
+  return getBoxAround({ x: 0, y: 0 }, CENTER_BOX.width, height, scale);
 }

@@ -12,25 +12,33 @@ import { FigureText } from './FigureText';
 // The figure lies on the center's diameter, so it can be wider than the other lines. In dial units.
 const FIGURE_WIDTH = 128;
 
+const MIN_TWO_LINE_SCALE = 0.75;
+const MAX_HINT_LINE_COUNT = 3;
+
 /** The center's space is fixed, so it follows the system's text size only this far. */
 export const MAX_CENTER_FONT_SCALE = 1.2;
 
 interface ICenterTextProps {
   content: ICenterContent;
-  /** The number of lines that the heading or the detail can take. */
-  maxLineCount: number;
+  /** Keeps each text to one line, which leaves room below. */
+  isCompact?: boolean;
   scale: number;
 }
 
 /** Shows `content`, or the dragged times. It is the only component that renders on a step of a drag. */
-export function CenterText({ content, maxLineCount, scale }: ICenterTextProps): ReactElement {
+export function CenterText({ content, isCompact, scale }: ICenterTextProps): ReactElement {
   const localizer = useLocalizer();
   const draggedArc = useAtomValue(draggedArcAtom);
   const draggedWhen = useAtomValue(draggedWhenAtom);
 
   const { heading, figure, detail } =
     draggedArc && draggedWhen ? describeDrag(draggedArc, draggedWhen, localizer) : content;
-  const textProps = { numberOfLines: maxLineCount, maxFontSizeMultiplier: MAX_CENTER_FONT_SCALE };
+  const headingLineCount = scale < MIN_TWO_LINE_SCALE ? 1 : 2;
+  const lineCount = heading ? headingLineCount : MAX_HINT_LINE_COUNT;
+  const textProps = {
+    numberOfLines: isCompact ? 1 : lineCount,
+    maxFontSizeMultiplier: MAX_CENTER_FONT_SCALE
+  };
   return (
     <>
       {heading?.title ? (
