@@ -23,17 +23,19 @@ export function LeftoverRow({ item }: { item: IOccurrence }): ReactElement {
   const { title } = item;
 
   return (
-    <View className="py-1 pl-1 pr-4">
+    <View className="pb-1.5 pl-1 pr-4 pt-1">
       <View className="flex-row items-center">
         <TickCircle item={item} />
-        <AppText variant="row" numberOfLines={2} className="flex-1 py-1 pr-2">
-          {title}
-        </AppText>
-        <AppText variant="label" color="secondary" className="max-w-[50%] text-right">
-          {formatTimes(item.when)}
-        </AppText>
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 py-1">
+          <AppText variant="row" className="max-w-full">
+            {title}
+          </AppText>
+          <AppText variant="label" color="secondary">
+            {formatTimes(item.when)}
+          </AppText>
+        </View>
       </View>
-      <ChipRow className="-mt-2 ml-12">
+      <ChipRow className="ml-3">
         {ACTIONS.map(({ labelKey, applyAction }) => (
           <Chip
             key={labelKey}
