@@ -27,10 +27,6 @@ export interface IRoutineSchedule {
   daysOff: IDaysOff[];
 }
 
-export function isDayOff({ range }: IDaysOffFields, dayKey: TDayKey): boolean {
-  return isInRange(range, dayKey);
-}
-
 export function isKeptOnDaysOff(
   { isKeptByRoutineId }: Pick<IDaysOffFields, 'isKeptByRoutineId'>,
   { id, times }: Pick<Routine, 'id' | 'times'>
