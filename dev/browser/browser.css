@@ -35,6 +35,12 @@
   scrollbar-color: var(--color-hairline) transparent;
 }
 
+/* A sideways swipe must not go back in the browser's history. */
+html,
+body {
+  overscroll-behavior: none;
+}
+
 body {
   font-synthesis: none;
   -webkit-tap-highlight-color: transparent;

@@ -31,7 +31,8 @@ for (const colorScheme of ['dark', 'light']) {
     });
 
     test('axe finds no violation in a dialog', async ({ app, page }) => {
-      await app.openApp('');
+      await app.openApp();
+      await app.addItems('Run 7:00');
       await app.tapControl(/^Run/);
       await app.tapControl('Delete');
       await expect(app.getControl('Delete “Run”?', 'dialog')).toBeVisible();

@@ -23,7 +23,7 @@ test.describe('when a write fails', () => {
     await app.addItems('Read 21:00');
     await app.tapControl(RETRY);
     await page.clock.fastForward('05:00');
-    await expect(page.getByRole('button', { name: RETRY })).toContainText('Still not saved');
+    await expect(page.getByRole('alert')).toContainText('Still not saved');
   });
 
   test('offers no Undo after a double tap on retry', async ({ app, page }) => {
@@ -47,10 +47,10 @@ test('gives the cause of a refused upload, with no "Saved" beside it', async ({ 
   await app.openApp();
   await app.callStandIn('syncStore.setMode', 'refusing');
   await app.addItems('Run 7:00-7:45');
-  await expect(app.getControl(RETRY)).toContainText(
+  await expect(page.getByRole('alert')).toContainText(
     'Your cloud account refused the upload. Your edit is safe on this device.'
   );
   expect(await page.getByRole('status').count()).toBe(0);
   await app.tapControl(RETRY);
-  await expect(app.getControl(RETRY)).toContainText('Still not synced.');
+  await expect(page.getByRole('alert')).toContainText('Still not synced.');
 });

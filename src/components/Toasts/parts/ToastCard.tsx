@@ -33,53 +33,56 @@ export function ToastCard({
 
   useAnnouncement(detail ? `${text}\n${detail}` : text);
 
-  const messageClassName = 'min-h-11 shrink justify-center px-2 py-1.5';
   const message = (
-    <>
-      <AppText variant="subtitle" maxFontSizeMultiplier={MAX_TOAST_FONT_SCALE}>
-        {text}
-      </AppText>
-      {detail !== undefined && (
-        <AppText variant="chip" color="secondary" maxFontSizeMultiplier={MAX_TOAST_FONT_SCALE}>
-          {detail}
-        </AppText>
-      )}
-    </>
+    <AppText
+      variant="subtitle"
+      maxFontSizeMultiplier={MAX_TOAST_FONT_SCALE}
+      className="shrink px-2 py-1.5"
+    >
+      {text}
+    </AppText>
   );
 
   return (
     <MotionView animation="fadeIn" style={{ maxWidth: '100%' }}>
       <View
         role={onRetry ? 'alert' : 'status'}
-        className={`flex-row items-center rounded-3xl border bg-field ${onDismiss ? 'pl-2' : 'px-2'}`}
+        className="rounded-3xl border bg-field px-2"
         style={{ borderColor: onRetry ? palette.red : palette.hairline }}
       >
-        {onRetry ? (
-          <Touchable
-            aria-label={text}
-            accessibilityHint={detail}
-            className={messageClassName}
-            onPress={onRetry}
+        <View className="min-h-11 flex-row items-center justify-between">
+          {onRetry ? (
+            <Touchable className="min-h-11 shrink flex-row items-center" onPress={onRetry}>
+              {message}
+            </Touchable>
+          ) : (
+            message
+          )}
+          {action && (
+            <Touchable className="min-h-11 min-w-11 justify-center px-2" onPress={action.onPress}>
+              <AppText variant="label" color="accent" maxFontSizeMultiplier={MAX_TOAST_FONT_SCALE}>
+                {action.label}
+              </AppText>
+            </Touchable>
+          )}
+          {onDismiss && (
+            <RoundButton
+              icon="close"
+              tone="quiet"
+              label={getText('common.dismiss')}
+              onPress={onDismiss}
+            />
+          )}
+        </View>
+        {detail !== undefined && (
+          <AppText
+            variant="chip"
+            color="secondary"
+            maxFontSizeMultiplier={MAX_TOAST_FONT_SCALE}
+            className="px-2 pb-2.5"
           >
-            {message}
-          </Touchable>
-        ) : (
-          <View className={messageClassName}>{message}</View>
-        )}
-        {action && (
-          <Touchable className="min-h-11 min-w-11 justify-center px-2" onPress={action.onPress}>
-            <AppText variant="label" color="accent" maxFontSizeMultiplier={MAX_TOAST_FONT_SCALE}>
-              {action.label}
-            </AppText>
-          </Touchable>
-        )}
-        {onDismiss && (
-          <RoundButton
-            icon="close"
-            tone="quiet"
-            label={getText('common.dismiss')}
-            onPress={onDismiss}
-          />
+            {detail}
+          </AppText>
         )}
       </View>
     </MotionView>
