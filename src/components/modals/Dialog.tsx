@@ -55,7 +55,7 @@ export function Dialog({
     >
       <ThemeProvider>
         <BlurView intensity={16} tint={scheme} style={StyleSheet.absoluteFill} />
-        <TouchShieldArea className="flex-1 items-center justify-center px-2 py-6">
+        <TouchShieldArea className="flex-1 items-center justify-center px-1.5 py-6">
           <Scrim onPress={onClose} />
           <ScrollView
             className="w-full max-w-[348px] grow-0 rounded-3xl bg-sheet"
