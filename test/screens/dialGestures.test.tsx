@@ -199,6 +199,17 @@ it('draws a preview without a button', () => {
   expect(screen.queryByRole('button')).toBeNull();
 });
 
+it.each([
+  [true, 1],
+  [false, 0]
+])('draws the lead-in of an early alert only with alerts on: %s', (alerts, expectedCount) => {
+  addItem(device, 'Train', '18:00', '19:00', { alerts, earlyAlertMin: 30 });
+  renderDial();
+  expect(screen.queryAllByTestId('lead-in', { includeHiddenElements: true })).toHaveLength(
+    expectedCount
+  );
+});
+
 it("drags a proposal's handle across midnight", async () => {
   const onChange = jest.fn();
   renderDial({ proposal: { times: buildTimes('23:00', '07:00'), color: 'indigo', onChange } });

@@ -185,3 +185,11 @@ it('prefers the due, current and nearest upcoming titles of a crowded day', () =
   const titles = listTitleLayouts(entries).map(({ text }) => text);
   expect(titles).toEqual(expect.arrayContaining(['Meds', 'Task 20', 'Task 21', 'Task 22']));
 });
+
+it('keeps a past title that only lies near a crowded hour', () => {
+  const tasks = Array.from({ length: 24 }, (_, index) =>
+    buildTimedItem(`Task ${index}`, 645 + 5 * index, 650 + 5 * index)
+  );
+  const [{ titleLayout }] = layOutEntries([buildItem('Gym', '08:00', '08:30'), ...tasks]);
+  expect(titleLayout?.text).toBe('Gym');
+});

@@ -1,5 +1,6 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { draggedArcAtom, draggedWhenAtom } from '@/atoms/dial';
 import { AppText } from '@/components/text/AppText';
@@ -11,6 +12,7 @@ import { FigureText } from './FigureText';
 
 // The figure lies on the center's diameter, so it can be wider than the other lines. In dial units.
 const FIGURE_WIDTH = 128;
+const HEADING = { width: 108, lineHeightEm: 1.25 };
 
 const MIN_TWO_LINE_SCALE = 0.75;
 const MAX_HINT_LINE_COUNT = 3;
@@ -28,12 +30,14 @@ interface ICenterTextProps {
 /** Shows `content`, or the dragged times. It is the only component that renders on a step of a drag. */
 export function CenterText({ content, isCompact, scale }: ICenterTextProps): ReactElement {
   const localizer = useLocalizer();
+  const { fontScale } = useWindowDimensions();
   const draggedArc = useAtomValue(draggedArcAtom);
   const draggedWhen = useAtomValue(draggedWhenAtom);
 
   const { heading, figure, detail } =
     draggedArc && draggedWhen ? describeDrag(draggedArc, draggedWhen, localizer) : content;
-  const headingLineCount = scale < MIN_TWO_LINE_SCALE ? 1 : 2;
+  const headingFontSize = scaleFontSize(14, 11, scale) * scale;
+  const headingLineCount = scale / fontScale < MIN_TWO_LINE_SCALE ? 1 : 2;
   const lineCount = heading ? headingLineCount : MAX_HINT_LINE_COUNT;
   const textProps = {
     numberOfLines: isCompact ? 1 : lineCount,
@@ -46,7 +50,12 @@ export function CenterText({ content, isCompact, scale }: ICenterTextProps): Rea
           variant="label"
           color={heading.color}
           {...textProps}
-          style={{ fontSize: scaleFontSize(14, 11, scale) * scale, textAlign: 'center' }}
+          style={{
+            maxWidth: HEADING.width * scale,
+            fontSize: headingFontSize,
+            lineHeight: HEADING.lineHeightEm * headingFontSize,
+            textAlign: 'center'
+          }}
         >
           {heading.title}
         </AppText>

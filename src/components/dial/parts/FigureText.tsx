@@ -36,7 +36,7 @@ function fitFontSizes(runs: string[], maxWidth: number): { digits: number; words
 
 /** Draws a whole translated phrase with its digits large, wherever the language puts them. */
 export function FigureText({ text, maxWidth, scale }: IFigureTextProps): ReactElement {
-  const runs = text.split(/(\d[\d:]*)/).filter(Boolean);
+  const runs = text.split(/(\d[\d:–〜~]*)/).filter(Boolean);
   const fontSizes = fitFontSizes(runs, maxWidth);
 
   return (

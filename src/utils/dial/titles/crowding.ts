@@ -1,4 +1,5 @@
 import { MINUTES_PER_DAY } from '@/lib/constants/time';
+import { getSignedDistanceMin } from '@/utils/dial/polar';
 import { type ICluster, listOffsets } from '@/utils/dial/titles/spreading';
 import {
   buildTitleSector,
@@ -15,6 +16,16 @@ function measureDriftMin(cluster: ICluster<ITitleSector>): number {
   return Math.max(
     ...listOffsets(cluster).map(({ sector, offsetMin }) => Math.abs(offsetMin) - sector.spanMin / 2)
   );
+}
+
+// Lists the titles that overlap a neighbor before any nudge. The others were only pushed by these.
+function listCompetingSectors({ sectors }: ICluster<ITitleSector>): ITitleSector[] {
+  const competingSectors = sectors.slice(1).flatMap((sector, previousIndex) => {
+    const previous = sectors[previousIndex];
+    const distanceMin = Math.abs(getSignedDistanceMin(previous.anchorMin, sector.anchorMin));
+    return 2 * distanceMin < previous.widthMin + sector.widthMin ? [previous, sector] : [];
+  });
+  return competingSectors.length > 0 ? competingSectors : sectors;
 }
 
 /**
@@ -45,5 +56,7 @@ export function reduceCluster(
   if (driftMin > MAX_WRAPPED_DRIFT_MIN && wrappedSector)
     return changeFormat([wrappedSector], 'singleLine');
 
-  return driftMin > maxDriftMin ? sectors.slice(0, -1) : null;
+  if (driftMin <= maxDriftMin) return null;
+  const omittedIndex = Math.max(...listCompetingSectors(cluster).map(({ index }) => index));
+  return sectors.filter(({ index }) => index !== omittedIndex);
 }
