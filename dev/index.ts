@@ -14,6 +14,7 @@ const query = new URLSearchParams(location.search);
 const deviceName = query.get('device') ?? 'a';
 const platform = createBrowserPlatform(deviceName);
 const isFirstLaunch = platform.keyValueStore.getAllKeys().length === 0;
+Object.assign(globalThis, { standIns: platform });
 const runtime = createRuntime(platform);
 
 // A second device starts empty and receives its plans through sync.
@@ -25,7 +26,6 @@ if (isFirstLaunch)
   );
 
 platform.calendar.subscribe(() => void reloadCalendarEvents(runtime));
-Object.assign(globalThis, { standIns: platform });
 loadFonts();
 preventDialFlings();
 syncDocumentLanguage(runtime);
