@@ -3,19 +3,9 @@ import { type Atom, atom } from 'jotai';
 import { createQueryAtom } from '@/atoms/database';
 import { getDayAtom, getDoneUntimedItemsAtom, getNoteAtom } from '@/atoms/days';
 import type { TDayKey } from '@/lib/types/calendar';
-import type { IOccurrence } from '@/lib/types/occurrences';
 import { readUntimedPointers } from '@/storage/pointers';
 import { groupValues } from '@/utils/collections';
-import { memoizeByKey } from '@/utils/memoize';
-
-const MAX_CACHED_ATOMS = 200;
-
-interface IDaySummary {
-  occurrences: IOccurrence[];
-  /** An untimed item counts on its first day, or on the day of its tick. */
-  untimedCount: number;
-  hasNote: boolean;
-}
+import type { IDaySummary } from '@/utils/month/monthCells';
 
 const untimedPointersAtom = createQueryAtom(readUntimedPointers);
 
@@ -23,16 +13,18 @@ const untimedPointersByDayAtom = atom((get) =>
   groupValues(Object.values(get(untimedPointersAtom)), (dayKey) => dayKey)
 );
 
-/** Everything that a calendar cell shows, so that a cell has one subscription. */
-export const getDaySummaryAtom = memoizeByKey(
-  MAX_CACHED_ATOMS,
-  (dayKey: TDayKey): Atom<IDaySummary> =>
-    atom((get) => {
+/** Reads all that a month grid shows through one subscription. A null day key gives null. */
+export function createDaySummariesAtom(dayKeys: (TDayKey | null)[]): Atom<(IDaySummary | null)[]> {
+  return atom((get) =>
+    dayKeys.map((dayKey) => {
+      if (dayKey === null) return null;
       const openCount = get(untimedPointersByDayAtom).get(dayKey)?.length ?? 0;
       return {
+        dayKey,
         occurrences: get(getDayAtom(dayKey)),
         untimedCount: openCount + get(getDoneUntimedItemsAtom(dayKey)).length,
         hasNote: get(getNoteAtom(dayKey)).text !== ''
       };
     })
-);
+  );
+}

@@ -1,24 +1,27 @@
 import { useAtomValue } from 'jotai';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import { todayKeyAtom } from '@/atoms/clock';
+import { createDaySummariesAtom } from '@/atoms/month';
 import { daysOffAtom } from '@/atoms/routines';
 import { DayCell } from '@/components/month/DayCell';
-import { RangeBand } from '@/components/month/RangeBand';
-import { WEEK_WIDTH_STYLE } from '@/components/month/weekWidth';
+import { StrokeCanvas } from '@/components/month/StrokeCanvas';
 import { AppText } from '@/components/text/AppText';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { TOUCH_TARGET_SIZE } from '@/lib/constants/layout';
+import { DAYS_PER_WEEK } from '@/lib/constants/time';
 import type { TDayKey } from '@/lib/types/calendar';
 import type { IDaysOff } from '@/lib/types/Routine';
 import { orderWeekdays } from '@/utils/dayKeys';
-import { isInRange } from '@/utils/month/dayRanges';
-import { getMonthStart, listMonthWeeks, MAX_WEEKS_PER_MONTH } from '@/utils/month/months';
+import { buildMonthCells } from '@/utils/month/monthCells';
+import { listGridDayKeys, MAX_WEEKS_PER_MONTH } from '@/utils/month/months';
+import { buildMonthStrokes } from '@/utils/month/monthStrokes';
 
 const ROW_HEIGHT = 50;
-const COMPACT_ROW_HEIGHT = 45;
+const COMPACT_ROW_HEIGHT = 46;
 
 export interface IMonthGridProps {
   /** The first day of the month. */
@@ -27,33 +30,51 @@ export interface IMonthGridProps {
   isMultiSelect?: boolean;
   /** Fills the last rows with the first days of the next month. */
   includesNextMonth?: boolean;
-  /** Shown in place of the saved days off that have its id. */
+  /** Unsaved days off, whose effect the rings show. */
   draftDaysOff?: IDaysOff;
+  columnWidth?: number;
   onPressDay: (dayKey: TDayKey) => void;
 }
 
 export function MonthGrid({
   monthKey,
-  selectedDayKeys,
   isMultiSelect = false,
   includesNextMonth,
-  draftDaysOff,
-  onPressDay
+  columnWidth = TOUCH_TARGET_SIZE,
+  onPressDay,
+  ...selection
 }: IMonthGridProps): ReactElement {
   const localizer = useLocalizer();
+  const { firstWeekday } = localizer;
   const todayKey = useAtomValue(todayKeyAtom);
-  const rowHeight = useWindowLayout().isShort ? COMPACT_ROW_HEIGHT : ROW_HEIGHT;
-  const daysOff = useAtomValue(daysOffAtom)
-    .filter(({ id, range }) => id !== draftDaysOff?.id && range.lastDayKey >= monthKey)
-    .concat(draftDaysOff ?? []);
+  const savedDaysOff = useAtomValue(daysOffAtom);
+  const summaries = useAtomValue(
+    useMemo(
+      () => createDaySummariesAtom(listGridDayKeys(monthKey, firstWeekday, includesNextMonth)),
+      [monthKey, firstWeekday, includesNextMonth]
+    )
+  );
 
   // With a stable handler, a selection renders only the cells that it changes.
   const handlePressDay = useLatestCallback(onPressDay);
 
+  // Every month has the same height, so the arrows stay under the finger.
+  const height =
+    MAX_WEEKS_PER_MONTH * (useWindowLayout().isShort ? COMPACT_ROW_HEIGHT : ROW_HEIGHT);
+  const width = DAYS_PER_WEEK * columnWidth;
+  const cells = buildMonthCells(summaries, {
+    ...selection,
+    monthKey,
+    todayKey,
+    savedDaysOff,
+    columnWidth,
+    height
+  });
+
   return (
-    <View style={WEEK_WIDTH_STYLE}>
+    <View className="self-center" style={{ width }}>
       <View aria-hidden className="flex-row pb-1">
-        {orderWeekdays(localizer.firstWeekday).map((weekday) => (
+        {orderWeekdays(firstWeekday).map((weekday) => (
           <AppText
             key={weekday}
             variant="overline"
@@ -64,36 +85,19 @@ export function MonthGrid({
           </AppText>
         ))}
       </View>
-
-      {/* Every month has the same height, so the arrows stay under the finger. */}
-      <View className="justify-around" style={{ height: MAX_WEEKS_PER_MONTH * rowHeight }}>
-        {listMonthWeeks(monthKey, localizer.firstWeekday, includesNextMonth).map(
-          (week, weekIndex) => (
-            <View key={weekIndex} className="flex-row" style={{ height: rowHeight }}>
-              {daysOff.map(({ id, range }) => (
-                <RangeBand key={id} week={week} range={range} />
-              ))}
-              {week.map((dayKey, columnIndex) =>
-                dayKey ? (
-                  <DayCell
-                    key={columnIndex}
-                    dayKey={dayKey}
-                    todayKey={todayKey}
-                    localizer={localizer}
-                    isSelected={selectedDayKeys.includes(dayKey)}
-                    isCheckbox={isMultiSelect}
-                    isDayOff={daysOff.some(({ range }) => isInRange(range, dayKey))}
-                    isInNextMonth={getMonthStart(dayKey) !== monthKey}
-                    draftDaysOff={draftDaysOff}
-                    onPress={handlePressDay}
-                  />
-                ) : (
-                  <View key={columnIndex} className="flex-1" />
-                )
-              )}
-            </View>
-          )
-        )}
+      <View>
+        <StrokeCanvas width={width} height={height} strokes={buildMonthStrokes(cells)} />
+        {cells.map(({ center, occurrences: _, ...cell }, cellIndex) => (
+          <DayCell
+            key={cellIndex}
+            {...cell}
+            {...center}
+            localizer={localizer}
+            isToday={cell.dayKey === todayKey}
+            isCheckbox={isMultiSelect}
+            onPress={handlePressDay}
+          />
+        ))}
       </View>
     </View>
   );

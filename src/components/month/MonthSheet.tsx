@@ -7,8 +7,14 @@ import { MonthSwitcher } from '@/components/month/MonthSwitcher';
 import { SwipeArea } from '@/components/views/SwipeArea';
 import { useKeyCommands } from '@/hooks/useKeyCommands';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { TOUCH_TARGET_SIZE } from '@/lib/constants/layout';
+import { DAYS_PER_WEEK } from '@/lib/constants/time';
 import type { TDayKey } from '@/lib/types/calendar';
 import { addMonths } from '@/utils/month/months';
+import { clampNumber } from '@/utils/numbers';
+
+const SHEET_PADDING = 16;
+const MAX_COLUMN_WIDTH = 54;
 
 interface IMonthSheetProps extends Pick<
   ISheetFrameProps,
@@ -25,7 +31,7 @@ export function MonthSheet({
   onChangeMonth,
   ...frameProps
 }: IMonthSheetProps): ReactElement {
-  const { isShort, isLandscape } = useWindowLayout();
+  const { width, isShort, isLandscape } = useWindowLayout();
 
   function handleShiftMonth(step: number): void {
     onChangeMonth(addMonths(grid.monthKey, step));
@@ -33,13 +39,15 @@ export function MonthSheet({
 
   useKeyCommands({ left: () => handleShiftMonth(-1), right: () => handleShiftMonth(1) });
 
+  const fittingWidth = Math.floor((width - 2 * SHEET_PADDING) / DAYS_PER_WEEK);
+  const columnWidth = clampNumber(fittingWidth, TOUCH_TARGET_SIZE, MAX_COLUMN_WIDTH);
   const isSwitcherInHeader = isShort && isLandscape;
   const monthSwitcher = <MonthSwitcher monthKey={grid.monthKey} onChange={onChangeMonth} />;
   return (
     <SheetFrame headerCenter={isSwitcherInHeader ? monthSwitcher : undefined} {...frameProps}>
       {!isSwitcherInHeader && monthSwitcher}
       <SwipeArea onSwipeSideways={handleShiftMonth}>
-        <MonthGrid {...grid} />
+        <MonthGrid {...grid} columnWidth={columnWidth} />
       </SwipeArea>
       <View className="gap-3 pt-2">{children}</View>
     </SheetFrame>

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { todayKeyAtom } from '@/atoms/clock';
 import { Chip } from '@/components/buttons/Chip';
-import { WEEK_WIDTH_STYLE } from '@/components/month/weekWidth';
 import { AppText } from '@/components/text/AppText';
 import { ChipRow } from '@/components/views/ChipRow';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -26,6 +25,7 @@ import { DateLimitsGroup } from './parts/DateLimitsGroup';
 import type { IPatternProps } from './parts/IPatternProps';
 import { MonthlyGroup } from './parts/MonthlyGroup';
 import { WeeklyGroup } from './parts/WeeklyGroup';
+import { WEEK_WIDTH_STYLE } from './parts/weekWidth';
 
 const COMPLETE_PRESETS: TRepeatPreset[] = ['never', 'daily', 'weekdays'];
 

@@ -15,14 +15,14 @@ export function addMonths(monthStartKey: TDayKey, monthCount: number): TDayKey {
 }
 
 /**
- * Returns a month's weeks, with null for the days outside it. With `includesNextMonth`, the first
- * days of the next month fill six weeks.
+ * Lists the days of a month's weeks, with null for those outside it. With `includesNextMonth`, the
+ * first days of the next month fill six weeks.
  */
-export function listMonthWeeks(
+export function listGridDayKeys(
   monthStartKey: TDayKey,
   firstWeekday: TWeekday,
   includesNextMonth = false
-): (TDayKey | null)[][] {
+): (TDayKey | null)[] {
   const cells = listDayKeys(
     getWeekStart(monthStartKey, firstWeekday),
     MAX_WEEKS_PER_MONTH * DAYS_PER_WEEK
@@ -32,5 +32,7 @@ export function listMonthWeeks(
       : getMonthStart(dayKey) === monthStartKey;
     return isShown ? dayKey : null;
   });
-  return splitIntoChunks(cells, DAYS_PER_WEEK).filter((week) => week.some(Boolean));
+  return splitIntoChunks(cells, DAYS_PER_WEEK)
+    .filter((week) => week.some(Boolean))
+    .flat();
 }

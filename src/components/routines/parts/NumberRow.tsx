@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import { Chip } from '@/components/buttons/Chip';
 import { Dialog } from '@/components/modals/Dialog';
-import { WEEK_WIDTH_STYLE } from '@/components/month/weekWidth';
 import { Row } from '@/components/rows/Row';
 import { ChipRow } from '@/components/views/ChipRow';
 
 import { CircleGrid } from './CircleGrid';
+import { WEEK_WIDTH_STYLE } from './weekWidth';
 
 interface INumberRowProps {
   label: string;
