@@ -4,18 +4,18 @@ import { type ReactElement, useState } from 'react';
 import { clockAtom } from '@/atoms/clock';
 import { isUpdateNeededAtom } from '@/atoms/database';
 import { pulledCountAtom, syncAccountNameAtom, syncPhaseAtom, syncStateAtom } from '@/atoms/sync';
-import { Dialog } from '@/components/modals/Dialog';
 import { Row } from '@/components/rows/Row';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { TSyncPhase } from '@/lib/types/SyncState';
-import { resumePausedSync, turnSyncOff, turnSyncOn } from '@/services/sync/syncActions';
+import { turnSyncOn } from '@/services/sync/syncActions';
 import { runSyncCycle } from '@/services/sync/syncCycle';
 import { describeInstant } from '@/utils/descriptions';
 
+import { SyncActionDialog, type TSyncAction } from './parts/SyncActionDialog';
+
 const PHASES_WITHOUT_ACTION: TSyncPhase[] = ['signedOut', 'offline', 'updateNeeded'];
-const CONFIRMED_ACTIONS = { resume: resumePausedSync, turnOff: turnSyncOff };
 
 export function SyncGroup(): ReactElement {
   const runtime = useRuntime();
@@ -26,7 +26,7 @@ export function SyncGroup(): ReactElement {
   const { lastSyncAt, pendingCount } = useAtomValue(syncStateAtom);
   const accountName = useAtomValue(syncAccountNameAtom);
   const isUpdateNeeded = useAtomValue(isUpdateNeededAtom);
-  const [actionToConfirm, setActionToConfirm] = useState<'resume' | 'turnOff' | null>(null);
+  const [actionToConfirm, setActionToConfirm] = useState<TSyncAction | null>(null);
   const { getText } = localizer;
   const isConnected = accountName !== null && phase !== 'needsConsent';
 
@@ -71,18 +71,7 @@ export function SyncGroup(): ReactElement {
         )}
       </RowGroup>
       {actionToConfirm && (
-        <Dialog
-          title={getText(`sync.${actionToConfirm}Question`)}
-          detail={getText(`sync.${actionToConfirm}Detail`)}
-          actions={[
-            {
-              label: getText(`sync.${actionToConfirm}`),
-              tone: 'primary',
-              onPress: () => CONFIRMED_ACTIONS[actionToConfirm](runtime)
-            }
-          ]}
-          onClose={() => setActionToConfirm(null)}
-        />
+        <SyncActionDialog action={actionToConfirm} onClose={() => setActionToConfirm(null)} />
       )}
     </>
   );

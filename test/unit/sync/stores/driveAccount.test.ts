@@ -92,3 +92,13 @@ describe('once sync is turned off', () => {
     expect(phone.store.get(noticeAtom).text).toBe("Couldn't turn on sync. Try again.");
   });
 });
+
+it("never writes the old phone's files after a system backup moves its storage to a new one", async () => {
+  await syncDevices(phone);
+  const oldFiles = [...cloud.files.values()];
+  phone.auth = cloud.createAuth();
+  restartDriveDevice(phone);
+  addItem(phone, 'Read', '21:00', '22:00');
+  await syncDevices(phone);
+  expect([...cloud.files.values()]).toEqual([...oldFiles, expect.anything()]);
+});
