@@ -70,3 +70,22 @@ test('refuses a cut-off backup by its cause', async ({ app }) => {
   await chooseBackup(app, readFileSync('test/fixtures/backupVersion1.json').subarray(0, 300));
   await expect(app.getText('This backup is cut off or damaged.')).toBeVisible();
 });
+
+test('keeps the edits of two devices that reconnect together', async ({ app, context }) => {
+  await app.addItems('Run 7:00-7:45');
+  const tablet = new AppPage(await context.newPage());
+  await tablet.openApp('?device=b', null);
+  await tablet.expectItems(['Run, 07:00–07:45, upcoming']);
+  await context.setOffline(true);
+
+  await tablet.tapControl('Done: Run', 'checkbox');
+  await tablet.addItems('Tea 16:00-16:15');
+  await app.page.bringToFront();
+  await app.tapDial('07:20');
+  await app.fillFields({ Title: 'Swim', End: '08:00' });
+  await app.submitSheet();
+  await context.setOffline(false);
+
+  for (const device of [app, tablet])
+    await device.expectItems(['Swim, 07:00–08:00, done', 'Tea, 16:00–16:15, upcoming']);
+});

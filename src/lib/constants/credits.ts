@@ -24,6 +24,7 @@ export const CREDITS_BY_LICENSE: Record<string, string[]> = {
     'expo-font',
     'expo-haptics',
     'expo-localization',
+    'expo-navigation-bar',
     'expo-network',
     'expo-notifications',
     'expo-sharing',
