@@ -1,7 +1,7 @@
 import { buildTimes } from './builders';
 
 /** Builds a one-off item as format version 1 stored it. */
-export function buildVersion1Item(title, start, end, overrides = {}) {
+export function buildVersion1Item(title: string, start: string, end?: string, overrides = {}) {
   return {
     type: 'item',
     id: title,
@@ -22,13 +22,13 @@ export function buildVersion1Item(title, start, end, overrides = {}) {
 }
 
 /** Lists the records in the buckets of a stored database. */
-export function listStoredRecords(valuesByKey) {
+export function listStoredRecords(valuesByKey: object) {
   return Object.values(valuesByKey)
     .filter(Array.isArray)
     .flat()
     .map((entry) => entry.record);
 }
 
-export function formatVersion1Backup(records) {
+export function formatVersion1Backup(records: object[]) {
   return JSON.stringify({ format: 'halora-backup', version: 1, records });
 }
