@@ -61,7 +61,7 @@ export function FieldGroups({ form, groups, onSubmit }: IFieldGroupsProps): Reac
             {fields.map(renderField)}
           </View>
           <GroupError form={form} fields={fields} />
-          {footer || (groupIndex < groups.length - 1 && <View className="h-4" />)}
+          {(!isReadOnly && footer) || (groupIndex < groups.length - 1 && <View className="h-4" />)}
         </Fragment>
       ))}
     </View>
