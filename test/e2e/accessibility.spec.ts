@@ -33,7 +33,7 @@ for (const colorScheme of ['dark', 'light']) {
     test('axe finds no violation in a dialog', async ({ app, page }) => {
       await app.openApp();
       await app.addItems('Run 7:00');
-      await app.tapControl(/^Run/);
+      await app.tapControl(/^Run, .*upcoming$/);
       await app.tapControl('Delete');
       await expect(app.getControl('Delete “Run”?', 'dialog')).toBeVisible();
       expect(await listViolations(page)).toEqual([]);

@@ -1,5 +1,6 @@
 import { createSeededRandom } from '../support/seededRandom';
 import { expect, test } from './support/fixtures';
+import { readCatalog } from './support/screenTour';
 
 const SEEDS = (process.env.TOUCH_SEEDS ?? '1').split(',').map(Number);
 const TOUCH_COUNT = 300;
@@ -58,12 +59,12 @@ async function sendRandomGesture(app, random, start) {
   await app.sendTouch('touchEnd');
 }
 
-async function closeSheetsByTouch(app) {
+async function closeSheetsByTouch(app, { close, cancel, discard }) {
   await expect(async () => {
     const closeButton = app.page
       .getByRole('dialog')
       .last()
-      .getByRole('button', { name: /^(Close|Cancel|Discard)$/ })
+      .getByRole('button', { name: new RegExp(`^(${close}|${cancel}|${discard})$`) })
       .last();
     if (await closeButton.isVisible()) await closeButton.tap({ timeout: 3000 });
     expect(await app.page.locator('[role=dialog]').count()).toBe(0);
@@ -88,8 +89,12 @@ for (const seed of SEEDS) {
       await page.waitForTimeout(random.getInteger(0, 60));
     }
 
-    await closeSheetsByTouch(app);
-    await app.addItems('Probe 21:00-21:45');
+    // The touches can change the language.
+    const text = readCatalog(await page.locator('html').getAttribute('lang'));
+    await closeSheetsByTouch(app, text.common);
+    await app.tapControl(text.home.add);
+    await app.fillFields({ [text.item.title]: 'Probe' });
+    await app.submitSheet(text.common.save);
     await expect(app.getControl(/^Probe, /)).toBeAttached();
     expect(JSON.parse(await app.callStandIn('logger.readLog'))).toEqual([]);
   });

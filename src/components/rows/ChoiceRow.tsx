@@ -5,6 +5,7 @@ import { type IChoiceProps, SegmentedControl } from '@/components/buttons/Segmen
 import { Row } from '@/components/rows/Row';
 import { AppText } from '@/components/text/AppText';
 import { Fold } from '@/components/views/Fold';
+import { ScrollIntoView } from '@/components/views/ScrollIntoView';
 
 const MAX_SEGMENT_COUNT = 3;
 
@@ -39,19 +40,21 @@ export function ChoiceRow<TValue>(props: IChoiceProps<TValue>): ReactElement {
         onPress={() => setIsExpanded(!isExpanded)}
       />
       <Fold isOpen={isExpanded}>
-        <View role="radiogroup" aria-label={label} className="pl-4">
-          {options.map((option) => (
-            <Row
-              key={String(option.value)}
-              role="radio"
-              aria-checked={option.value === value}
-              label={option.label}
-              labelColor={option.value === value ? 'accent' : 'text'}
-              icon={option.value === value ? 'check' : undefined}
-              onPress={() => handleSelect(option.value)}
-            />
-          ))}
-        </View>
+        <ScrollIntoView>
+          <View role="radiogroup" aria-label={label} className="pl-4">
+            {options.map((option) => (
+              <Row
+                key={String(option.value)}
+                role="radio"
+                aria-checked={option.value === value}
+                label={option.label}
+                labelColor={option.value === value ? 'accent' : 'text'}
+                icon={option.value === value ? 'check' : undefined}
+                onPress={() => handleSelect(option.value)}
+              />
+            ))}
+          </View>
+        </ScrollIntoView>
       </Fold>
     </View>
   );

@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
-function readCatalog(language) {
+export function readCatalog(language) {
   const directory = `src/i18n/locales/${language}`;
   const files = readdirSync(directory)
     .filter((fileName) => fileName.endsWith('.json'))

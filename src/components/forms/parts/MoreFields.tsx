@@ -7,6 +7,7 @@ import { Chip } from '@/components/buttons/Chip';
 import { FieldGroups, type IFormProps } from '@/components/forms/FieldGroups/FieldGroups';
 import { ChipRow } from '@/components/views/ChipRow';
 import { Fold } from '@/components/views/Fold';
+import { ScrollIntoView } from '@/components/views/ScrollIntoView';
 import type { IFormLayout } from '@/hooks/forms/useFormLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { EFieldKind } from '@/lib/enums/EFieldKind';
@@ -65,7 +66,9 @@ export function MoreFields({ form, layout, children, onSubmit }: IMoreFieldsProp
           />
         </View>
       </ChipRow>
-      <Fold isOpen={isOpen}>{group}</Fold>
+      <Fold isOpen={isOpen}>
+        <ScrollIntoView>{group}</ScrollIntoView>
+      </Fold>
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigationState, useRoute } from '@react-navigation/native';
 import { useSetAtom } from 'jotai';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { type ScrollView, View } from 'react-native';
 
 import { shieldLastTouchAtom } from '@/atoms/touchShield';
@@ -12,6 +12,7 @@ import { useScreens } from '@/hooks/useScreens';
 import { useSheetFocus } from '@/hooks/useSheetFocus';
 import { useTouchShield } from '@/hooks/useTouchShield';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { SheetScrollContext } from '@/providers/SheetScrollContext';
 
 import { BottomSheet } from './parts/BottomSheet';
 import { CenteredCard } from './parts/CenteredCard';
@@ -48,6 +49,8 @@ export function SheetFrame({
     routes.every(({ key }) => key !== route.key)
   );
   const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const sheetScroll = useMemo(() => ({ scrollRef, contentRef }), []);
   const hasSubPage = subPage !== undefined;
 
   useEffect(() => {
@@ -87,7 +90,9 @@ export function SheetFrame({
         onClose={closeScreen}
         onResize={() => shieldLastTouch()}
       >
-        <View style={subPage && { display: 'none' }}>{children}</View>
+        <View ref={contentRef} style={subPage && { display: 'none' }}>
+          <SheetScrollContext value={sheetScroll}>{children}</SheetScrollContext>
+        </View>
         {subPage?.content}
       </Container>
       {discardGuard && <DiscardDialog guard={discardGuard} />}

@@ -32,6 +32,8 @@ export interface ISheetContainerProps {
 const styles = StyleSheet.create({
   // The header, the content and the spacer draw the background, so that a toast floats above them.
   modal: { backgroundColor: 'transparent', elevation: 0, shadowColor: 'transparent' },
+  // The overlap closes the seams that fractional pixel densities leave between the three.
+  body: { marginVertical: -1 },
   content: { paddingHorizontal: MARGIN, paddingBottom: MARGIN }
 });
 
@@ -91,7 +93,7 @@ export function BottomSheet({
             marginRight: insets.right + MARGIN
           }
         ]}
-        childrenStyle={{ backgroundColor: palette.sheet }}
+        childrenStyle={[styles.body, { backgroundColor: palette.sheet }]}
         scrollViewProps={{
           tabIndex: 0,
           keyboardShouldPersistTaps: 'handled',
