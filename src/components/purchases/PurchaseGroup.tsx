@@ -28,7 +28,7 @@ export function PurchaseGroup(): ReactElement {
     <RowGroup heading={getText('paywall.heading')} caption={outcomeText ?? undefined}>
       <Row
         label={getText('paywall.access')}
-        value={accessLabel}
+        detail={accessLabel}
         icon="chevronRight"
         onPress={() => openScreen(ERoute.PAYWALL)}
       />
