@@ -2,6 +2,7 @@ import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
+import { isReadOnlyAtom } from '@/atoms/access';
 import { todayKeyAtom } from '@/atoms/clock';
 import { accessChipLabelAtom, hasPreviewsAtom } from '@/atoms/home';
 import { selectDayAtom } from '@/atoms/selectedDay';
@@ -24,9 +25,13 @@ export function DayChips({ dayKey }: { dayKey: TDayKey }): ReactElement {
   const todayKey = useAtomValue(todayKeyAtom);
   const hasPreviews = useAtomValue(hasPreviewsAtom);
   const accessLabel = useAtomValue(accessChipLabelAtom);
+  const isReadOnly = useAtomValue(isReadOnlyAtom);
   const selectDay = useSetAtom(selectDayAtom);
 
   const isToday = dayKey === todayKey;
+  const accessChip = accessLabel !== undefined && (
+    <Chip label={accessLabel} onPress={() => openScreen(ERoute.PAYWALL)} />
+  );
 
   return (
     <ScrollView
@@ -43,15 +48,14 @@ export function DayChips({ dayKey }: { dayKey: TDayKey }): ReactElement {
         icon={isToday ? undefined : 'back'}
         onPress={isToday ? undefined : () => selectDay(todayKey)}
       />
+      {isReadOnly && accessChip}
       <AlertPermissionChip />
       <FreeUntilChip dayKey={dayKey} />
       <AllDayChips dayKey={dayKey} />
       <DaysOffChip dayKey={dayKey} />
       <LeftoversChip dayKey={dayKey} />
       {hasPreviews && <Chip label={localizer.getText('home.beyondHorizon')} />}
-      {accessLabel !== undefined && (
-        <Chip label={accessLabel} onPress={() => openScreen(ERoute.PAYWALL)} />
-      )}
+      {!isReadOnly && accessChip}
     </ScrollView>
   );
 }

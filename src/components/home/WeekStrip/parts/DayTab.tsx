@@ -32,20 +32,26 @@ export const DayTab = memo(function DayTab({ dayKey, isSelected }: IDayTabProps)
     <Touchable
       role="tab"
       aria-selected={isSelected}
-      aria-label={`${formatDay(dayKey, 'weekday')} ${formatDay(dayKey, 'dayMonth')}`}
       className="flex-1 items-center justify-center gap-px"
       onPress={() => selectDay(dayKey)}
     >
       <AppText
+        aria-hidden
         variant="overline"
         color={dayKey === todayKey ? 'accent' : 'secondary'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
         {formatDay(dayKey, 'weekdayNarrow')}
       </AppText>
-      <View>
+      {/* The tab takes its screen reader name from this view, so it must not be flattened. */}
+      <View
+        collapsable={false}
+        role="img"
+        aria-label={`${formatDay(dayKey, 'weekday')} ${formatDay(dayKey, 'dayMonth')}`}
+      >
         <DayRing dayKey={dayKey} size={RING_SIZE} isDimmed={dayKey < todayKey} />
         <View
+          aria-hidden
           className="absolute inset-[5px] items-center justify-center rounded-full"
           style={{ backgroundColor: isSelected ? palette[color] : 'transparent' }}
         >
