@@ -2,7 +2,7 @@ import type { IPhrase } from '@/utils/quickEntry/grammar/phrase';
 import { areLinked } from '@/utils/quickEntry/selectPhrases';
 import { getEndOffset, hasRole, type IToken } from '@/utils/quickEntry/tokens/token';
 
-const LEADING_SEPARATORS = /^[\s,.;:·|、。，．：；－\u2010-\u2015-]+/;
+const LEADING_SEPARATORS = /^[\s,.;:·|、。，．：；－〜～~\u2010-\u2015-]+/;
 const TRAILING_SEPARATORS = /[\s,;:·|、，：；－\u2010-\u2015-]+$/;
 const OPENING_BRACKET = /[([（【]\s?$/;
 const CLOSING_BRACKET = /^\s?[)\]）】]/;

@@ -37,6 +37,9 @@ function hasLeftoverAfter(tokens: IToken[], index: number): boolean {
   const [neighbor, outer] = [tokens[index], tokens[index + 1]];
   if (hasRole(neighbor, 'unsupported', 'unsupportedSuffix', 'everySuffix', 'untilSuffix'))
     return true;
+  // A particle ends its phrase: 7時に5km走る.
+  const isClosed = hasRole(tokens[index - 1], 'particle') && !hasRole(tokens[index - 1], 'to');
+  if (isNumber(neighbor) && isClosed && outer) return false;
   if (isNumber(neighbor)) return neighbor.isAttached || !isWordPrefix(tokens, index);
   // "9am till late" is half a range, while "5pm to catch the train" and 3点到公司 are not.
   if (hasRole(neighbor, 'to') && hasRole(neighbor, 'until')) return !isWordPrefix(tokens, index);

@@ -47,6 +47,11 @@ function isWellPlaced(tokens: IToken[], phrases: IPhrase[], index: number): bool
   if (placement === EPlacement.ANYWHERE) return true;
   if (!followsPhrase && isLabelled(tokens, startIndex)) return false;
 
+  // A label also claims the end of its range: "capítulos 3 a 5".
+  const isRangeEnd = startIndex > 1 && hasRole(tokens[startIndex], 'to');
+  if (isRangeEnd && tokens[startIndex].text.length === 1 && isLabelled(tokens, startIndex - 1))
+    return false;
+
   // A day is expected after "every month" or "every week", whatever follows it.
   const completesRepeat = isDay && followsPhrase && 'period' in previous.fields;
   const precedesBreak = precedesPhrase || completesRepeat || isBeforeBreak(tokens, phrases[index]);

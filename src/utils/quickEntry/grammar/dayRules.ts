@@ -81,7 +81,7 @@ export const DAY_RULES: IRule[] = [
     patterns: [
       ['on?', 'the', 'ordinal'],
       ['dateArticle', 'dayOfMonth', ...NO_TIME_UNIT],
-      ['dateArticle', 'ordinal']
+      ['dateArticle', '!fraction', 'ordinal'] // "El cuarto" is a room.
     ],
     placement: EPlacement.BEFORE_BREAK,
     getFields: getDateFields

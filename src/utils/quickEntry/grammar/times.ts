@@ -27,6 +27,8 @@ function getPlacement(tokens: IToken[], prefixTokens: IToken[], time: ITimeMatch
   if (prefixTokens.length === 0) {
     // "Gate 3 10pm" is not 3:10.
     if (hasRole(first, 'digits') && hasRole(second, 'digits')) return EPlacement.NOWHERE;
+    // "Farmácia 24h" is not midnight.
+    if (first.text === '24' && hasRole(second, 'hourUnit')) return EPlacement.NOWHERE;
     const isLikelyHour = (first.roles.hour ?? 0) >= MIN_BARE_HOUR;
     return Math.max(time.placement, isLikelyHour ? EPlacement.BESIDE_DAY_PART : 0);
   }

@@ -9,6 +9,16 @@ import {
 
 const CHINESE_CHARACTER = /^[\u4e00-\u9fff]$/;
 
+const CLOSING_QUOTES: Record<string, string> = {
+  '"': '"',
+  '“': '”',
+  '„': '“',
+  '«': '»',
+  '《': '》',
+  '「': '」',
+  '『': '』'
+};
+
 /** Adjacent tokens that act as one. */
 export interface IJoin {
   tokenCount: number;
@@ -29,6 +39,15 @@ export function joinTokens(tokens: IToken[], text: string, findJoin: TJoinFinder
     joinedTokens.push({ text: joinedText, offset, isAttached, roles: join.roles });
   }
   return joinedTokens;
+}
+
+/** Finds a quoted name, such as “Tomorrow Never Dies”. Quotes around the whole line are not one. */
+export function findQuotedName(tokens: IToken[], index: number): IJoin | null {
+  if (!Object.hasOwn(CLOSING_QUOTES, tokens[index].text)) return null;
+  const closingQuote = CLOSING_QUOTES[tokens[index].text];
+  const innerCount = tokens.slice(index + 1).findIndex(({ text }) => text === closingQuote);
+  const tokenCount = innerCount + 2;
+  return innerCount > 0 && tokenCount < tokens.length ? { tokenCount, roles: {} } : null;
 }
 
 /** Returns the value of a spelled-out number below ten, or 0. */

@@ -2,7 +2,7 @@ import { MINUTES_PER_HOUR } from '@/lib/constants/time';
 import type { TRole, TRoleValues } from '@/utils/quickEntry/tokens/token';
 
 const MAX_HOUR = 24;
-const CLOCK = /^(\d{1,2})([:.]?)([0-5]\d)(?::00)?$/;
+const CLOCK = /^(\d{1,2})([:.,]?)([0-5]\d)(?::00)?$/;
 const DECIMAL = /^\d+[.,]\d{1,2}$/;
 const SHORT_DATE = /^\d{1,2}([./])\d{1,2}$/;
 const FULL_DATE = /^\d{1,4}([./-])\d{1,2}\1\d{1,4}$/;
@@ -10,6 +10,8 @@ const FULL_DATE = /^\d{1,4}([./-])\d{1,2}\1\d{1,4}$/;
 const CLOCK_ROLES: Record<string, TRole> = {
   ':': 'colonClock',
   '.': 'dottedClock',
+  // These two are times only after a preposition.
+  ',': 'compactClock',
   '': 'compactClock'
 };
 const FRACTION_MINUTES: Record<string, number> = {

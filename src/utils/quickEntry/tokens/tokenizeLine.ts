@@ -1,5 +1,6 @@
 import type { TLanguage } from '@/lib/constants/languages';
 import {
+  findQuotedName,
   findSpelledNumber,
   findSuffixedWord,
   findUnknownWord,
@@ -68,7 +69,7 @@ export function tokenizeLine(line: string, language: TLanguage): IToken[] {
     return null;
   }
 
-  return [findEntry, findSpelledNumber, findSuffixedWord, findUnknownWord].reduce(
+  return [findQuotedName, findEntry, findSpelledNumber, findSuffixedWord, findUnknownWord].reduce(
     (tokens, findJoin) => joinTokens(tokens, text, findJoin),
     splitSegments(text, lexicon, MIN_COMPOUND_PART_LENGTHS[language])
   );

@@ -42,5 +42,6 @@ export const COMMON: TVocabulary = {
   comma: ',|、|・|·|/',
   link: ',|、|-',
   connective: ',|.|;|:|!|?|-|(|)|、|。|@',
-  unsupportedSuffix: '%|°|€|km|kg|utc|gmt|bst|cet|cest|edt|cst|cdt|mst|mdt|pst|pdt|jst|kst|aest'
+  unsupportedSuffix: `%|°|€|euro|euros|km|cm|mm|kg|mg|ml|
+    utc|gmt|bst|cet|cest|edt|cst|cdt|mst|mdt|pst|pdt|jst|kst|aest`
 };

@@ -3,6 +3,18 @@ import { EPeriod } from '@/lib/enums/EPeriod';
 import { EPlacement } from '@/lib/enums/EPlacement';
 import type { TVocabulary } from '@/utils/quickEntry/vocabulary/roles';
 
+const ONES = ['ein', 'zwei', 'drei', 'vier', 'fünf', 'sechs', 'sieben', 'acht', 'neun'];
+
+// The first to the thirty-first.
+const ORDINAL_STEMS = [
+  ...'erst zweit dritt viert fünft sechst siebt acht neunt zehnt elft zwölft'.split(' '),
+  ...'drei vier fünf sech sieb acht neun'.split(' ').map((ones) => `${ones}zehnt`),
+  'zwanzigst',
+  ...ONES.map((ones) => `${ones}undzwanzigst`),
+  'dreißigst',
+  'einunddreißigst'
+];
+
 export const DE: TVocabulary = {
   number: `eins|ein, zwei|zwo, drei, vier, fünf|fuenf, sechs, sieben, acht, neun, zehn, elf,
     zwölf|zwoelf, dreizehn, vierzehn, fünfzehn|fuenfzehn, sechzehn, siebzehn, achtzehn, neunzehn`,
@@ -10,8 +22,7 @@ export const DE: TVocabulary = {
   numberJoiner: 'und',
   amount: { 1: 'eine|einer', 1.5: 'anderthalb' },
   fraction: { 15: 'viertel', 30: 'halb|halbe|halben', 45: 'dreiviertel|drei viertel' },
-  ordinal: `ersten|erster|erste, zweiten|zweiter|zweite, dritten|dritter|dritte,
-    vierten|vierter|vierte, fünften|fünfte, sechsten|sechste`,
+  ordinal: ORDINAL_STEMS.map((stem) => `${stem}e|${stem}en|${stem}er`).join(', '),
   ordinalMark: '.',
   label: `seite|seiten|s.|kapitel|aufgabe|aufgaben|übungen|folien|folge|folgen|staffel|teil|raum|
     zimmer|gleis|nummer|nr|nr.|version|größe|klasse`,
@@ -48,7 +59,7 @@ export const DE: TVocabulary = {
     'etwa|in etwa|so etwa|ungefähr|so ungefähr|so circa|circa|zirka|ca|ca.|genau|exakt|pünktlich',
   from: 'von',
   to: 'bis|bis um|aber vor',
-  between: 'zwischen',
+  between: 'zwischen|zw.',
   until: 'bis|bis um|bis zum|vor|spätestens|bis spätestens|spätestens um',
   timeSuffix: 'pünktlich|ungefähr|circa|in etwa',
   eveningActivity: 'abendessen|abendbrot|bett|schlafen',

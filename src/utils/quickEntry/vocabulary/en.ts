@@ -15,7 +15,8 @@ export const EN: TVocabulary = {
   ordinalMark: 'st|nd|rd|th',
   label: `page|pages|pp|pp.|chapter|chapters|ch|verses|section|sections|question|questions|
     problems|exercises|slides|steps|step|unit|part|level|episode|episodes|season|room|gate|
-    platform|number|no.|version|size|ages|aged|grade|year|week|score|won|lost|reps`,
+    platform|number|no.|version|size|ages|aged|grade|year|week|score|won|lost|reps|
+    pay|transfer|refund|owe`,
 
   namedTime: {
     720: 'mid day|mid-day|twelve noon|12:00 noon',

@@ -44,7 +44,7 @@ export const ES: TVocabulary = {
     [EPlacement.NOWHERE]: 'al|el|la|a partir de|a partir del',
     [EPlacement.BESIDE_PHRASE]: 'a',
     [EPlacement.BEFORE_BREAK]: 'las|para las|para la',
-    [EPlacement.AT_EDGE]: 'a la|sobre la|sobre las|hacia la|desde las|después de las',
+    [EPlacement.AT_EDGE]: 'a la|alas|sobre la|sobre las|hacia la|desde las|después de las',
     [EPlacement.ANYWHERE]: 'a las|al las|hacia las|a eso de las|alrededor de las|a partir de las'
   },
   approximately: 'unos|unas|aproximadamente',

@@ -49,7 +49,7 @@ export const IT: TVocabulary = {
   },
   approximately: 'circa|più o meno',
   from: "dalle|dall'|dalla|dal|da",
-  to: "alle|all'|alla|al|a|fino",
+  to: "alle|alle ore|all'|alla|al|a|fino",
   between: 'tra|fra',
   until: 'fino|entro|prima delle|prima di',
   timeSuffix: 'in punto|circa',

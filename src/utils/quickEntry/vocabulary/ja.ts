@@ -6,7 +6,7 @@ export const JA: TVocabulary = {
   tens: '十, 二十, 三十, 四十, 五十, 六十, 七十, 八十, 九十',
   fraction: { 30: '半' },
   ordinal: '第1|第一, 第2|第二, 第3|第三, 第4|第四',
-  label: '第|ページ|問題|会議室|p.',
+  label: '第|ページ|問題|会議室|バージョン|p.',
 
   namedTime: {
     720: '正午|正午12時',
@@ -34,7 +34,7 @@ export const JA: TVocabulary = {
   tomorrowPart: { [EDayPart.AM]: '明朝', [EDayPart.EVENING]: '明晩' },
 
   approximately: '約|およそ|だいたい|大体|ちょうど|きっかり',
-  to: 'から|より|ー',
+  to: 'から|より|ー|から翌|から翌日|〜翌',
   untilSuffix: 'まで|迄',
   timeSuffix:
     '頃|ごろ|ころ|くらい|ぐらい|ちょうど|きっかり|かっきり|ぴったり|丁度|前後|あたり|過ぎ|すぎ|の間',
@@ -82,5 +82,6 @@ export const JA: TVocabulary = {
   unsupportedPrefix: '直近|週末|百',
   unsupportedSuffix: '前|以内|以前|以降|目',
   homonym: 'am|pm',
-  plain: 'おきる|にんじん|のり|のむ|からあげ|きょうだい|半休|半額|日記|日本|時計|時代|前田|後輩'
+  plain: `おきる|にんじん|のり|のむ|からあげ|きょうだい|半休|半額|日記|日本|時計|時代|前田|後輩|
+    明日香|今日子|朝日|予約|解約|契約|節約|要約|規約|婚約|約束`
 };

@@ -14,7 +14,7 @@ export const KO: TVocabulary = {
   fraction: { 30: '반' },
   ordinal: `첫째|첫째 주|첫째주|첫 번째|첫번째, 둘째|둘째 주|둘째주|두 번째|두번째,
     셋째|셋째 주|셋째주|세 번째|세번째, 넷째|넷째 주|넷째주|네 번째|네번째`,
-  label: '페이지|문제|회의실|시즌',
+  label: '페이지|문제|회의실|시즌|버전',
 
   namedTime: { 720: '정오|정오 12시|12시 정오', 1440: '자정|자정 12시' },
   hourMark: '시',
@@ -43,10 +43,9 @@ export const KO: TVocabulary = {
   lengthPrefix: '지금부터',
   laterSuffix: '후|뒤|이후|있다가|안|안에|내|내에|이내',
 
-  relativeDay: { 0: '오늘|금일', 1: '내일', 2: '모레|내일모레|내일 모레' },
-  relativeWeek: { 0: '이번 주|이번주', 1: '다음 주|다음주', 2: '다다음 주|다다음주' },
-  weekday: `월요일|(월), 화요일|(화), 수요일|(수), 목요일|(목), 금요일|(금), 토요일|(토),
-    일요일|(일)`,
+  relativeDay: { 0: '오늘|금일', 1: '내일|낼', 2: '모레|낼모레|내일모레|내일 모레' },
+  relativeWeek: { 0: '이번 주|이번주|요번 주|요번주', 1: '다음 주|다음주|담주|차주', 2: '다다음 주|다다음주|다담주' },
+  weekday: [...'월화수목금토일'].map((day) => `${day}요일|${day}욜|(${day})`).join(', '),
   weekdayInitial: '월, 화, 수, 목, 금, 토, 일',
   on: '이번',
   next: '다음|오는',
@@ -69,7 +68,7 @@ export const KO: TVocabulary = {
   or: '또는|나',
   particle: '에|에서|부터|는|은|로|엔',
   possessive: '의',
-  unsupported: '어제|그제|엊그제|지난주|지난 주|다음 달|다음달|내년|제외|빼고',
+  unsupported: '어제|그제|엊그제|지난주|지난 주|다음 달|다음달|담달|내년|제외|빼고',
   unsupportedPrefix: '지난|저번|주말',
   unsupportedSuffix: '전',
   plain: '세일|네일|오일|열일|수화|목수'

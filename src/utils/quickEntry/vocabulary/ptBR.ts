@@ -55,7 +55,7 @@ export const PT_BR: TVocabulary = {
   lengthPrefix: 'de',
   in: 'em|daqui a|daqui|dentro de',
 
-  relativeDay: { 0: 'hoje', 1: 'amanhã', 2: 'depois de amanhã' },
+  relativeDay: { 0: 'hoje|hj', 1: 'amanhã|amn|amnh', 2: 'depois de amanhã' },
   relativeWeek: {
     0: 'esta semana|nesta semana|essa semana',
     1: 'semana que vem|na semana que vem|próxima semana|na próxima semana'

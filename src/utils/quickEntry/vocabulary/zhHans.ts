@@ -63,7 +63,7 @@ export const ZH_HANS: TVocabulary = {
   hourUnit: '小时|小時|个小时|個小時|钟头|个钟头|个钟|個鐘|钟|鐘',
   minuteUnit: { 1: '分钟|分鐘', 5: '個字' },
   for: '持续',
-  in: '再过|再過',
+  in: '过|過|再过|再過',
   lengthSuffix: '左右',
   laterSuffix: '后|後|之后|之後|以后|以後',
 

@@ -46,5 +46,8 @@ export const DE = [
   ],
   ['Preis um 10 Prozent senken', null],
   ['Yoga am Morgen', null],
-  ['Seiten 10-12 lesen', null]
+  ['Seiten 10-12 lesen', null],
+  ['Handwerker zw. 13 und 16 Uhr', 'Handwerker | 13:00-16:00'],
+  ['TÜV am dreiundzwanzigsten Januar um 9', 'TÜV | 01-23 | 09:00'],
+  ['Regal um 5 cm verschieben', null]
 ];

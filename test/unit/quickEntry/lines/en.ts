@@ -120,5 +120,7 @@ export const EN = [
   ['Dentist Friday 14 January 2pm', null],
   ['Study 2-3 hours', null],
   ['Pills every 8 hours', null],
-  ['Gym every day except Sunday 6pm', null]
+  ['Gym every day except Sunday 6pm', null],
+  ['Watch “Tomorrow Never Dies” 8pm', 'Watch “Tomorrow Never Dies” | 20:00'],
+  ['Transfer 15.50 to savings', null]
 ];

@@ -41,5 +41,6 @@ export const ES = [
   ['Correr día sí, día no a las 7', 'Correr | 07:00 | cycle/2 0 from 01-11'],
   ['Turno 4 días sí 4 días no 19:00-7:00', 'Turno | 19:00-07:00 | cycle/8 0,1,2,3 from 01-11'],
   ['Correr por la mañana', null],
-  ['Comprar las 3 cajas', null]
+  ['Comprar las 3 cajas', null],
+  ['Ordenar el cuarto a las 11', 'Ordenar el cuarto | 11:00']
 ];

@@ -31,5 +31,6 @@ export const IT = [
   ["Quiz l'ultimo venerdì del mese alle 20", 'Quiz | 20:00 | monthly/1 5#-1 from 01-15'],
   ['Piante ogni 5 giorni alle 18', 'Piante | 18:00 | cycle/5 0 from 01-11'],
   ['Turno 4 giorni sì 4 no 19:00-7:00', 'Turno | 19:00-07:00 | cycle/8 0,1,2,3 from 01-11'],
-  ['Leggere pagine 10-12', null]
+  ['Leggere pagine 10-12', null],
+  ['Corsa alle 17,45', 'Corsa | 17:45']
 ];

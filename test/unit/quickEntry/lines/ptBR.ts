@@ -30,5 +30,7 @@ export const PT_BR = [
   ['Plantão 4 dias sim 4 dias não 19h-7h', 'Plantão | 19:00-07:00 | cycle/8 0,1,2,3 from 01-11'],
   ['Remédio de 8 em 8 horas', null],
   ['Ler páginas 10-12', null],
-  ['Comprar as 3 caixas', null]
+  ['Comprar as 3 caixas', null],
+  ['Fazer exercícios 2 a 4', null],
+  ['Achar academia 24h', null]
 ];
