@@ -92,7 +92,7 @@ export function createLocalizer(preferences: ILocalePreferences): ILocalizer {
 
 /** Formats wall-clock minutes as `HH:mm`. */
 export function formatTime24(minuteOfDay: number): string {
-  return [Math.floor(minuteOfDay / MINUTES_PER_HOUR), minuteOfDay % MINUTES_PER_HOUR]
-    .map((part) => String(part).padStart(2, '0'))
-    .join(':');
+  const hours = String(Math.floor(minuteOfDay / MINUTES_PER_HOUR));
+  const minutes = String(minuteOfDay % MINUTES_PER_HOUR);
+  return `${hours.padStart(2, '0')}:${minutes.padStart(2, '0')}`;
 }

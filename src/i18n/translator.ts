@@ -3,6 +3,7 @@ import * as pluralRules from 'make-plural';
 
 import { loadCatalog, type TCatalogFile } from '@/i18n/catalogs';
 import type { TLanguage } from '@/lib/constants/languages';
+import { memoizeByKey } from '@/lib/memoize';
 
 type TKeyPaths<TNode> = TNode extends object
   ? {
@@ -16,6 +17,9 @@ export type TTextKey = TKeyPaths<TCatalogFile>;
 
 /** A `count` parameter selects the plural form. */
 export type TGetText = (key: TTextKey, parameters?: Record<string, string | number>) => string;
+
+const MAX_CACHED_COUNTS = 64;
+const PLACEHOLDER_PATTERN = /%\{(\w+)\}/g;
 
 const PLURAL_RULES: Record<TLanguage, (count: number) => string> = {
   en: pluralRules.en,
@@ -34,10 +38,18 @@ export function createTranslator(language: TLanguage): TGetText {
   i18n.pluralization.register(language, (_, count) => [PLURAL_RULES[language](count), 'other']);
 
   // The default substitutes one placeholder at a time, which also expands "%{time}" in a title.
-  i18n.interpolate = (_, message, parameters) =>
-    message.replace(/%\{(\w+)\}/g, (placeholder, name: string) =>
+  i18n.interpolate = (_, message) => message;
+  const getMessageReader = memoizeByKey(MAX_CACHED_COUNTS, (count?: string | number) =>
+    memoizeByKey(Infinity, (key: TTextKey) =>
+      i18n.t(key, count === undefined ? undefined : { count: Number(count) })
+    )
+  );
+
+  return (key, parameters) => {
+    const message = getMessageReader(parameters?.count)(key);
+    if (!parameters) return message;
+    return message.replace(PLACEHOLDER_PATTERN, (placeholder, name: string) =>
       String(parameters[name] ?? placeholder)
     );
-
-  return (key, parameters) => i18n.t(key, parameters);
+  };
 }

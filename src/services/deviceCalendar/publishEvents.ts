@@ -36,7 +36,7 @@ function collectShownEvents({ store }: IRuntime): Map<string, ICalendarEvent> {
 }
 
 function areDaysEqual(first: IOccurrence[], second: IOccurrence[]): boolean {
-  return JSON.stringify(first) === JSON.stringify(second);
+  return first.length === second.length && JSON.stringify(first) === JSON.stringify(second);
 }
 
 /** Puts the cached events on their days. A day whose events are the same keeps its identity. */

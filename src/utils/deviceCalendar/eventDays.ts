@@ -45,8 +45,6 @@ export function listEventOccurrences(event: ICalendarEvent, zone: string): IOccu
   const when = getEventWhen(event.span, zone);
   if (!when) return [];
   return listDayKeys(when.dayKey, isSplit(when) ? 2 : 1).map((dayKey) => ({
-    ...NO_PROGRESS,
-    ...getPartOnDay(when, dayKey),
     id: getEventId(event),
     title: event.title,
     when,
@@ -60,6 +58,8 @@ export function listEventOccurrences(event: ICalendarEvent, zone: string): IOccu
     source: 'calendar',
     isEditable: false,
     isBusy: event.isBusy,
-    isPreview: false
+    isPreview: false,
+    ...NO_PROGRESS,
+    ...getPartOnDay(when, dayKey)
   }));
 }

@@ -28,10 +28,26 @@ export function buildOccurrence(
   if (!isTimed(when)) return undefined;
   const isPreview =
     routineId !== null && when.dayKey > horizonDayKey && !item.detached && !item.done;
+  const { startMin, endMin } = getPartOnDay(when, dayKey);
+
+  // This runs for every item of a day, and a spread is several times slower than a literal.
   return {
-    ...item,
-    ...getPartOnDay(when, dayKey),
+    id: item.id,
+    title: item.title,
+    color: item.color,
+    alerts: item.alerts,
+    earlyAlertMin: item.earlyAlertMin,
+    fixed: item.fixed,
+    done: item.done,
+    doneDayKey: item.doneDayKey,
+    dismissed: item.dismissed,
+    detached: item.detached,
+    updatedAt: item.updatedAt,
+    routineId,
     when,
+    dayKey,
+    startMin,
+    endMin,
     source: routineId === null ? 'oneOff' : 'routine',
     isEditable: !isPreview,
     isBusy: true,

@@ -14,6 +14,9 @@ import {
 const FALLBACK_COLOR: TItemColor = 'cyan';
 const KNOWN_COLORS = new Set<string>(ITEM_COLORS);
 
+// A one-off item depends on its record alone, and records are immutable.
+const oneOffItemsByRecord = new WeakMap<TRecord, Item>();
+
 function pickSetFields(storedFields: TStoredItemFields): Partial<IItemFields> {
   const fields: Record<string, unknown> = {};
   for (const name of ITEM_FIELD_NAMES) {
@@ -23,8 +26,8 @@ function pickSetFields(storedFields: TStoredItemFields): Partial<IItemFields> {
   return fields;
 }
 
-function isComplete(fields: Partial<IItemFields>): fields is IItemFields {
-  return CONTENT_FIELD_NAMES.every((name) => name in fields);
+function isComplete(item: Partial<Item>): item is Item {
+  return CONTENT_FIELD_NAMES.every((name) => name in item);
 }
 
 /**
@@ -37,19 +40,27 @@ export function resolveItem(
   schedule: IRoutineSchedule
 ): Item | undefined {
   if (record && !isLiveRecord(record, 'item')) return undefined;
+  const cachedItem = record && oneOffItemsByRecord.get(record);
+  if (cachedItem) return cachedItem;
+
   const routineId = getRoutineId(id);
   const ownFields = record ? pickSetFields(record.fields) : {};
   const detached = routineId !== null && CONTENT_FIELD_NAMES.some((name) => name in ownFields);
 
-  const fields = {
+  const item: Partial<Item> = {
+    id,
+    routineId,
+    detached,
+    updatedAt: record?.updatedAt ?? 0,
     ...NO_PROGRESS,
     ...(routineId !== null && getInstanceContent(schedule, routineId, getHomeDayKey(id))),
     ...(detached && record?.fields.detachedFrom),
     ...ownFields
   };
-  if (!isComplete(fields)) return undefined;
+  if (!isComplete(item)) return undefined;
+  if (!KNOWN_COLORS.has(item.color)) item.color = FALLBACK_COLOR;
 
-  const color = KNOWN_COLORS.has(fields.color) ? fields.color : FALLBACK_COLOR;
-  const item = { ...fields, color, id, routineId, detached, updatedAt: record?.updatedAt ?? 0 };
-  return routineId === null || isInstanceVisible(schedule, routineId, item) ? item : undefined;
+  if (routineId !== null) return isInstanceVisible(schedule, routineId, item) ? item : undefined;
+  if (record) oneOffItemsByRecord.set(record, item);
+  return item;
 }
