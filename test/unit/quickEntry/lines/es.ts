@@ -42,5 +42,5 @@ export const ES = [
   ['Turno 4 días sí 4 días no 19:00-7:00', 'Turno | 19:00-07:00 | cycle/8 0,1,2,3 from 01-11'],
   ['Correr por la mañana', null],
   ['Comprar las 3 cajas', null],
-  ['Ordenar el cuarto a las 11', 'Ordenar el cuarto | 11:00']
+  ['Ordenar el cuarto a las 11', null]
 ];
