@@ -1,9 +1,11 @@
 import { useAtomValue } from 'jotai';
 import { type ReactElement, useState } from 'react';
 
+import { isReadOnlyAtom } from '@/atoms/access';
 import { todayKeyAtom } from '@/atoms/clock';
 import { PillButton } from '@/components/buttons/PillButton';
 import { RoundButton } from '@/components/buttons/RoundButton';
+import { UnlockButton } from '@/components/buttons/UnlockButton';
 import { MonthSheet } from '@/components/month/MonthSheet';
 import { DaysOffRoutines } from '@/components/routines/DaysOffRoutines';
 import { DaysOffSummary } from '@/components/routines/DaysOffSummary';
@@ -20,6 +22,7 @@ import { getMonthStart } from '@/utils/month/months';
 export function DaysOffSheet({ route }: IScreenProps<ERoute.DAYS_OFF>): ReactElement {
   const runtime = useRuntime();
   const { getText } = useLocalizer();
+  const isReadOnly = useAtomValue(isReadOnlyAtom);
   const todayKey = useAtomValue(todayKeyAtom);
   const { original, daysOff, ...draft } = useDaysOffDraft(route.params.daysOffId);
   const discardGuard = useDiscardGuard(draft.isChanged);
@@ -38,13 +41,17 @@ export function DaysOffSheet({ route }: IScreenProps<ERoute.DAYS_OFF>): ReactEle
     <MonthSheet
       title={getText('daysOff.title')}
       headerAction={
-        <RoundButton
-          icon="check"
-          tone="primary"
-          label={getText('common.save')}
-          isDisabled={!daysOff}
-          onPress={handleSave}
-        />
+        isReadOnly ? (
+          <UnlockButton />
+        ) : (
+          <RoundButton
+            icon="check"
+            tone="primary"
+            label={getText('common.save')}
+            isDisabled={!daysOff}
+            onPress={handleSave}
+          />
+        )
       }
       discardGuard={discardGuard}
       grid={{

@@ -23,7 +23,13 @@ export function MonthSwitcher({ monthKey, onChange }: IMonthSwitcherProps): Reac
         label={getText('calendar.previousMonth')}
         onPress={() => onChange(addMonths(monthKey, -1))}
       />
-      <AppText role="heading" aria-live="polite" variant="heading" className="flex-1 text-center">
+      <AppText
+        role="heading"
+        aria-live="polite"
+        variant="heading"
+        maxFontSizeMultiplier={1.3}
+        className="flex-1 text-center"
+      >
         {formatDay(monthKey, 'monthYear')}
       </AppText>
       <RoundButton

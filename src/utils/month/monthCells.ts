@@ -10,7 +10,7 @@ import { omitSkipped } from '@/utils/routines/instances';
 export interface IDaySummary {
   dayKey: TDayKey;
   occurrences: IOccurrence[];
-  /** An untimed item counts on its first day, or on the day of its tick. */
+  /** All-day events, and untimed items on their first day or on the day of their tick. */
   untimedCount: number;
   hasNote: boolean;
 }

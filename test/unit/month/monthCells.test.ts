@@ -1,5 +1,5 @@
 import { getOpenUntimedIdsAtom } from '@/atoms/days';
-import { eventOccurrencesByDayAtom } from '@/atoms/deviceCalendar';
+import { eventOccurrencesByDayAtom, shownEventsByIdAtom } from '@/atoms/deviceCalendar';
 import { createDaySummariesAtom } from '@/atoms/month';
 import { findItem } from '@/services/days';
 import { setItemDone } from '@/services/items/itemEdits';
@@ -51,6 +51,12 @@ it('counts a calendar event', () => {
   const event = buildItem('Meeting', '09:00', '10:00', { source: 'calendar', isEditable: false });
   device.store.set(eventOccurrencesByDayAtom, new Map([[TODAY, [event]]]));
   expect(listCountedDays()).toEqual([TODAY]);
+});
+
+it('counts an all-day event on each of its days', () => {
+  const event = { title: 'Fair', span: { firstDayKey: TODAY, lastDayKey: TOMORROW } };
+  device.store.set(shownEventsByIdAtom, new Map([['fair', event]]));
+  expect(listCountedDays()).toEqual([TODAY, TOMORROW]);
 });
 
 it('counts no preview', () => {
