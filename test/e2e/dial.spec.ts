@@ -62,6 +62,13 @@ test('counts down in the center, beside the time of day', async ({ app, page }) 
   await expect(app.center).toHaveText('Write32 min left11:28');
 });
 
+test('does not clip the minutes under a title of two lines', async ({ app }) => {
+  await app.openApp();
+  await app.addItems('Call the landlord about the heating 9:00-10:00');
+  const figure = app.center.getByText(/^in \d.*(h|min)$/);
+  expect(await figure.evaluate((element) => element.scrollHeight - element.clientHeight)).toBe(0);
+});
+
 test('ticks the item that the center names', async ({ app, page }) => {
   await app.openApp();
   await app.addItems('Write 9:00-10:00');

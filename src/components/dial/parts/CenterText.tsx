@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { draggedArcAtom, draggedWhenAtom } from '@/atoms/dial';
 import { AppText } from '@/components/text/AppText';
@@ -44,7 +44,7 @@ export function CenterText({ content, isCompact, scale }: ICenterTextProps): Rea
     maxFontSizeMultiplier: MAX_CENTER_FONT_SCALE
   };
   return (
-    <>
+    <View className="shrink-0 items-center self-stretch">
       {heading?.title ? (
         <AppText
           variant="label"
@@ -71,6 +71,6 @@ export function CenterText({ content, isCompact, scale }: ICenterTextProps): Rea
           {detail}
         </AppText>
       )}
-    </>
+    </View>
   );
 }

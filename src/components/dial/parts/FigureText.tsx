@@ -11,6 +11,9 @@ const MIN_WORD_FONT_SIZE = 11.5;
 // Digits have no accents or descenders, so the neighboring lines can use that space.
 const LEADING_TRIM_EM = 0.13;
 
+// A number or a time, with the dash of a range that follows it.
+const NUMERIC_RUN = /(\d[\d:]*(?: ?[–〜~] ?)?)/;
+
 interface IFigureTextProps {
   text: string;
   /** In dial units. The text shrinks to fit. */
@@ -36,7 +39,7 @@ function fitFontSizes(runs: string[], maxWidth: number): { digits: number; words
 
 /** Draws a whole translated phrase with its digits large, wherever the language puts them. */
 export function FigureText({ text, maxWidth, scale }: IFigureTextProps): ReactElement {
-  const runs = text.split(/(\d[\d:–〜~]*)/).filter(Boolean);
+  const runs = text.split(NUMERIC_RUN).filter(Boolean);
   const fontSizes = fitFontSizes(runs, maxWidth);
 
   return (
