@@ -50,7 +50,8 @@ function describeMonthlyDay(repeat: TMonthlyRepeat, localizer: ILocalizer): stri
   const day = repeat.dayOfMonth;
   if (day === 1) return getText('repeat.onFirstDay');
   if (day === MAX_DAY_OF_MONTH) return getText('repeat.onLastDay');
-  return getText('repeat.onDay', { day, englishSuffix: ENGLISH_SUFFIXES[day] ?? 'th' });
+  const suffix = language === 'en' ? (ENGLISH_SUFFIXES[day] ?? 'th') : '';
+  return getText('repeat.onDay', { day: day + suffix });
 }
 
 /** Returns the lengths of a cycle's alternating runs of days on and days off. */
