@@ -231,8 +231,27 @@ it.each([
 });
 
 it.each([
-  ['apple', ['CloudKitModule', 'CloudKitPushSubscriber', 'StoreKitModule', 'KeyCommandsModule']],
-  ['android', ['DriveAuthModule', 'PlayBillingModule', 'DeviceAlertsModule', 'KeyCommandsModule']]
+  [
+    'apple',
+    [
+      'BackgroundTimeModule',
+      'CloudKitModule',
+      'CloudKitPushModule',
+      'CloudKitPushSubscriber',
+      'StoreKitModule',
+      'KeyCommandsModule'
+    ]
+  ],
+  [
+    'android',
+    [
+      'BackgroundTimeModule',
+      'DriveAuthModule',
+      'PlayBillingModule',
+      'DeviceAlertsModule',
+      'KeyCommandsModule'
+    ]
+  ]
 ])('discovers the local modules for %s', (platform, classNames) => {
   const resolution = resolveModules(platform);
   expect(classNames.filter((className) => !resolution.includes(className))).toEqual([]);
