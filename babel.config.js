@@ -1,6 +1,3 @@
 module.exports = {
-  presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
-
-  // Jest runs CommonJS and cannot evaluate import().
-  env: { test: { plugins: ['dynamic-import-node'] } }
+  presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel']
 };

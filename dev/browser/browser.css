@@ -32,7 +32,7 @@
 
 #root main,
 [role='dialog'] {
-  scrollbar-color: var(--color-hairline) transparent;
+  scrollbar-color: var(--color-separator) transparent;
 }
 
 /* A sideways swipe must not go back in the browser's history. */

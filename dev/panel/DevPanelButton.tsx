@@ -17,7 +17,7 @@ export function DevPanelButton({ platform }: { platform: IBrowserPlatform }): Re
         className="h-11 w-4 justify-center"
         onPress={() => setIsOpen(true)}
       >
-        <View className="h-7 w-1 rounded-r-full bg-hairline" />
+        <View className="h-7 w-1 rounded-r-full bg-separator" />
       </Touchable>
       <Suspense>
         {isOpen && <DevPanel platform={platform} onClose={() => setIsOpen(false)} />}

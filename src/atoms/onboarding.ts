@@ -15,7 +15,7 @@ import type { IItemTimes } from '@/lib/types/Item';
 import {
   CARD_NAMES,
   findHintSubjects,
-  hasNightPlanned,
+  hasNightTask,
   type TCardName,
   type THintSubjects
 } from '@/utils/onboarding/cards';
@@ -39,7 +39,7 @@ function isHintDue(get: Getter, name: TCardName): boolean {
 
 const CARD_CONDITIONS: Record<TCardName, (get: Getter) => boolean> = {
   sleep: (get) =>
-    !hasNightPlanned(
+    !hasNightTask(
       get(routinesAtom),
       get(todayItemsAtom),
       get(localizerAtom).getText('onboarding.sleepTitle')

@@ -7,7 +7,7 @@ import type { TDayKey } from '@/lib/types/calendar';
 import type { Item } from '@/lib/types/Item';
 import { addDays } from '@/utils/dayKeys';
 import { areValuesEqual } from '@/utils/json';
-import { memoizeByKey } from '@/utils/memoize';
+import { memoizeByKey } from '@/lib/memoize';
 import { findFreeUntilMin } from '@/utils/replanning/freeTime';
 import { isLeftover } from '@/utils/replanning/leftovers';
 

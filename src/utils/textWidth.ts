@@ -1,6 +1,6 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-import { memoizeByKey } from '@/utils/memoize';
+import { memoizeByKey } from '@/lib/memoize';
 import { sumNumbers } from '@/utils/numbers';
 
 // Text cannot be measured before it is drawn, so widths come from the font's metrics.

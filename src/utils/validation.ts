@@ -2,7 +2,6 @@ import { countGraphemes } from 'unicode-segmenter/grapheme';
 
 import { MAX_TITLE_LENGTH, MIN_TASK_DURATION_MIN } from '@/lib/constants/limits';
 import { MINUTES_PER_DAY } from '@/lib/constants/time';
-import type { TWeekday } from '@/lib/types/calendar';
 import type { IItemTimes } from '@/lib/types/Item';
 
 // The longest emoji sequence has 15 code units. Combining marks could make one character of any size.
@@ -14,8 +13,7 @@ export type TValidationError =
   | 'validation.titleTooLong'
   | 'validation.endNotAfterStart'
   | 'validation.taskTooShort'
-  | 'validation.taskTooLong'
-  | 'validation.weekdayRequired';
+  | 'validation.taskTooLong';
 
 /** Counts user-perceived characters, so an emoji sequence counts as one. */
 export function countCharacters(text: string): number {
@@ -45,8 +43,4 @@ export function getTimesError({ startMin, endMin }: IItemTimes): TValidationErro
   if (endMin <= startMin) return 'validation.endNotAfterStart';
   if (endMin - startMin > MINUTES_PER_DAY) return 'validation.taskTooLong';
   return endMin - startMin < MIN_TASK_DURATION_MIN ? 'validation.taskTooShort' : null;
-}
-
-export function getWeekdaysError(weekdays: TWeekday[]): TValidationError | null {
-  return weekdays.length === 0 ? 'validation.weekdayRequired' : null;
 }

@@ -4,7 +4,7 @@ import { WIDGET_DIAL } from '@/lib/constants/widgets';
 import type { ILiveTask } from '@/lib/types/ILiveActivity';
 import type { Settings } from '@/lib/types/Settings';
 import { getDurationMin } from '@/utils/items/itemTimes';
-import { memoizeByKey } from '@/utils/memoize';
+import { memoizeByKey } from '@/lib/memoize';
 import type { IWidgetCaption, IWidgetFrame } from '@/utils/widgets/frames';
 import type { IWidgetArc } from '@/utils/widgets/widgetArcs';
 

@@ -38,7 +38,7 @@ export function Chip({
   const outline = (
     <View
       className="min-h-7 flex-row items-center justify-center gap-1 rounded-2xl border px-2.5"
-      style={{ borderColor: palette[color ?? 'hairline'] }}
+      style={{ borderColor: palette[color ?? 'separator'] }}
     >
       {dotColor && (
         <View className="h-2.5 w-2.5 rounded-full" style={{ backgroundColor: palette[dotColor] }} />

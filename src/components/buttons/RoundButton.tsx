@@ -10,7 +10,7 @@ const TONES = {
   quiet: { className: '', iconColor: 'secondary' },
   filled: { className: 'bg-field', iconColor: 'text' },
   primary: { className: 'bg-accent', iconColor: 'onFill' },
-  disabled: { className: 'bg-field', iconColor: 'hairline' }
+  disabled: { className: 'bg-field', iconColor: 'separator' }
 } as const;
 
 interface IRoundButtonProps extends Pick<ITouchableProps, 'ref' | 'onPress'> {

@@ -13,7 +13,7 @@ export function UnlockButton(): ReactElement {
     <RoundButton
       icon="lock"
       tone="filled"
-      label={getText('paywall.seePlans')}
+      label={getText('paywall.unlock')}
       onPress={() => openScreen(ERoute.PAYWALL)}
     />
   );

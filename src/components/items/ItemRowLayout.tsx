@@ -42,7 +42,7 @@ export function ItemRowLayout({
         <View className="w-12 items-center justify-center">
           <AppIcon
             name={item.isPreview ? 'repeat' : 'event'}
-            color={item.isPreview ? 'hairline' : item.color}
+            color={item.isPreview ? 'separator' : item.color}
           />
         </View>
       )}

@@ -10,7 +10,7 @@ export function RowGroup({ heading, caption, children }: ISectionProps): ReactEl
       <View className="overflow-hidden rounded-xl bg-field">
         {Children.toArray(children).map((row, rowIndex) => (
           <Fragment key={(row as ReactElement).key}>
-            {rowIndex > 0 && <View className="mx-4 h-px bg-hairline opacity-50" />}
+            {rowIndex > 0 && <View className="mx-4 h-px bg-separator opacity-50" />}
             {row}
           </Fragment>
         ))}

@@ -38,7 +38,7 @@ export function SwitchRow({ isOn, onChange, ...labelProps }: ISwitchRowProps): R
         value={isOn}
         style={{ alignSelf: 'center' }}
         thumbColor={palette.switchThumb}
-        trackColor={{ false: palette.hairline, true: palette.green }}
+        trackColor={{ false: palette.separator, true: palette.green }}
         onValueChange={handleToggle}
       />
     </View>

@@ -46,7 +46,7 @@ export function buildRingStrokes(ring: IMiniatureRing): IStroke[] {
   const { occurrences, center, radius, width, isDimmed } = ring;
   const arcOpacity = isDimmed ? DIMMED_OPACITY : 1;
   return [
-    { path: buildCirclePath(center, radius), color: 'hairline', width, opacity: TRACK_OPACITY },
+    { path: buildCirclePath(center, radius), color: 'separator', width, opacity: TRACK_OPACITY },
     ...occurrences.filter(isTask).map((task) => ({
       path: buildTaskPath(task, ring),
       color: task.color,

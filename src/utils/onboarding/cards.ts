@@ -31,7 +31,7 @@ export function findHintSubjects(todayItems: IOccurrence[], clock: IClockReading
 }
 
 /** Tells whether a nightly routine named `sleepTitle` would repeat or overlap what exists. */
-export function hasNightPlanned(
+export function hasNightTask(
   routines: Routine[],
   todayItems: IOccurrence[],
   sleepTitle: string

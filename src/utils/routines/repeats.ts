@@ -1,4 +1,4 @@
-import { DAYS_PER_WEEK } from '@/lib/constants/time';
+import { DAYS_PER_WEEK, MONTHS_PER_YEAR } from '@/lib/constants/time';
 import type { TDayKey, TWeekday } from '@/lib/types/calendar';
 import type {
   IMonthlyDateRepeat,
@@ -7,8 +7,6 @@ import type {
   TRepeat
 } from '@/lib/types/repeats';
 import { countDaysBetween, getWeekday, getWeekStart, parseDayKey } from '@/utils/dayKeys';
-
-const MONTHS_PER_YEAR = 12;
 
 function isWeeklyDay(
   { anchorDayKey, weekdays, interval, firstWeekday }: IWeeklyRepeat,

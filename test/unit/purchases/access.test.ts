@@ -132,9 +132,9 @@ describe('when read-only', () => {
       }
     ]
   ])('blocks %s', async (_, runEdit) => {
-    const planBefore = getItems(device, DAY);
+    const itemsBefore = getItems(device, DAY);
     await runEdit();
-    expect(getItems(device, DAY)).toEqual(planBefore);
+    expect(getItems(device, DAY)).toEqual(itemsBefore);
   });
 
   it('still schedules alerts', async () => {

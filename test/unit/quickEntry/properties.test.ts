@@ -44,7 +44,7 @@ describe.each(LANGUAGES)('in %s', (language) => {
   it('round-trips a title with a day, a time and a length in any order', () => {
     const [words, dayWord, template24, templateAm, templatePm, lengthTemplate] = FORMATS[language];
     const dayKey = '2027-01-12';
-    const planArbitrary = fc.record({
+    const entryArbitrary = fc.record({
       titleWords: fc.shuffledSubarray([words, 'Zoë', 'R2D2x', '🌱', '<b>'], { minLength: 1 }),
       hour: fc.integer({ min: 1, max: 23 }),
       minute: fc.integer({ min: 0, max: 59 }),
@@ -53,7 +53,7 @@ describe.each(LANGUAGES)('in %s', (language) => {
       order: fc.shuffledSubarray([0, 1, 2, 3], { minLength: 4 })
     });
     fc.assert(
-      fc.property(planArbitrary, ({ titleWords, hour, minute, durationMin, is24Hour, order }) => {
+      fc.property(entryArbitrary, ({ titleWords, hour, minute, durationMin, is24Hour, order }) => {
         const title = titleWords.join(' ');
         const template12 = hour < 12 ? templateAm : templatePm;
         const time = fillTemplate(is24Hour ? template24 : template12, hour, minute);

@@ -48,7 +48,7 @@ export function ToastCard({
       <View
         role={onRetry ? 'alert' : 'status'}
         className="rounded-3xl border bg-field px-2"
-        style={{ borderColor: onRetry ? palette.red : palette.hairline }}
+        style={{ borderColor: onRetry ? palette.red : palette.separator }}
       >
         <View className="min-h-11 flex-row items-center justify-between">
           {onRetry ? (

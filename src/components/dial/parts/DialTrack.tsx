@@ -12,7 +12,7 @@ export const DialTrack = memo(function DialTrack(): ReactElement {
       <Circle r={TRACK.radius} fill="none" stroke={palette.track} strokeWidth={TRACK.width} />
       <Path
         d={buildHourTicksPath()}
-        stroke={palette.hairline}
+        stroke={palette.separator}
         strokeWidth={1}
         strokeLinecap="round"
       />

@@ -30,7 +30,7 @@ export function DraggedChip({ point, scale }: IDraggedChipProps): ReactElement |
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0 items-center justify-center">
       <Animated.View style={animatedStyle}>
-        <View className="max-w-48 rounded-full border border-hairline bg-card px-3 py-1.5">
+        <View className="max-w-48 rounded-full border border-separator bg-card px-3 py-1.5">
           <AppText variant="chip" numberOfLines={1}>
             {draggedArc.title}
           </AppText>

@@ -30,7 +30,7 @@ export function FieldGroups({ form, groups, onSubmit }: IFieldGroupsProps): Reac
     const hasSeparator = fields.slice(0, fieldIndex).some((field) => !field.isHidden);
     const row = (
       <Fragment key={spec.name}>
-        {hasSeparator && <View className="mx-4 h-px bg-hairline opacity-50" />}
+        {hasSeparator && <View className="mx-4 h-px bg-separator opacity-50" />}
         <FieldRow {...spec} form={form} onSubmit={onSubmit} />
       </Fragment>
     );

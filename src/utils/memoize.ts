@@ -1,1 +1,0 @@
-export { memoizeByKey } from '@/lib/memoize';
