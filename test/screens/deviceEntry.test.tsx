@@ -47,7 +47,7 @@ jest.mock('react-native-android-widget', () => ({
 
 beforeAll(async () => {
   jest.useFakeTimers({ now: new Date('2027-01-07T20:00:00Z') });
-  await import('../../index');
+  jest.requireActual('../../index');
 });
 afterAll(() => jest.useRealTimers());
 
