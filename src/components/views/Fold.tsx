@@ -37,7 +37,7 @@ function FoldContent({ isOpen, isAnimating, children }: IFoldContentProps): Reac
   }));
 
   return (
-    <Animated.View aria-hidden={!isOpen} style={clipStyle}>
+    <Animated.View testID="fold" aria-hidden={!isOpen} style={clipStyle}>
       <Animated.View
         style={contentStyle}
         onLayout={({ nativeEvent }) => contentHeight.set(nativeEvent.layout.height)}

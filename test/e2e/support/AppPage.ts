@@ -77,6 +77,11 @@ export class AppPage {
 
   async waitForAnimations() {
     await this.page.waitForFunction(() =>
+      [...document.querySelectorAll('[data-testid=fold]')].every(
+        (fold) => getComputedStyle(fold).opacity === '1'
+      )
+    );
+    await this.page.waitForFunction(() =>
       document
         .getAnimations()
         .every(
