@@ -15,6 +15,8 @@ export interface IPullPage {
   hasMore: boolean;
   /** Why part of this page could not be read. `cursor` leaves that part unread. */
   errorCode?: TSyncErrorCode;
+  /** A partition whose data in the cloud is malformed, so its records have to upload again. */
+  damagedPartitionKey?: string;
 }
 
 export interface IPushResult {

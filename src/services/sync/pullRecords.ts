@@ -2,7 +2,13 @@ import { pulledCountAtom } from '@/atoms/sync';
 import type { IRuntime } from '@/lib/types/IRuntime';
 import type { TSyncErrorCode } from '@/lib/types/SyncStore';
 import { joinQueuedDays } from '@/services/migration/joinHalves';
-import { mergeInSlices, readCursor, SYNC_CALL_TIMEOUT_MS } from '@/services/sync/transfers';
+import {
+  markBucketsUnsent,
+  mergeInSlices,
+  readCursor,
+  SYNC_CALL_TIMEOUT_MS
+} from '@/services/sync/transfers';
+import { listPartitionBucketKeys } from '@/storage/buckets';
 import { updateSyncCheckpoint } from '@/storage/storedValues';
 import { applyTimeout, createTimeSlicer } from '@/utils/async';
 
@@ -23,6 +29,8 @@ export async function pullRecords(
     const cursor = readCursor(database);
     const page = await applyTimeout(platform.syncStore.pull(cursor), SYNC_CALL_TIMEOUT_MS);
     if (!(await mergeInSlices(runtime, page.records, yieldIfDue))) return errorCode;
+    if (page.damagedPartitionKey)
+      await markBucketsUnsent(database, listPartitionBucketKeys(page.damagedPartitionKey));
 
     // A discard or a quarantine meanwhile rewinds the cursor, and this page's would skip ahead.
     if (readCursor(database) !== cursor) continue;

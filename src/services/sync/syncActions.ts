@@ -3,18 +3,15 @@ import { SyncError } from '@/lib/errors/SyncError';
 import type { IRuntime } from '@/lib/types/IRuntime';
 import { createErrorHandler } from '@/services/errorReports';
 import { runSyncCycle } from '@/services/sync/syncCycle';
-import { listAllBucketKeys, listRecords, readBucket } from '@/storage/buckets';
-import { storeUnsentRecords } from '@/storage/recordWrites';
+import { markBucketsUnsent } from '@/services/sync/transfers';
+import { listAllBucketKeys } from '@/storage/buckets';
 import { storedSyncCheckpoint } from '@/storage/storedValues';
-import { mapInSlices } from '@/utils/async';
 
 /** Uploads this device's plans to a different account or an erased cloud, once the user agrees. */
 export async function resumePausedSync(runtime: IRuntime): Promise<void> {
   const { database, store } = runtime;
   store.set(syncPhaseAtom, 'syncing');
-  await mapInSlices(listAllBucketKeys(database), (bucketKey) =>
-    storeUnsentRecords(database, listRecords(readBucket(database, bucketKey)))
-  );
+  await markBucketsUnsent(database, listAllBucketKeys(database));
 
   // The checkpoint goes last, so that sync stays paused if the app is killed before this.
   storedSyncCheckpoint.write(database, undefined);

@@ -8,7 +8,13 @@ import {
   restartDriveDevice
 } from '../../../support/cloudDevices';
 import { CLOUD_FACTORIES } from '../../../support/cloudFactories';
-import { addItem, syncDevices } from '../../../support/testDevice';
+import {
+  addItem,
+  advanceDays,
+  deleteItem,
+  getItem,
+  syncDevices
+} from '../../../support/testDevice';
 
 let cloud;
 let phone;
@@ -98,13 +104,17 @@ describe('when the stored file is malformed', () => {
     expect(cloud.files.get(phoneFile.metadata.id).content).toBe(phoneFile.content.slice(0, -1));
   });
 
+  it('uploads its records again, so that a new device has them', () => {
+    expect(listTitles(tablet)).toEqual(['Run 🏃', 'Read']);
+  });
+
   it('syncs later edits through one new file', async () => {
     const fileCount = cloud.files.size;
     restartDriveDevice(phone);
     addItem(phone, 'Sleep', '23:00', '23:30');
     await syncDevices(phone, tablet);
     expect([listTitles(tablet), getSyncPhase(tablet), cloud.files.size]).toEqual([
-      ['Read', 'Sleep'],
+      ['Run 🏃', 'Read', 'Sleep'],
       'idle',
       fileCount
     ]);
@@ -115,6 +125,20 @@ describe('when the stored file is malformed', () => {
     await syncDevices(tablet);
     expect(tablet.fetchResponse).toHaveBeenCalledTimes(1);
   });
+});
+
+it('uploads again a pruned deletion that only a malformed file held', async () => {
+  addItem(tablet, 'Read', '21:00', '22:00');
+  await syncDevices(tablet, phone);
+  deleteItem(phone, getItem(phone, 'Read'));
+  await syncDevices(phone);
+  advanceDays(phone, 31);
+  await syncDevices(phone);
+
+  cloud.storeFile(phoneFile.metadata, '[');
+  const newPhone = createDriveDevice(cloud);
+  await syncDevices(phone, newPhone);
+  expect(listTitles(newPhone)).toEqual(['Run 🏃']);
 });
 
 it('does not mark a file as read when it arrives at full size but malformed', async () => {
