@@ -1,6 +1,6 @@
 import { MINUTES_PER_DAY } from '@/lib/constants/time';
 import type { TDayKey } from '@/lib/types/calendar';
-import type { Item, TWhen } from '@/lib/types/Item';
+import type { IItemFields, Item, TWhen } from '@/lib/types/Item';
 import type { TRecord } from '@/lib/types/records';
 import { addDays, getWeekday } from '@/utils/dayKeys';
 import { pickItemContent } from '@/utils/items/itemFields';
@@ -45,11 +45,11 @@ export function joinNight(
   const findItems = (ids: Iterable<string>): Item[] =>
     [...ids].sort().flatMap((id) => resolveItem(id, recordsById.get(id), schedule) ?? []);
 
-  function storeItem(item: Item, when: TWhen, stamp: number): void {
+  function storeItem(item: Item, changes: Partial<IItemFields>, stamp: number): void {
     const fields =
       item.detached || item.routineId === null
-        ? { when }
-        : { when, detachedFrom: pickItemContent(item) };
+        ? changes
+        : { ...changes, detachedFrom: pickItemContent(item) };
     resultsById.set(
       item.id,
       applyRecordEdit(recordsById.get(item.id), { type: 'item', id: item.id, fields }, stamp)
@@ -67,7 +67,7 @@ export function joinNight(
     if (halfIds.some((halfId) => recordsById.has(halfId))) {
       removeItem(buildInstanceId(id, dayKey), 0);
       for (const half of findItems(halfIds).filter((item) => !item.detached))
-        storeItem(half, half.when, 0);
+        storeItem(half, { when: half.when }, 0);
     } else {
       halfIds.forEach((halfId) => candidateIds.delete(halfId));
     }
@@ -81,7 +81,8 @@ export function joinNight(
     for (const morning of mornings) {
       const when = joinWhen(evening, morning);
       if (!when) continue;
-      if (when !== evening.when) storeItem(evening, when, morning.updatedAt + 1);
+      const changes = { when, ...(morning.done && { done: true }) };
+      if (when !== evening.when) storeItem(evening, changes, morning.updatedAt + 1);
       removeItem(morning.id, morning.updatedAt + 1);
       mornings.delete(morning);
       break;

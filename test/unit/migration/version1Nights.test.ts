@@ -16,9 +16,10 @@ import {
   restartDevice,
   syncDevices,
   TODAY,
+  TOMORROW,
   updateItem
 } from '../../support/testDevice';
-import { formatVersion1Backup, listStoredRecords } from '../../support/version1';
+import { buildVersion1Item, formatVersion1Backup, listStoredRecords } from '../../support/version1';
 
 // The fixture has Sleep 23:00–07:00 every night. The night of the 10th is ticked, the morning of the
 // 13th ends at 09:00 and the evening of the 15th is deleted. Shift runs from 31 January into February.
@@ -89,6 +90,15 @@ describe.each([
       '2027-01-16T00:00:00.000Z'
     ]);
   });
+});
+
+it('keeps a tick that only the morning half has', async () => {
+  device.platform.syncStore.cloud.appendRecords([
+    buildVersion1Item('Shift', '22:00', '24:00'),
+    buildVersion1Item('Shift', '00:00', '06:00', { id: 'morning', dayKey: TOMORROW, done: true })
+  ]);
+  await syncDevices(device);
+  expect(getItems(device)).toMatchObject([{ when: buildWhen('22:00', '06:00'), done: true }]);
 });
 
 it('upgrades the same data to the same records on two devices', async () => {
