@@ -9,7 +9,7 @@ import { type IRestoreRefusal, readBackup } from '@/services/backup/readBackup';
 import { commitRecords, isEditAccepted } from '@/services/edits/commitEdit';
 import { findRecord, listRecords, mergeWithStored, readBucket } from '@/storage/buckets';
 import { countChangedRoutines, isVisibleChange } from '@/utils/backup/restoreCounts';
-import { restoreRecord, restoreRevisions } from '@/utils/backup/restoreRules';
+import { hasBecomeRoutine, restoreRecord, restoreRevisions } from '@/utils/backup/restoreRules';
 import { splitIntoChunks } from '@/utils/collections';
 import { resolveItem } from '@/utils/items/resolveItem';
 import { areValuesEqual } from '@/utils/json';
@@ -37,7 +37,7 @@ export async function previewRestore(
   const { database, platform, store } = runtime;
   const clock = readClock(platform.clock);
   const localRevisions = listRecords(readBucket(database, EDatabaseKey.ROUTINES));
-  const records = restoreRevisions(
+  const revisions = restoreRevisions(
     backupRecords.filter(({ type }) => type === 'routine'),
     localRevisions,
     clock
@@ -46,10 +46,13 @@ export async function previewRestore(
   const before = store.get(routineScheduleAtom);
   const after = {
     ...before,
-    histories: buildRoutineHistories([...mergeDuplicates([...localRevisions, ...records]).values()])
+    histories: buildRoutineHistories([
+      ...mergeDuplicates([...localRevisions, ...revisions]).values()
+    ])
   };
   const routineCount = countChangedRoutines(before.histories, after.histories, clock.todayKey);
   const counts = { item: 0, routine: routineCount, daysOff: 0, note: 0, setting: 0 };
+  const records: TRecord[] = [];
 
   function previewRecord(backupRecord: TRecord): void {
     if (backupRecord.type === 'routine') return;
@@ -61,6 +64,8 @@ export async function previewRestore(
         records.push(backupRecord);
       return;
     }
+    if (hasBecomeRoutine(backupRecord, localRecord, before.histories, clock)) return;
+
     const record = restoreRecord(backupRecord, localRecord, clock.nowMs);
     if (localRecord && areValuesEqual(record, localRecord)) return;
     records.push(record);
@@ -73,7 +78,8 @@ export async function previewRestore(
     (fraction) => onProgress?.((1 + fraction) / 2),
     previewRecord
   );
-  return { records, counts };
+  // Revisions go last: once a routine is stored, a repeated restore would leave out its skipped days.
+  return { records: [...records, ...revisions], counts };
 }
 
 /** Writes a preview's records. If it is interrupted, restoring again finishes it. */

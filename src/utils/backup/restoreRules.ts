@@ -1,11 +1,18 @@
 import type { IClockReading } from '@/lib/types/calendar';
 import type { TRecord } from '@/lib/types/records';
 import { addDays } from '@/utils/dayKeys';
+import { getLocalId } from '@/utils/items/itemIds';
 import { areValuesEqual } from '@/utils/json';
 import { composeNote } from '@/utils/notes/noteVersions';
 import { isLiveRecord, mergeDuplicates, mergeRecords } from '@/utils/records/recordTypes';
 import { applyRecordEdit, buildRecord } from '@/utils/records/stampedFields';
-import { buildRoutineHistories, findStateOnDay, getFinalState } from '@/utils/routines/histories';
+import {
+  buildRoutineHistories,
+  findStateOnDay,
+  getFinalState,
+  isRoutineDeleted,
+  type TRoutineHistories
+} from '@/utils/routines/histories';
 import { buildRevisionFields, getFirstUpcomingDayKey } from '@/utils/routines/revisions';
 
 // A backup merges like another device, except that it removes nothing.
@@ -25,6 +32,18 @@ export function restoreRecord(
   return isClearedNote
     ? applyRecordEdit(mergedRecord, { type: 'note', id, fields: record.fields }, nowMs)
     : mergedRecord;
+}
+
+/** Tells whether `record` is a one-off item that this device has turned into a routine it still has. */
+export function hasBecomeRoutine(
+  record: TRecord,
+  localRecord: TRecord | undefined,
+  histories: TRoutineHistories,
+  { todayKey }: IClockReading
+): boolean {
+  if (record.type !== 'item' || isLiveRecord(localRecord, 'item')) return false;
+  const history = histories.get(getLocalId(record.id));
+  return history !== undefined && !isRoutineDeleted(history, todayKey);
 }
 
 // A routine counts if no deletion covers any day after today.

@@ -1,7 +1,9 @@
 import { routinesAtom } from '@/atoms/routines';
+import { applyRestore } from '@/services/backup/restoreBackup';
 import { deleteRoutine } from '@/services/routines/routineEdits';
 
 import { exportText, previewText, restoreText } from '../../support/backups';
+import { convertToRoutine } from '../../support/convertToRoutine';
 import {
   addItem,
   addRoutine,
@@ -61,6 +63,21 @@ it('does not double a task that version 1 moved after its backup', async () => {
   await restoreText(newPhone, formatVersion1Backup([{ ...swim, dayKey: TOMORROW }]));
   await restoreText(newPhone, formatVersion1Backup([swim]));
   expect(listDay(newPhone)).toEqual([]);
+});
+
+it('does not bring back a task that has become a routine', async () => {
+  convertToRoutine(phone, run);
+  expect((await previewText(phone, oldBackup)).records).toEqual([]);
+});
+
+it("restores a routine's skipped day when an interrupted restore is repeated", async () => {
+  addRoutine(phone);
+  deleteItem(phone, getItem(phone, 'Coffee', TOMORROW));
+  const backup = await exportText(phone);
+  const preview = await previewText(newPhone, backup);
+  await applyRestore(newPhone, { ...preview, records: preview.records.slice(0, 2) });
+  await restoreText(newPhone, backup);
+  expect(listDay(newPhone, TOMORROW)).toEqual([]);
 });
 
 it('brings back a note that was cleared', async () => {
