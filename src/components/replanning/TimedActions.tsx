@@ -9,7 +9,7 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { Item } from '@/lib/types/Item';
 import { isEditAccepted } from '@/services/edits/commitEdit';
-import { replanTask } from '@/services/replanning/replanEdits';
+import { type IReplanOutcome, replanTask } from '@/services/replanning/replanEdits';
 import { canMoveToTomorrow, moveItemsToTomorrow } from '@/services/replanning/rescheduleEdits';
 import type { TReplanAction } from '@/utils/replanning/replanDay';
 
@@ -30,18 +30,17 @@ export function TimedActions({ item, children, onDone }: ITimedActionsProps): Re
   const navigation = useNavigation();
   const { getText } = useLocalizer();
   const target = useReplanTarget(item);
-  const [unfitTasks, setUnfitTasks] = useState<Item[]>([]);
-  const isDialogOpen = unfitTasks.length > 0;
+  const [unfitOutcome, setUnfitOutcome] = useState<IReplanOutcome | null>(null);
 
   // The dialog has its own Move to tomorrow, for other tasks.
-  const hasMoveRow = !isDialogOpen && canMoveToTomorrow(runtime, item);
+  const hasMoveRow = !unfitOutcome && canMoveToTomorrow(runtime, item);
 
   // A closing sheet has lost focus, so a double tap edits once.
   function handleReplan(action: TReplanAction): void {
     if (!navigation.isFocused()) return;
     const outcome = replanTask(runtime, item.id, action);
     if (!isEditAccepted(outcome.result)) return;
-    if (outcome.unfitTasks.length > 0) setUnfitTasks(outcome.unfitTasks);
+    if (outcome.unfitTasks.length > 0) setUnfitOutcome(outcome);
     else onDone();
   }
 
@@ -50,7 +49,7 @@ export function TimedActions({ item, children, onDone }: ITimedActionsProps): Re
   }
 
   function handleDialogClose(): void {
-    setUnfitTasks([]);
+    setUnfitOutcome(null);
     onDone();
   }
 
@@ -69,7 +68,7 @@ export function TimedActions({ item, children, onDone }: ITimedActionsProps): Re
           {children}
         </RowGroup>
       )}
-      {isDialogOpen && <UnfitDialog tasks={unfitTasks} onClose={handleDialogClose} />}
+      {unfitOutcome && <UnfitDialog outcome={unfitOutcome} onClose={handleDialogClose} />}
     </View>
   );
 }

@@ -1,18 +1,28 @@
 import { localizerAtom } from '@/atoms/locale';
+import { type INotice, noticeAtom } from '@/atoms/notice';
 import { EEditResult } from '@/lib/enums/EEditResult';
 import type { IRuntime } from '@/lib/types/IRuntime';
 import type { TTask } from '@/lib/types/occurrences';
 import { createDayReader, findItem } from '@/services/days';
 import { commitPlacements } from '@/services/replanning/commitPlacements';
+import { moveItemsToTomorrow } from '@/services/replanning/rescheduleEdits';
 import { buildTimedWhen } from '@/utils/items/itemTimes';
 import { describeMoves } from '@/utils/replanning/moveDescriptions';
 import { replanDay, type TReplanAction } from '@/utils/replanning/replanDay';
 import { findReplanTarget } from '@/utils/replanning/timeline';
 import { readClock } from '@/utils/wallClock';
 
-interface IReplanOutcome {
+export interface IReplanOutcome {
   result: EEditResult;
   unfitTasks: TTask[];
+  /** The toast of the replan, if it moved anything. */
+  notice: INotice | null;
+}
+
+function getEditNotice({ store }: IRuntime, result: EEditResult): INotice | null {
+  return result === EEditResult.SAVED || result === EEditResult.QUEUED
+    ? store.get(noticeAtom)
+    : null;
 }
 
 /** Replans around a task, as one write with one Undo. A deleted or ticked task moves nothing. */
@@ -23,8 +33,9 @@ export function replanTask(
 ): IReplanOutcome {
   const item = findItem(runtime, itemId);
   const clock = readClock(runtime.platform.clock);
-  const target = item && findReplanTarget(itemId, item.when.dayKey, createDayReader(runtime), clock);
-  if (!target) return { result: EEditResult.UNCHANGED, unfitTasks: [] };
+  const target =
+    item && findReplanTarget(itemId, item.when.dayKey, createDayReader(runtime), clock);
+  if (!target) return { result: EEditResult.UNCHANGED, unfitTasks: [], notice: null };
 
   const { moves, unfitTasks } = replanDay(target, action);
   const placements = moves.map((move) => ({
@@ -32,7 +43,21 @@ export function replanTask(
     when: buildTimedWhen(target.timeline.firstDayKey, move)
   }));
   const noticeText = describeMoves(moves, runtime.store.get(localizerAtom));
-  return { result: commitPlacements(runtime, placements, noticeText), unfitTasks };
+  const result = commitPlacements(runtime, placements, noticeText);
+  return { result, unfitTasks, notice: getEditNotice(runtime, result) };
+}
+
+/** Moves the tasks that a replan could not fit to tomorrow. Undo then reverses the replan too. */
+export function postponeUnfitTasks(
+  runtime: IRuntime,
+  { unfitTasks, notice }: IReplanOutcome
+): void {
+  const moveNotice = getEditNotice(runtime, moveItemsToTomorrow(runtime, unfitTasks));
+  if (!notice?.changes || !moveNotice?.changes) return;
+  runtime.store.set(noticeAtom, {
+    text: `${notice.text}\n${moveNotice.text}`,
+    changes: [...moveNotice.changes, ...notice.changes]
+  });
 }
 
 /**

@@ -39,11 +39,8 @@ function listFollowers({ entries, nowMin }: ITimeline, targetMove: ITaskMove): I
 }
 
 // Many tasks are done but never ticked, so an ended one moves only with the sequence it belongs to.
-function isLeftInPast(entry: ITimelineEntry, moves: ITaskMove[], nowMin: number): boolean {
-  return (
-    entry.endMin <= nowMin &&
-    moves.every((move) => entry.startMin - move.entry.endMin >= SEQUENCE_BREAK_MIN)
-  );
+function isLeftInPast(entry: ITimelineEntry, sequenceEndMin: number, nowMin: number): boolean {
+  return entry.endMin <= nowMin && entry.startMin - sequenceEndMin >= SEQUENCE_BREAK_MIN;
 }
 
 // A task that followed a moved task still follows it. One that overlapped it only keeps its order.
@@ -51,6 +48,40 @@ function getEarliestStartMin(entry: ITimelineEntry, moves: ITaskMove[]): number 
   return Math.max(
     ...moves.map((move) => (doSlotsOverlap(move.entry, entry) ? move.startMin : move.endMin))
   );
+}
+
+// Followers come in order, so of the tasks that ended before `entry`, only the one that now ends
+// last can still delay any of them.
+function dropSupersededMoves(entry: ITimelineEntry, moves: ITaskMove[]): ITaskMove[] {
+  const precedingMoves = moves
+    .filter((move) => move.entry.endMin <= entry.startMin)
+    .sort((first, second) => first.endMin - second.endMin);
+  return moves
+    .filter((move) => move.entry.endMin > entry.startMin)
+    .concat(precedingMoves.slice(-1));
+}
+
+function moveFollowers(timeline: ITimeline, targetMove: ITaskMove): IReplan {
+  const replan: IReplan = { moves: [targetMove], unfitTasks: [] };
+  let delayingMoves = [targetMove];
+  let sequenceEndMin = targetMove.entry.endMin;
+
+  for (const entry of listFollowers(timeline, targetMove)) {
+    delayingMoves = dropSupersededMoves(entry, delayingMoves);
+    const startMin = getEarliestStartMin(entry, delayingMoves);
+    if (startMin <= entry.startMin || isLeftInPast(entry, sequenceEndMin, timeline.nowMin))
+      continue;
+
+    const move = slideTask(timeline, entry, startMin);
+    if (!isValidMove(move)) {
+      replan.unfitTasks.push(entry.task);
+      continue;
+    }
+    replan.moves.push(move);
+    delayingMoves.push(move);
+    sequenceEndMin = Math.max(sequenceEndMin, entry.endMin);
+  }
+  return replan;
 }
 
 function canStartNow(target: IReplanTarget): boolean {
@@ -84,17 +115,5 @@ export function replanDay(target: IReplanTarget, action: TReplanAction): IReplan
   if (!canReplan(target, action)) return { moves: [], unfitTasks: [] };
   const targetMove = moveTarget(target, action);
   if (!isValidMove(targetMove)) return { moves: [], unfitTasks: [target.entry.task] };
-
-  const { timeline } = target;
-  const moves = [targetMove];
-  const unfitTasks: TTask[] = [];
-  for (const entry of listFollowers(timeline, targetMove)) {
-    const startMin = getEarliestStartMin(entry, moves);
-    if (startMin <= entry.startMin || isLeftInPast(entry, moves, timeline.nowMin)) continue;
-
-    const move = slideTask(timeline, entry, startMin);
-    if (isValidMove(move)) moves.push(move);
-    else unfitTasks.push(entry.task);
-  }
-  return { moves, unfitTasks };
+  return moveFollowers(target.timeline, targetMove);
 }

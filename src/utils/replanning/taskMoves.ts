@@ -19,9 +19,19 @@ export interface ITaskMove extends ITimeSlot {
   followingFixedTask?: TTask;
 }
 
-// An overlap that the user planned, such as lunch within fixed working hours, is no obstacle.
-function listObstacles({ entries }: ITimeline, entry: ITimelineEntry): ITimelineEntry[] {
-  return entries.filter((other) => other.task.fixed && !doSlotsOverlap(entry, other));
+function containsSlot(outer: ITimeSlot, inner: ITimeSlot): boolean {
+  return outer.startMin <= inner.startMin && inner.endMin <= outer.endMin;
+}
+
+// Nesting, such as lunch within working hours, is intended. A partial overlap is a conflict, except
+// for a split task, because a night must not move to after a fixed task of its own morning.
+function isOverlapAllowed(entry: ITimelineEntry, fixedEntry: ITimelineEntry): boolean {
+  if (isSplit(entry.task.when)) return doSlotsOverlap(entry, fixedEntry);
+  return containsSlot(entry, fixedEntry) || containsSlot(fixedEntry, entry);
+}
+
+function listObstacles({ fixedEntries }: ITimeline, entry: ITimelineEntry): ITimelineEntry[] {
+  return fixedEntries.filter((fixedEntry) => !isOverlapAllowed(entry, fixedEntry));
 }
 
 /**

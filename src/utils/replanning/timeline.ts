@@ -19,6 +19,7 @@ export interface ITimeline {
   nowMin: number;
   /** The tasks that occupy time, in chronological order. */
   entries: ITimelineEntry[];
+  fixedEntries: ITimelineEntry[];
 }
 
 export interface IReplanTarget {
@@ -49,7 +50,7 @@ function buildTimeline(readDay: TReadDay, dayKey: TDayKey, clock: IClockReading)
   );
   const nowMin =
     countDaysBetween(firstDayKey, clock.todayKey) * MINUTES_PER_DAY + clock.minuteOfDay;
-  return { firstDayKey, nowMin, entries };
+  return { firstDayKey, nowMin, entries, fixedEntries: entries.filter(({ task }) => task.fixed) };
 }
 
 /** Locates the task `itemId`, which starts on `dayKey`. Returns null if it occupies no time. */

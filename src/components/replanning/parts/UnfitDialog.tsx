@@ -3,22 +3,23 @@ import type { ReactElement } from 'react';
 import { Dialog } from '@/components/modals/Dialog';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRuntime } from '@/hooks/useRuntime';
-import type { Item } from '@/lib/types/Item';
-import { canMoveToTomorrow, moveItemsToTomorrow } from '@/services/replanning/rescheduleEdits';
+import { type IReplanOutcome, postponeUnfitTasks } from '@/services/replanning/replanEdits';
+import { canMoveToTomorrow } from '@/services/replanning/rescheduleEdits';
 
 interface IUnfitDialogProps {
-  tasks: Item[];
+  outcome: IReplanOutcome;
   onClose: () => void;
 }
 
 /** Names the tasks that a replan could not move, and offers tomorrow for them. */
-export function UnfitDialog({ tasks, onClose }: IUnfitDialogProps): ReactElement {
+export function UnfitDialog({ outcome, onClose }: IUnfitDialogProps): ReactElement {
   const runtime = useRuntime();
   const { getText, formatTitles } = useLocalizer();
+  const tasks = outcome.unfitTasks;
   const moveAction = {
     label: getText('replan.moveToTomorrow'),
     tone: 'primary' as const,
-    onPress: () => moveItemsToTomorrow(runtime, tasks)
+    onPress: () => postponeUnfitTasks(runtime, outcome)
   };
 
   return (
