@@ -13,6 +13,7 @@ import { settingsAtom } from '@/atoms/settings';
 import { REFILL_ALERT_ID } from '@/lib/constants/alerts';
 import type { IRuntime } from '@/lib/types/IRuntime';
 import type { IAlert, TAlertPermission } from '@/lib/types/Notifier';
+import { createAlertDayFilter } from '@/services/alerts/alertDays';
 import { dismissAnsweredAlerts } from '@/services/alerts/alertResponses';
 import { armAlerts, registerLabels, replacePendingAlerts } from '@/services/alerts/systemSchedule';
 import { createDayReader } from '@/services/days';
@@ -30,6 +31,7 @@ function listDeviceAlerts(runtime: IRuntime): IAlert[] {
     settings: store.get(settingsAtom),
     localizer: store.get(localizerAtom),
     readDay: createDayReader(runtime),
+    mayHaveAlerts: createAlertDayFilter(runtime),
     snoozes: store.get(snoozesAtom),
     trialEndMs: store.get(trialEndMsAtom)
   });

@@ -19,6 +19,8 @@ export interface IAlertContext {
   settings: Pick<Settings, 'startEndAlerts' | 'summaryEnabled' | 'summaryMin'>;
   localizer: ILocalizer;
   readDay: TReadDay;
+  /** False only if no item with alerts starts on `dayKey`. It costs far less than `readDay`. */
+  mayHaveAlerts: (dayKey: TDayKey) => boolean;
   snoozes: ISnooze[];
   /** When editing ends without a purchase, in epoch milliseconds. Infinity after a purchase. */
   trialEndMs: number;

@@ -55,11 +55,14 @@ function buildOwnCandidate(
 export function createItemCandidateLister(
   context: IAlertContext
 ): (dayKey: TDayKey) => ICandidate[] {
-  const { clock, localizer, readDay } = context;
+  const { clock, localizer, readDay, mayHaveAlerts } = context;
   const boundariesByInstant = new Map<number, ITaskBoundary>();
+  let mayHaveSecondHalf = true;
 
   return (dayKey) => {
+    if (!mayHaveSecondHalf && !mayHaveAlerts(dayKey)) return [];
     const items = readDay(dayKey).filter(isAlerting);
+    mayHaveSecondHalf = items.some(isFirstHalf);
     if (items.length === 0) return [];
     const resolveInstant = createItemInstantResolver(dayKey, clock);
     const candidates: ICandidate[] = [];
