@@ -46,3 +46,15 @@ test('explains withdrawn access and links to the system settings', async ({ app,
   await app.tapControl(/isn't allowed to read your calendars/);
   expect(await page.evaluate(() => globalThis.standIns.calendar.settingsOpenCount)).toBe(1);
 });
+
+test('cuts a long all-day title so that the next chip stays in view', async ({ app }) => {
+  const longEvent = {
+    ...EVENTS[1],
+    id: 'a',
+    title: 'Annual planning days of the whole department'
+  };
+  await app.callStandIn('calendar.setEvents', [longEvent, EVENTS[1]]);
+  await app.submitSheet('Close');
+  await expect(app.getControl(longEvent.title)).toBeVisible();
+  await expect(app.getControl('Bin day')).toBeInViewport();
+});

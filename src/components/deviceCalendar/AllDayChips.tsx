@@ -1,5 +1,6 @@
 import { atom, useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { areCalendarsShownAtom, calendarStatusAtom } from '@/atoms/deviceCalendar';
 import { Chip } from '@/components/buttons/Chip';
@@ -31,13 +32,14 @@ export function AllDayChips({ dayKey }: { dayKey: TDayKey }): ReactElement {
   return (
     <>
       {events.map(({ id, title }) => (
-        <Chip
-          key={id}
-          isSingleLine
-          leadingIcon="event"
-          label={title}
-          onPress={() => openScreen(ERoute.EVENT, { dayKey, eventId: id })}
-        />
+        <View key={id} className="max-w-[180px]">
+          <Chip
+            isSingleLine
+            leadingIcon="event"
+            label={title}
+            onPress={() => openScreen(ERoute.EVENT, { dayKey, eventId: id })}
+          />
+        </View>
       ))}
     </>
   );

@@ -50,9 +50,9 @@ export function EventDetails({ event, onHide }: IEventDetailsProps): ReactElemen
       </View>
       <RowGroup>
         {event.location !== '' && (
-          <Row label={getText('deviceCalendar.location')} value={event.location} />
+          <Row label={getText('deviceCalendar.location')} detail={event.location} />
         )}
-        <Row label={getText('calendar.title')} value={event.calendarTitle} />
+        <Row label={getText('calendar.title')} detail={event.calendarTitle} />
       </RowGroup>
       <PillButton tone="primary" label={getText('deviceCalendar.open')} onPress={handleOpen} />
       <RowGroup caption={getText('deviceCalendar.hideHint')}>

@@ -1,3 +1,6 @@
+import { atom } from 'jotai';
+
+import { clockAtom } from '@/atoms/clock';
 import {
   areCalendarsShownAtom,
   cachedEventsAtom,
@@ -8,6 +11,7 @@ import {
 } from '@/atoms/deviceCalendar';
 import { localizerAtom } from '@/atoms/locale';
 import { noticeAtom } from '@/atoms/notice';
+import { dismissCardAtom } from '@/atoms/onboarding';
 import type { IRuntime } from '@/lib/types/IRuntime';
 import type { TUnsubscribe } from '@/lib/types/TUnsubscribe';
 import { loadCalendarEvents, reloadCalendarEvents } from '@/services/deviceCalendar/loadEvents';
@@ -16,8 +20,11 @@ import { createErrorHandler } from '@/services/errorReports';
 import { combineSubscriptions } from '@/services/subscriptions';
 import { toggleValue } from '@/utils/collections';
 
+const zoneAtom = atom((get) => get(clockAtom).zone);
+
 /** Asks for access, then reads the calendars. A refusal shows in `calendarStatusAtom`. */
 export async function showCalendars(runtime: IRuntime): Promise<void> {
+  runtime.store.set(dismissCardAtom, 'calendars');
   await runtime.platform.calendar
     .requestAccess()
     .catch(createErrorHandler(runtime, 'requestCalendarAccess'));
@@ -62,6 +69,8 @@ export function hideEvent(runtime: IRuntime, eventOrSeriesId: string): void {
 export function startCalendarService(runtime: IRuntime): TUnsubscribe {
   void loadCalendarEvents(runtime);
   return combineSubscriptions([
+    // The cached events shift at once, because the read that follows can be slow or fail.
+    runtime.store.sub(zoneAtom, () => publishEvents(runtime)),
     runtime.events.timeChanged.subscribe(() => void reloadCalendarEvents(runtime)),
     runtime.store.sub(observedMonthKeysAtom, () => void loadCalendarEvents(runtime))
   ]);

@@ -68,6 +68,14 @@ it('shifts an event with the zone', async () => {
   expect(listDay(device)).toEqual(['Review 16:30-17:30']);
 });
 
+it('shifts an event with the zone when the calendars cannot be read again', async () => {
+  await showEvents(REVIEW);
+  jest.spyOn(calendar, 'listCalendars').mockRejectedValue(new Error('The provider is unavailable'));
+  device.platform.clock.zone = 'Asia/Kolkata';
+  await resumeApp();
+  expect(listDay(device)).toEqual(['Review 16:30-17:30']);
+});
+
 it('shows an event across midnight on both days', async () => {
   await showEvents(buildEvent('Flight', '22:00', '', { end: `${TOMORROW}T02:00Z` }));
   expect([listDay(device), listDay(device, TOMORROW)]).toEqual([

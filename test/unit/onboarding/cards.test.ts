@@ -6,6 +6,7 @@ import {
   sleepTimesAtom
 } from '@/atoms/onboarding';
 import { selectDayAtom } from '@/atoms/selectedDay';
+import { hideCalendars, showCalendars } from '@/services/deviceCalendar/calendarService';
 import { undoLastEdit } from '@/services/edits/commitEdit';
 import { createSleepRoutine } from '@/services/onboarding/sleepRoutine';
 
@@ -117,4 +118,11 @@ describe('the hints', () => {
     addItem(device, 'Read', '20:00', '21:00');
     expect(getActiveCard()).toBe('dragHint');
   });
+});
+
+it('does not offer calendars to someone who switched them off in Settings', async () => {
+  dismissCard('sleep');
+  await showCalendars(device);
+  hideCalendars(device);
+  expect(getActiveCard()).toBeUndefined();
 });

@@ -1,7 +1,5 @@
-import { useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 
-import { dismissCardAtom } from '@/atoms/onboarding';
 import { Touchable } from '@/components/buttons/Touchable';
 import { AppText } from '@/components/text/AppText';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -13,14 +11,8 @@ import { CardFrame } from './CardFrame';
 export function CalendarsCard(): ReactElement {
   const runtime = useRuntime();
   const { getText } = useLocalizer();
-  const dismissCard = useSetAtom(dismissCardAtom);
   const label = getText('deviceCalendar.show');
   const detail = getText('onboarding.calendarsDetail');
-
-  function handlePress(): void {
-    dismissCard('calendars');
-    void showCalendars(runtime);
-  }
 
   return (
     <CardFrame name="calendars">
@@ -28,7 +20,7 @@ export function CalendarsCard(): ReactElement {
         aria-label={label}
         accessibilityHint={detail}
         className="min-h-11 flex-1 justify-center"
-        onPress={handlePress}
+        onPress={() => void showCalendars(runtime)}
       >
         <AppText variant="label" color="accent">
           {label}
