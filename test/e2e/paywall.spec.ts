@@ -47,6 +47,18 @@ test.describe('four days after the first launch', () => {
     await expect(app.getField('Title')).not.toBeEditable();
   });
 
+  test('covers a screen only on its first visit in a launch', async ({ app }) => {
+    await app.submitSheet('Close');
+    await app.tapControl('Calendar');
+    await getPaywall(app).getByRole('button', { name: 'Close' }).tap();
+    await expect(getPaywall(app)).toBeHidden();
+    await app.getControl('Calendar', 'dialog').getByRole('button', { name: 'Close' }).tap();
+    await app.waitForSheetsToClose();
+    await app.tapControl('Calendar');
+    await expect(app.getControl('Calendar', 'dialog')).toBeVisible();
+    await expect(getPaywall(app)).toBeHidden();
+  });
+
   for (const product of ['Monthly', 'Yearly', 'Lifetime']) {
     test(`unlocks editing with ${product}`, async ({ app }) => {
       await app.tapControl(new RegExp(`^${product}`), 'radio');

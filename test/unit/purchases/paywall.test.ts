@@ -40,3 +40,11 @@ it('shows the last days that have plans before any empty day', () => {
     TODAY
   ]);
 });
+
+it('prefers a day that was planned to one that holds only the night', () => {
+  const device = createTestDevice();
+  addItem(device, 'Run', '07:00', '08:00', { dayKey: '2027-01-04' });
+  for (const dayKey of ['2027-01-05', '2027-01-06'])
+    addItem(device, 'Sleep', '23:00', '07:00', { dayKey });
+  expect(listRecentDayKeys(TODAY, createDayReader(device))).toContain('2027-01-04');
+});
