@@ -1,6 +1,6 @@
 import type { TItemColor } from '@/lib/constants/palettes';
 import { WEEKDAYS } from '@/lib/constants/time';
-import type { TDayKey, TWeekday } from '@/lib/types/calendar';
+import type { IClockReading, TDayKey, TWeekday } from '@/lib/types/calendar';
 import type { TRecordEdit } from '@/lib/types/records';
 import { addDays, listDayKeys } from '@/utils/dayKeys';
 import { buildInstanceId } from '@/utils/items/itemIds';
@@ -9,7 +9,8 @@ import {
   buildItemFields,
   buildRepeat,
   buildRoutineFields,
-  buildTimes
+  buildTimes,
+  parseTime
 } from '../../test/support/builders';
 import { buildSampleItem, buildSampleRoutine } from './sampleEdits';
 
@@ -17,11 +18,12 @@ type TSample = [title: string, color: TItemColor, start: string, end?: string];
 
 const PAST_DAY_COUNT = 3;
 const ROUTINE_AGE_DAYS = 7;
+const BREAKFAST_END = '07:45';
 
 // 09:00, 11:30 and 15:00–16:30 stay free for the meetings of the simulated calendar.
 const ROUTINES: [TSample, readonly TWeekday[]][] = [
   [['Shower', 'cyan', '07:00', '07:15'], WEEKDAYS],
-  [['Breakfast', 'green', '07:15', '07:45'], WEEKDAYS],
+  [['Breakfast', 'green', '07:15', BREAKFAST_END], WEEKDAYS],
   [['Commute', 'brown', '08:15', '08:50'], WEEKDAYS.slice(0, 5)],
   [['Vitamins', 'yellow', '10:00'], WEEKDAYS],
   [['Lunch', 'green', '12:30', '13:00'], WEEKDAYS],
@@ -73,7 +75,14 @@ const DAYS: TSample[][] = [
 ];
 
 const LEFTOVER_TITLES = ['Send invoice', 'Water plants'];
-const ANYTIME_TITLES = ['Buy stamps', 'Book dentist', 'Return parcel', 'Fix bike light'];
+const ANYTIME_TITLES = [
+  'Buy stamps',
+  'Book dentist',
+  'Return parcel',
+  'Fix bike light',
+  'Renew passport',
+  'Order ink'
+];
 
 function buildRoutines(firstDayKey: TDayKey): TRecordEdit[] {
   return ROUTINES.map(([[title, color, start, end], weekdays]) => {
@@ -110,14 +119,14 @@ function buildAnytimeItems(dayKey: TDayKey): TRecordEdit[] {
   );
 }
 
-export function buildSampleWeek(todayKey: TDayKey): TRecordEdit[] {
+export function buildSampleWeek({ todayKey, minuteOfDay }: IClockReading): TRecordEdit[] {
   const firstDayKey = addDays(todayKey, -ROUTINE_AGE_DAYS);
   const pastDayKeys = listDayKeys(firstDayKey, ROUTINE_AGE_DAYS);
+  const tickedTitles = minuteOfDay >= parseTime(BREAKFAST_END) ? ['Shower', 'Breakfast'] : [];
   return [
     ...buildRoutines(firstDayKey),
     ...pastDayKeys.map((dayKey) => buildRoutineTick('Vitamins', dayKey)),
-    buildRoutineTick('Shower', todayKey),
-    buildRoutineTick('Breakfast', todayKey),
+    ...tickedTitles.map((title) => buildRoutineTick(title, todayKey)),
     ...buildTimedItems(todayKey),
     ...buildAnytimeItems(todayKey),
     { type: 'note', id: todayKey, fields: { sample: 'Bring the blue folder' } }
