@@ -1,5 +1,5 @@
-/** Further than a finger may move during a tap or a long press, so those gestures win first. */
-export const SWIPE_ACTIVATION_DISTANCE = 20;
+/** More than a finger may move during a tap or a long press, and less than the 20 of a sheet's pan. */
+export const SWIPE_ACTIVATION_DISTANCE = 16;
 
 const MIN_SWIPE_DISTANCE = 24;
 const MOMENTUM_SECONDS = 0.1;
