@@ -1,5 +1,5 @@
 import { I18n } from 'i18n-js';
-import * as pluralRules from 'make-plural';
+import { de, en, es, fr, it, ja, ko, pt, zh } from 'make-plural';
 
 import { loadCatalog, type TCatalogFile } from '@/i18n/catalogs';
 import type { TLanguage } from '@/lib/constants/languages';
@@ -22,15 +22,15 @@ const MAX_CACHED_COUNTS = 64;
 const PLACEHOLDER_PATTERN = /%\{(\w+)\}/g;
 
 const PLURAL_RULES: Record<TLanguage, (count: number) => string> = {
-  en: pluralRules.en,
-  de: pluralRules.de,
-  es: pluralRules.es,
-  fr: pluralRules.fr,
-  it: pluralRules.it,
-  'pt-BR': pluralRules.pt,
-  ja: pluralRules.ja,
-  ko: pluralRules.ko,
-  'zh-Hans': pluralRules.zh
+  en,
+  de,
+  es,
+  fr,
+  it,
+  'pt-BR': pt,
+  ja,
+  ko,
+  'zh-Hans': zh
 };
 
 export function createTranslator(language: TLanguage): TGetText {

@@ -32,6 +32,11 @@ function advanceClock(runtime: IRuntime): void {
   runtime.events.minuteChanged.emit();
 }
 
+function isClockStale({ platform, store }: IRuntime): boolean {
+  const getEpochMinute = (epochMs: number): number => Math.floor(epochMs / MS_PER_MINUTE);
+  return getEpochMinute(store.get(clockAtom).nowMs) !== getEpochMinute(platform.clock.getNowMs());
+}
+
 /** Ticks at each minute boundary while the app is active. No timer runs in the background. */
 export function startClockService(runtime: IRuntime): TUnsubscribe {
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -51,7 +56,7 @@ export function startClockService(runtime: IRuntime): TUnsubscribe {
     applyTimeChange(runtime);
   });
   // A background task may have read the clock long before the screens mounted.
-  advanceClock(runtime);
+  if (isClockStale(runtime)) advanceClock(runtime);
   if (runtime.store.get(isAppActiveAtom)) scheduleTick();
 
   return () => {

@@ -53,8 +53,10 @@ export function DialFace({ entries, scale, titleTestId, children }: IDialFacePro
       {entries.map((entry, index) => (
         <DialTitle
           key={index}
-          entry={entry}
-          isOnBrightWedge={isTitleInWedges(entry, currentEntries)}
+          layout={entry.titleLayout}
+          color={entry.item.color}
+          // A running task's wedge has too little contrast with gray or colored text.
+          appearance={isTitleInWedges(entry, currentEntries) ? 'current' : entry.appearance}
           scale={scale}
           testID={titleTestId}
         />

@@ -1,6 +1,7 @@
 import { BlurView } from 'expo-blur';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type IPillButtonProps, PillButton } from '@/components/buttons/PillButton';
 import { Scrim } from '@/components/modals/Scrim';
@@ -12,6 +13,8 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useTheme } from '@/hooks/useTheme';
 import { useTouchShield } from '@/hooks/useTouchShield';
 import { ThemeProvider } from '@/providers/ThemeProvider';
+
+const MARGIN = 24;
 
 interface IDialogProps {
   title: string;
@@ -34,6 +37,7 @@ export function Dialog({
   const { getText } = useLocalizer();
   const { scheme } = useTheme();
   const { events } = useRuntime();
+  const insets = useSafeAreaInsets();
 
   useTouchShield();
   useExclusiveKeyCommands({ escape: onClose });
@@ -55,7 +59,10 @@ export function Dialog({
     >
       <ThemeProvider>
         <BlurView intensity={16} tint={scheme} style={StyleSheet.absoluteFill} />
-        <TouchShieldArea className="flex-1 items-center justify-center px-1.5 py-6">
+        <TouchShieldArea
+          className="flex-1 items-center justify-center px-1.5"
+          style={{ paddingTop: insets.top + MARGIN, paddingBottom: insets.bottom + MARGIN }}
+        >
           <Scrim onPress={onClose} />
           <ScrollView
             className="w-full max-w-[348px] grow-0 rounded-3xl bg-sheet"

@@ -33,7 +33,8 @@ export function SwitchRow({ isOn, onChange, ...labelProps }: ISwitchRowProps): R
       </Pressable>
       <Switch
         testID="switch"
-        aria-label={labelProps.label}
+        // The native switch ignores `aria-label`.
+        accessibilityLabel={labelProps.label}
         accessibilityHint={labelProps.detail}
         value={isOn}
         style={{ alignSelf: 'center' }}

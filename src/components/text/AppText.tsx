@@ -40,6 +40,8 @@ export function AppText({
   const { palette } = useTheme();
   return (
     <Text
+      // Most text has no class, and NativeWind's wrapper would double its cost.
+      cssInterop={'className' in textProps}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[TYPOGRAPHY[variant], { color: palette[color] }, style]}
       {...textProps}

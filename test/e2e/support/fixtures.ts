@@ -2,7 +2,7 @@ import { expect, test as baseTest } from '@playwright/test';
 
 import { AppPage } from './AppPage';
 
-// Modalize and gluestack always request the native animation driver, which a browser lacks.
+// Modalize always requests the native animation driver, which a browser lacks.
 const NATIVE_DRIVER_WARNING = 'Animated: `useNativeDriver` is not supported';
 
 /** Every test also asserts that the console stays clean and that no request leaves the app's origin. */

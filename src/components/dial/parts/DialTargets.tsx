@@ -1,6 +1,7 @@
 import { useAtomValue } from 'jotai';
 import { memo, type ReactElement, useRef } from 'react';
 import type { GestureResponderEvent } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { clockAtom } from '@/atoms/clock';
 import { Touchable } from '@/components/buttons/Touchable';
@@ -14,8 +15,10 @@ import { describeItem } from '@/utils/descriptions';
 import type { IDialEntry } from '@/utils/dial/dialLayout';
 import { hitTestDial } from '@/utils/dial/hitTesting';
 import { getShapeCenter, getShapeSize } from '@/utils/dial/shapeGeometry';
-import { convertToDialPoint, getBoxAround } from '@/utils/dial/viewCoordinates';
+import { convertToDialPoint } from '@/utils/dial/viewCoordinates';
 import { fitSlotToGap } from '@/utils/replanning/freeTime';
+
+import { ItemTarget } from './ItemTarget';
 
 interface IDialTargetsProps {
   dayKey: TDayKey;
@@ -52,6 +55,11 @@ export const DialTargets = memo(function DialTargets({
     openScreen(ERoute.ITEM_CHOOSER, { dayKey, itemIds: hit.targets.map(({ item }) => item.id) });
   }
 
+  const handleItemPress = useLatestCallback((itemId: string) => {
+    const item = items.find(({ id }) => id === itemId);
+    if (item) openItem(item);
+  });
+
   return (
     <>
       <Touchable
@@ -65,14 +73,15 @@ export const DialTargets = memo(function DialTargets({
       {entries.map((entry) => {
         if (entry.item.isPreview) return null;
         const { length, width } = getShapeSize(entry);
-        const side = Math.min(length, width) * Math.SQRT1_2;
         return (
-          <Touchable
+          <ItemTarget
             key={entry.item.id}
-            aria-label={describeItem(entry.item, clock, localizer)}
-            className="absolute rounded-full"
-            style={getBoxAround(getShapeCenter(entry), side, side, scale)}
-            onPress={() => openItem(entry.item)}
+            itemId={entry.item.id}
+            label={describeItem(entry.item, clock, localizer)}
+            {...getShapeCenter(entry)}
+            side={Math.min(length, width) * Math.SQRT1_2}
+            scale={scale}
+            onPress={handleItemPress}
           />
         );
       })}

@@ -1,11 +1,14 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { AppText } from '@/components/text/AppText';
 import { useTheme } from '@/hooks/useTheme';
 import { TITLE_LINE_HEIGHT_EM } from '@/lib/constants/dial';
-import type { IDialEntry } from '@/utils/dial/dialLayout';
+import type { TItemColor } from '@/lib/constants/palettes';
+import type { TAppearance } from '@/lib/types/dial';
 import { getTitleColor } from '@/utils/dial/shapeStyles';
+import type { ITitleLayout } from '@/utils/dial/titles/titleLayout';
+import { areValuesEqual } from '@/utils/json';
 
 // Keeps rounding errors from wrapping a line early, in dial units.
 const WRAP_TOLERANCE = 2;
@@ -14,24 +17,25 @@ const WRAP_TOLERANCE = 2;
 const VERTICAL_PADDING_EM = Platform.OS === 'ios' ? 0.25 : 0;
 
 interface IDialTitleProps {
-  entry: IDialEntry;
-  /** A running task's wedge has too little contrast with gray or colored text. */
-  isOnBrightWedge: boolean;
+  layout: ITitleLayout | null;
+  color: TItemColor;
+  appearance: TAppearance;
   scale: number;
   testID?: string;
 }
 
 /** Its parent centers it on the dial, and a transform moves it from there. */
-export function DialTitle({
-  entry,
-  isOnBrightWedge,
+export const DialTitle = memo(function DialTitle({
+  layout,
+  color,
+  appearance,
   scale,
   testID
 }: IDialTitleProps): ReactElement | null {
   const { scheme } = useTheme();
-  if (!entry.titleLayout) return null;
+  if (!layout) return null;
 
-  const { text, fontSize, letterSpacing, lineCount, width, center, rotation } = entry.titleLayout;
+  const { text, fontSize, letterSpacing, lineCount, width, center, rotation } = layout;
   const ringSide = center.x < 0 ? 'left' : 'right';
   return (
     <AppText
@@ -44,11 +48,7 @@ export function DialTitle({
         position: 'absolute',
         width: lineCount > 1 ? (width + WRAP_TOLERANCE) * scale : undefined,
         paddingVertical: VERTICAL_PADDING_EM * fontSize * scale,
-        color: getTitleColor(
-          entry.item.color,
-          isOnBrightWedge ? 'current' : entry.appearance,
-          scheme
-        ),
+        color: getTitleColor(color, appearance, scheme),
         fontSize: fontSize * scale,
         lineHeight: TITLE_LINE_HEIGHT_EM * fontSize * scale,
         letterSpacing: letterSpacing * scale,
@@ -63,4 +63,4 @@ export function DialTitle({
       {text}
     </AppText>
   );
-}
+}, areValuesEqual);

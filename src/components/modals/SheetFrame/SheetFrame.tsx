@@ -77,6 +77,7 @@ export function SheetFrame({
       ref={sheetRef}
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={subPage?.title ?? title}
       className="flex-1"
       onAccessibilityEscape={subPage?.onClose ?? closeScreen}

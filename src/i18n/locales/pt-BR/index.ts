@@ -1,11 +1,25 @@
-export { default as alerts } from './alerts.json';
-export { default as common } from './common.json';
-export { default as deviceCalendar } from './deviceCalendar.json';
-export { default as dial } from './dial.json';
-export { default as home } from './home.json';
-export { default as items } from './items.json';
-export { default as purchases } from './purchases.json';
-export { default as replanning } from './replanning.json';
-export { default as routines } from './routines.json';
-export { default as sheets } from './sheets.json';
-export { default as sync } from './sync.json';
+import alerts from './alerts.json';
+import common from './common.json';
+import deviceCalendar from './deviceCalendar.json';
+import dial from './dial.json';
+import home from './home.json';
+import items from './items.json';
+import purchases from './purchases.json';
+import replanning from './replanning.json';
+import routines from './routines.json';
+import sheets from './sheets.json';
+import sync from './sync.json';
+
+export const PT_BR_FILES = [
+  alerts,
+  common,
+  deviceCalendar,
+  dial,
+  home,
+  items,
+  purchases,
+  replanning,
+  routines,
+  sheets,
+  sync
+];

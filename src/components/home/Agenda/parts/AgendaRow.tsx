@@ -16,7 +16,6 @@ export function AgendaRow({ dayKey, item, dueIds }: IAgendaRowProps): ReactEleme
   const { getText, formatTime, formatDay } = useLocalizer();
   const { openItem, openScreen } = useScreens();
 
-  const { title } = item;
   const isDue = dueIds.length > 0;
   const otherCount = Math.max(0, dueIds.length - 1);
   const startTime = formatTime(item.startMin);
@@ -27,7 +26,8 @@ export function AgendaRow({ dayKey, item, dueIds }: IAgendaRowProps): ReactEleme
           weekday: formatDay(item.dayKey, 'weekdayShort'),
           time: startTime
         });
-  const dueLabelKey = otherCount > 0 ? 'home.dueRowWithOthers' : 'home.dueRow';
+  const title = otherCount > 0 ? `${item.title} +${otherCount}` : item.title;
+  const timeText = isDue ? getText('home.dueTime', { time }) : time;
 
   function handlePress(): void {
     if (otherCount > 0) openScreen(ERoute.ITEM_CHOOSER, { dayKey, itemIds: dueIds });
@@ -38,8 +38,8 @@ export function AgendaRow({ dayKey, item, dueIds }: IAgendaRowProps): ReactEleme
     <ItemRowLayout
       isCompact
       item={item}
-      label={getText(isDue ? dueLabelKey : 'home.nextRow', { title, time, others: otherCount })}
-      timeText={isDue ? getText('home.dueTime', { time }) : time}
+      label={getText(isDue ? 'home.dueRow' : 'home.nextRow', { title, time: timeText })}
+      timeText={timeText}
       otherCount={otherCount}
       onPress={handlePress}
     />

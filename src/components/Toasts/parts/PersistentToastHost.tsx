@@ -5,45 +5,39 @@ import { View } from 'react-native';
 
 import { useTouchShield } from '@/hooks/useTouchShield';
 
-import { type IToastStackProps, ToastStack } from './ToastStack';
+import { type IPersistentToastProps, PersistentToast } from './PersistentToast';
 
 const SINGLE_LINE_HEIGHT = 52;
-
-export interface IToastHostProps {
-  className?: string;
-}
 
 // Each toast fades in by itself, and closes when its host unmounts, so gluestack animates nothing.
 const useToast = createToastHook(({ children }: { children: ReactNode }) => children, null);
 
-function ToastPresenter({ onHeightChange }: IToastStackProps): null {
+function ToastPresenter({ onHeightChange }: IPersistentToastProps): null {
   const { show: showToast } = useToast();
 
   useLayoutEffect(() => {
     showToast({
-      id: 'stack',
+      id: 'persistent',
       duration: null,
-      render: () => <ToastStack onHeightChange={onHeightChange} />
+      render: () => <PersistentToast onHeightChange={onHeightChange} />
     });
   }, [onHeightChange, showToast]);
 
   return null;
 }
 
-export function ToastHost({ className }: IToastHostProps): ReactElement {
+export function PersistentToastHost(): ReactElement {
   const [height, setHeight] = useState(SINGLE_LINE_HEIGHT);
 
   useTouchShield();
 
   return (
-    <View className={className}>
-      <View testID="toast-layer" style={{ height }}>
-        <OverlayProvider>
-          <ToastProvider>
-            <ToastPresenter onHeightChange={setHeight} />
-          </ToastProvider>
-        </OverlayProvider>
-      </View>
+    <View testID="toast-layer" style={{ height }}>
+      <OverlayProvider>
+        <ToastProvider>
+          <ToastPresenter onHeightChange={setHeight} />
+        </ToastProvider>
+      </OverlayProvider>
     </View>
   );
 }
