@@ -15,7 +15,7 @@ import { PersistentToastHost } from './parts/PersistentToastHost';
 export const ToastSlot = memo(function ToastSlot({
   className
 }: {
-  className: string;
+  className?: string;
 }): ReactElement | null {
   const isFocused = useIsFocused();
   const persistentToast = useAtomValue(persistentToastAtom);
