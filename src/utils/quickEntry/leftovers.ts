@@ -7,6 +7,11 @@ function isNumber(token: IToken | undefined): boolean {
   return hasRole(token, 'digits', 'fraction') || (token?.roles.count ?? 0) > 1;
 }
 
+/** Tells whether `token` is an integer that can be no part of a date or a time: "TGV 6611". */
+function isSerialNumber(token: IToken): boolean {
+  return hasRole(token, 'count') && !hasRole(token, 'minute', 'year', 'compactClock');
+}
+
 /** Tells whether `joiner` ties a phrase to a number or a day: "3 or 4pm", "9am to 25". */
 function isJoinedToValue(joiner: IToken | undefined, value: IToken | undefined): boolean {
   return (
@@ -26,6 +31,8 @@ function hasLeftoverBefore(tokens: IToken[], index: number): boolean {
   // An impossible time: "31時30分", "25 Uhr morgen".
   if (hasRole(neighbor, 'hourMark') && isNumber(outer)) return true;
   if (!isNumber(neighbor) || isLabelled(tokens, index - 1)) return false;
+
+  if (isSerialNumber(neighbor) && hasRole(first, 'weekday', 'relativeDay')) return false;
 
   // A preposition separates a phrase from a title that ends in an integer: "Bus 42 at 3pm".
   const isInteger = hasRole(neighbor, 'count') && !hasRole(neighbor, 'ordinal');

@@ -15,6 +15,8 @@ export interface IRule {
   patterns: TPattern[];
   placement: EPlacement;
   getFields(values: TRoleValues, matchedTokens: IToken[]): IPhraseFields;
+  /** Rejects a match whose values do not fit together. */
+  isValid?(values: TRoleValues): boolean;
 }
 
 export function matchPattern(tokens: IToken[], index: number, pattern: TPattern): IMatch | null {
@@ -60,9 +62,9 @@ export function matchOptional(tokens: IToken[], index: number, patterns: TPatter
 /** Returns the longest phrase that one of `rules` reads at `startIndex`. */
 export function applyRules(tokens: IToken[], startIndex: number, rules: IRule[]): IPhrase | null {
   return findLongest(
-    rules.map(({ patterns, placement, getFields }) => {
+    rules.map(({ patterns, placement, getFields, isValid }) => {
       const match = matchLongest(tokens, startIndex, patterns);
-      if (!match) return null;
+      if (!match || isValid?.(match.values) === false) return null;
       const fields = getFields(match.values, tokens.slice(startIndex, match.endIndex));
       return { startIndex, endIndex: match.endIndex, placement, fields };
     })

@@ -27,6 +27,12 @@ export const REPEAT_RULES: IRule[] = [
     getFields: ({ period, count, ordinal }) => ({ period, interval: count ?? ordinal })
   },
   {
+    patterns: [['of', 'amount', 'in', 'count', 'period']], // de 3 em 3 dias
+    placement: EPlacement.ANYWHERE,
+    getFields: ({ period, count }) => ({ period, interval: count }),
+    isValid: ({ amount, count }) => amount === count
+  },
+  {
     patterns: [
       ['every', 'other', 'period'],
       ['on?', 'alternate', 'period'],

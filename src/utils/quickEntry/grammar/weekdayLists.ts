@@ -2,7 +2,12 @@ import { DAYS_PER_WEEK } from '@/lib/constants/time';
 import type { TWeekday } from '@/lib/types/calendar';
 import { orderWeekdays } from '@/utils/dayKeys';
 import { matchLongest, matchOptional, type TPattern } from '@/utils/quickEntry/grammar/patterns';
-import { isWordPrefix, type IToken, type TRoleValues } from '@/utils/quickEntry/tokens/token';
+import {
+  hasRole,
+  isWordPrefix,
+  type IToken,
+  type TRoleValues
+} from '@/utils/quickEntry/tokens/token';
 
 export interface IWeekdayList {
   weekdays: TWeekday[];
@@ -33,6 +38,10 @@ function readName(tokens: IToken[], index: number): IWeekdayList | null {
   return { ...match, weekdays: isSet ? WEEKDAY_SETS[value] : [value as TWeekday] };
 }
 
+function isOwnedAbbreviation(tokens: IToken[], index: number): boolean {
+  return hasRole(tokens[index], 'shortWeekday') && hasRole(tokens[index - 1], 'owner');
+}
+
 /** Reads "Friday", "mon, wed and fri", "Mon-Fri" or "weekdays" at `index`. */
 export function readWeekdayList(tokens: IToken[], index: number): IWeekdayList | null {
   const first = readName(tokens, index);
@@ -43,9 +52,11 @@ export function readWeekdayList(tokens: IToken[], index: number): IWeekdayList |
   while (weekdays.length < DAYS_PER_WEEK) {
     const separator = matchOptional(tokens, endIndex, SEPARATORS);
     const name = readName(tokens, separator.endIndex);
-    // "Friday weekend shop" and "Friday sun cream" are not lists.
+    // "Friday weekend shop", "Friday sun cream" and "da Gio sabato" are not lists.
     if (!name || name.values.weekdaySet || (name.values.shortWeekday && first.values.weekday))
       break;
+    const isBarePair = weekdays.length === 1 && separator.endIndex === endIndex;
+    if (isBarePair && name.values.weekday && isOwnedAbbreviation(tokens, index)) break;
     hasRangeWord ||= 'to' in separator.values;
     weekdays = [...weekdays, ...name.weekdays];
     endIndex = name.endIndex;

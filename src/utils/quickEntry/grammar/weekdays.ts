@@ -47,7 +47,12 @@ function getFields({ weekdays }: IWeekdayList, values: TRoleValues): IPhraseFiel
 }
 
 function getPlacement(name: IToken, values: TRoleValues, fields: IPhraseFields): EPlacement {
-  if (values.weekdayInitial) return EPlacement.BESIDE_PHRASE;
+  if (values.weekdayInitial) {
+    // Two initials can be a word, such as 土木, and Chinese ones are also numbers.
+    const isUnambiguous = (fields.weekdays?.length ?? 0) > 2 && !hasRole(name, 'count');
+    return isUnambiguous ? EPlacement.BEFORE_BREAK : EPlacement.BESIDE_PHRASE;
+  }
+
   if (fields.isRecurring || fields.isMonthly || fields.excludesToday) return EPlacement.ANYWHERE;
   if (values.shortWeekday) return values.on ? EPlacement.BEFORE_BREAK : EPlacement.BESIDE_PHRASE;
   // In "Move Friday meeting" the weekday describes a noun.

@@ -100,5 +100,8 @@ export function findUnknownWord(tokens: IToken[], index: number): IJoin | null {
   const { text, isAttached, roles } = tokens[index];
   // 朝食 still hints at the morning.
   if (isAttached || roles.dayPartPrefix || !CHINESE_CHARACTER.test(text)) return null;
-  return isWordPrefix(tokens, index) ? { tokenCount: 2, roles: {} } : null;
+  // 日勤 is a day shift, not Sunday.
+  const next: IToken | undefined = tokens[index + 1];
+  const isShiftName = roles.dayMark && next?.isAttached && hasRole(next, 'dutyOn');
+  return isShiftName || isWordPrefix(tokens, index) ? { tokenCount: 2, roles: {} } : null;
 }

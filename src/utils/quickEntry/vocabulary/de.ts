@@ -82,7 +82,8 @@ export const DE: TVocabulary = {
 
   every: 'jeden|jede|jedes|jeder|an jedem|alle|immer|immer am',
   period: 'tag|tage|tagen, woche|wochen, monat|monate|monaten|monats, jahr|jahre|jahren',
-  periodAdverb: 'täglich|taeglich, wöchentlich|woechentlich, monatlich',
+  periodAdverb:
+    'täglich|taeglich|tägl.|tägl|tgl., wöchentlich|woechentlich|wöchentl., monatlich|mtl.',
   ofMonth: 'im monat|des monats',
   alternatePeriod: { [EPeriod.WEEK]: 'zweiwöchentlich|vierzehntägig|14-tägig|14-täglich' },
   pluralWeekday: 'montags, dienstags, mittwochs, donnerstags, freitags, samstags, sonntags',
@@ -102,7 +103,8 @@ export const DE: TVocabulary = {
   owner: 'mit|für|fuer|von|vom|der|den|das',
   unsupported: `gestern|vorgestern|letzte woche|nächsten monat|nächstes jahr|am wochenende|
     jährlich|stündlich|außer|ausser|so um`,
-  unsupportedPrefix: 'seit|nicht|zweimal|dreimal|mal täglich|übernächsten',
+  unsupportedPrefix:
+    'seit|nicht|zweimal|dreimal|mal täglich|mal tägl.|mal tägl|mal tgl.|übernächsten',
   unsupportedSuffix: 'prozent|grad|euro|später|früher|vorher|mez|mesz',
   homonym: 'früh|frueh|morgen',
   plain: 'guten morgen|gute nacht'

@@ -24,7 +24,8 @@ export const ES: TVocabulary = {
   minus: 'menos',
   dayPart: {
     [EDayPart.SMALL_HOURS]: 'de la madrugada|de madrugada|por la madrugada|en la madrugada',
-    [EDayPart.MORNING]: 'de la mañana|por la mañana|en la mañana|a la mañana|por las mañanas',
+    [EDayPart.MORNING]: `de la mañana|de la mñn|por la mañana|por la mñn|en la mañana|a la mañana|
+      por las mañanas`,
     [EDayPart.MIDDAY]: 'del mediodía|del medio día|del día',
     [EDayPart.AFTERNOON]: 'de la tarde|por la tarde|en la tarde|a la tarde|por las tardes',
     [EDayPart.NIGHT]: 'de la noche|por la noche|en la noche|a la noche|por las noches'
@@ -35,7 +36,7 @@ export const ES: TVocabulary = {
     [EDayPart.NIGHT]: 'noche|noches'
   },
   todayPart: {
-    [EDayPart.MORNING]: 'esta mañana',
+    [EDayPart.MORNING]: 'esta mañana|esta mñn',
     [EDayPart.AFTERNOON]: 'esta tarde',
     [EDayPart.NIGHT]: 'esta noche'
   },
@@ -61,7 +62,7 @@ export const ES: TVocabulary = {
   lengthPrefix: 'de',
   in: 'en|dentro de',
 
-  relativeDay: { 0: 'hoy', 1: 'mañana', 2: 'pasado mañana' },
+  relativeDay: { 0: 'hoy', 1: 'mañana|mñn', 2: 'pasado mañana|pasado mñn' },
   relativeWeek: { 0: 'esta semana', 1: 'la semana que viene|la próxima semana|la semana próxima' },
   weekday: 'lunes, martes, miércoles, jueves, viernes, sábado, domingo',
   shortWeekday: 'lun, mar, mié, jue, vie, sáb, dom',

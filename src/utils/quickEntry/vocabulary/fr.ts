@@ -58,7 +58,11 @@ export const FR: TVocabulary = {
   lengthPrefix: "de|d'|pour",
   in: 'dans',
 
-  relativeDay: { 0: "aujourd'hui|aujourdhui", 1: 'demain', 2: 'après-demain|après demain' },
+  relativeDay: {
+    0: "aujourd'hui|aujourdhui",
+    1: 'demain|dem1',
+    2: 'après-demain|après demain|après-dem1|après dem1'
+  },
   relativeWeek: { 0: 'cette semaine', 1: 'la semaine prochaine|semaine prochaine' },
   weekday: 'lundi, mardi, mercredi, jeudi, vendredi, samedi, dimanche',
   shortWeekday: 'lun, mar, mer, jeu, ven, sam, dim',

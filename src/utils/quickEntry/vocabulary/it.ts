@@ -48,7 +48,7 @@ export const IT: TVocabulary = {
       intorno alle|a partire dalle`
   },
   approximately: 'circa|più o meno',
-  from: "dalle|dall'|dalla|dal|da",
+  from: "dalle|dalle ore|dall'|dalla|dal|da",
   to: "alle|alle ore|all'|alla|al|a|fino",
   between: 'tra|fra',
   until: 'fino|entro|prima delle|prima di',

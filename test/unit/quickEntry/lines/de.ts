@@ -49,5 +49,7 @@ export const DE = [
   ['Seiten 10-12 lesen', null],
   ['Handwerker zw. 13 und 16 Uhr', 'Handwerker | 13:00-16:00'],
   ['TÜV am dreiundzwanzigsten Januar um 9', 'TÜV | 01-23 | 09:00'],
-  ['Regal um 5 cm verschieben', null]
+  ['Regal um 5 cm verschieben', null],
+  ['Augentropfen tägl. 21 Uhr', 'Augentropfen | 21:00 | weekly/1 1234567 from 01-11'],
+  ['Tropfen 3 mal tgl.', null]
 ];

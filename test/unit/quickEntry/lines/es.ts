@@ -42,5 +42,7 @@ export const ES = [
   ['Turno 4 días sí 4 días no 19:00-7:00', 'Turno | 19:00-07:00 | cycle/8 0,1,2,3 from 01-11'],
   ['Correr por la mañana', null],
   ['Comprar las 3 cajas', null],
-  ['Ordenar el cuarto a las 11', null]
+  ['Ordenar el cuarto a las 11', null],
+  ['Banco mñn a las 10', 'Banco | 01-12 | 10:00'],
+  ['Banco a las 10 de la mñn', 'Banco | 10:00']
 ];

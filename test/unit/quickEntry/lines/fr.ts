@@ -38,5 +38,7 @@ export const FR = [
     'Garde | 19:00-07:00 | cycle/8 0,1,2,3 from 01-11'
   ],
   ['Lire pages 10-12', null],
-  ['Lire pages 10 à 12', null]
+  ['Lire pages 10 à 12', null],
+  ['Piscine dem1 à 18h', 'Piscine | 01-12 | 18:00'],
+  ['Vol 7384 jeudi 6h15', 'Vol 7384 | 01-14 | 06:15']
 ];

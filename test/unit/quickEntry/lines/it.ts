@@ -32,5 +32,7 @@ export const IT = [
   ['Piante ogni 5 giorni alle 18', 'Piante | 18:00 | cycle/5 0 from 01-11'],
   ['Turno 4 giorni sì 4 no 19:00-7:00', 'Turno | 19:00-07:00 | cycle/8 0,1,2,3 from 01-11'],
   ['Leggere pagine 10-12', null],
-  ['Corsa alle 17,45', 'Corsa | 17:45']
+  ['Corsa alle 17,45', 'Corsa | 17:45'],
+  ['Turno dalle ore 7 alle ore 19', 'Turno | 07:00-19:00'],
+  ['Pizza con Gio venerdì alle 20', 'Pizza con Gio | 01-15 | 20:00']
 ];

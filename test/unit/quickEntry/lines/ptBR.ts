@@ -32,5 +32,6 @@ export const PT_BR = [
   ['Ler páginas 10-12', null],
   ['Comprar as 3 caixas', null],
   ['Fazer exercícios 2 a 4', null],
-  ['Achar academia 24h', null]
+  ['Achar academia 24h', null],
+  ['Trocar o curativo de 4 em 4 dias às 9h', 'Trocar o curativo | 09:00 | cycle/4 0 from 01-11']
 ];
