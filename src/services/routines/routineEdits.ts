@@ -9,7 +9,9 @@ import type { IRuntime } from '@/lib/types/IRuntime';
 import type { TRecordEdit } from '@/lib/types/records';
 import type { TRoutineChange, TRoutineDeletion } from '@/lib/types/Routine';
 import { commitEdit } from '@/services/edits/commitEdit';
+import { buildChangeoverEdits } from '@/services/routines/changeoverEdits';
 import { listDayInstances } from '@/services/routines/upcomingInstances';
+import { appendRevisions, type TRevision } from '@/utils/routines/histories';
 import type { IPendingChange } from '@/utils/routines/pendingChanges';
 import { buildRevisionFields } from '@/utils/routines/revisions';
 import { scheduleDeletion } from '@/utils/routines/scheduleDeletion';
@@ -24,7 +26,7 @@ function buildChangeEdits(
   const { routineId = uuid.v4() } = change;
   const history = runtime.store.get(routineHistoriesAtom).get(routineId);
 
-  function buildRevisionEdit({ changes, fromDayKey }: IScheduledChanges): TRecordEdit {
+  function buildRevisionEdit({ changes, fromDayKey }: IScheduledChanges): TRevision {
     const fields = buildRevisionFields({ routineId, history, changes, fromDayKey }, clock);
     return { type: 'routine', id: uuid.v4(), fields };
   }
@@ -34,13 +36,17 @@ function buildChangeEdits(
     return [buildRevisionEdit({ changes, fromDayKey: clock.todayKey })];
   }
   if (!history) return [];
+  const addChangeoverEdits = (revisions: TRevision[]): TRecordEdit[] => [
+    ...revisions,
+    ...buildChangeoverEdits(runtime, routineId, appendRevisions(history, revisions), clock)
+  ];
   if (change.type === 'update')
-    return scheduleUpdate(history, change, clock).map(buildRevisionEdit);
+    return addChangeoverEdits(scheduleUpdate(history, change, clock).map(buildRevisionEdit));
 
   const instancesToday = listDayInstances(runtime, routineId, clock.todayKey);
   const deletion = scheduleDeletion(history, { deletion: change.deletion, instancesToday }, clock);
   return [
-    buildRevisionEdit(deletion),
+    ...addChangeoverEdits([buildRevisionEdit(deletion)]),
     ...deletion.removedItemIds.map((id): TRecordEdit => ({ type: 'item', id, fields: null }))
   ];
 }

@@ -6,7 +6,7 @@ import { addDays } from '@/utils/dayKeys';
 import { routineFieldsSchema } from '@/utils/records/fieldSchemas';
 import { isLiveRecord } from '@/utils/records/recordTypes';
 
-export type TRevision = ILiveRecord<'routine'>;
+export type TRevision = Pick<ILiveRecord<'routine'>, 'type' | 'id' | 'fields'>;
 
 /** A routine's fields from `fromDayKey` until the next period. */
 export interface IRoutinePeriod {
@@ -69,6 +69,15 @@ export function buildRoutineHistories(records: TRecord[]): TRoutineHistories {
     if (periods.length > 0) histories.set(routineId, { revisions, periods });
   }
   return histories;
+}
+
+/** `newRevisions` must be newer than all of `history`. */
+export function appendRevisions(
+  history: IRoutineHistory,
+  newRevisions: TRevision[]
+): IRoutineHistory {
+  const revisions = [...history.revisions, ...newRevisions];
+  return { revisions, periods: buildPeriods(revisions) };
 }
 
 /** Returns undefined before the routine's first day. */

@@ -1,4 +1,3 @@
-import { MINUTES_PER_DAY } from '@/lib/constants/time';
 import type { TDayKey } from '@/lib/types/calendar';
 import type { IItemContent, Item } from '@/lib/types/Item';
 import type { IOccurrence } from '@/lib/types/occurrences';
@@ -20,6 +19,7 @@ import {
   type TRoutineHistories
 } from '@/utils/routines/histories';
 import { isRepeatDay } from '@/utils/routines/repeats';
+import { isSameNight } from '@/utils/routines/sameNight';
 
 /** Everything that decides which instances a day has. */
 export interface IRoutineSchedule {
@@ -73,9 +73,8 @@ function isCoveredByPreviousNight(
   const history = schedule.histories.get(id);
   if (findPeriodOnDay(history, dayKey)?.fromDayKey !== dayKey) return false;
   const previousDayKey = addDays(dayKey, -1);
-  const previousEndMin = findStateOnDay(history, previousDayKey)?.times.endMin ?? 0;
-  const isCovered =
-    times.endMin !== null && previousEndMin - MINUTES_PER_DAY > (times.startMin + times.endMin) / 2;
+  const previous = findStateOnDay(history, previousDayKey);
+  const isCovered = previous !== undefined && isSameNight(previous.times, times);
   return isCovered && hasInstance(schedule, id, previousDayKey);
 }
 
