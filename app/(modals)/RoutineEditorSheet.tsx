@@ -1,10 +1,13 @@
+import { useAtomValue } from 'jotai';
 import { type ReactElement, useState } from 'react';
 
-import { routinesAtom } from '@/atoms/routines';
+import { todayKeyAtom } from '@/atoms/clock';
+import { routineOverviewsAtom, routinesAtom } from '@/atoms/routines';
 import { EditorFrame } from '@/components/forms/EditorFrame';
 import { RoutineFields } from '@/components/forms/RoutineFields';
 import { ApplyQuestionDialog } from '@/components/routines/ApplyQuestionDialog';
 import { DeleteRoutineButton } from '@/components/routines/DeleteRoutineButton';
+import { PendingChanges } from '@/components/routines/parts/PendingChanges';
 import { useEditorForm, useFormSelector } from '@/hooks/forms/useEditorForm';
 import { useFormSubmit } from '@/hooks/forms/useFormSubmit';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -28,6 +31,8 @@ export function RoutineEditorSheet({ route }: IScreenProps<ERoute.ROUTINE_EDITOR
   const [routine] = useState(() =>
     runtime.store.get(routinesAtom).find(({ id }) => id === routineId)
   );
+  const todayKey = useAtomValue(todayKeyAtom);
+  const overview = useAtomValue(routineOverviewsAtom).find(({ id }) => id === routineId);
   const [isApplyQuestionOpen, setIsApplyQuestionOpen] = useState(false);
   const form = useEditorForm(() => getRoutineSource(runtime, routine, draft));
 
@@ -69,6 +74,9 @@ export function RoutineEditorSheet({ route }: IScreenProps<ERoute.ROUTINE_EDITOR
       }
       onSubmit={handleSubmit}
     >
+      {overview && overview.pendingChanges.length > 0 && (
+        <PendingChanges routine={overview} todayKey={todayKey} />
+      )}
       <RoutineFields form={form} onSubmit={handleSubmit} />
       {isApplyQuestionOpen && (
         <ApplyQuestionDialog onAnswer={handleSave} onClose={() => setIsApplyQuestionOpen(false)} />
