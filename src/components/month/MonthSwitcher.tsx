@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { RoundButton } from '@/components/buttons/RoundButton';
 import { AppText } from '@/components/text/AppText';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { TDayKey } from '@/lib/types/calendar';
 import { addMonths } from '@/utils/month/months';
@@ -15,6 +16,9 @@ interface IMonthSwitcherProps {
 
 export function MonthSwitcher({ monthKey, onChange }: IMonthSwitcherProps): ReactElement {
   const { getText, formatDay } = useLocalizer();
+  const monthName = formatDay(monthKey, 'monthYear');
+  useAnnouncement(monthName);
+
   return (
     <View className="w-full max-w-[290px] flex-row items-center self-center">
       <RoundButton
@@ -30,7 +34,7 @@ export function MonthSwitcher({ monthKey, onChange }: IMonthSwitcherProps): Reac
         maxFontSizeMultiplier={1.3}
         className="flex-1 text-center"
       >
-        {formatDay(monthKey, 'monthYear')}
+        {monthName}
       </AppText>
       <RoundButton
         icon="chevronRight"

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { todayKeyAtom } from '@/atoms/clock';
 import { AppText } from '@/components/text/AppText';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { addDays } from '@/utils/dayKeys';
 import type { TDayRange } from '@/utils/month/dayRanges';
@@ -19,6 +20,7 @@ export function DaysOffSummary({ range }: { range: TDayRange | undefined }): Rea
         date: describeDate(addDays(range.lastDayKey, 1), todayKey, localizer)
       })
     : localizer.getText('daysOff.hint');
+  useAnnouncement(text);
 
   return (
     <View className="min-h-10 justify-center">

@@ -6,6 +6,7 @@ import { todayKeyAtom } from '@/atoms/clock';
 import { Chip } from '@/components/buttons/Chip';
 import { AppText } from '@/components/text/AppText';
 import { ChipRow } from '@/components/views/ChipRow';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { TColorToken } from '@/lib/constants/palettes';
 import type { TDayKey } from '@/lib/types/calendar';
@@ -61,6 +62,9 @@ export function RepeatFields({
   const { getText, firstWeekday } = localizer;
   const { repeat, untilDayKey } = value;
   const selectedPreset = getRepeatPreset(repeat);
+  const isValid = repeat !== null && getRepeatError(value) === null;
+  const nextDates = isValid ? describeNextDates(value, todayKey, localizer) : null;
+  useAnnouncement(nextDates);
 
   function handlePickPreset(preset: TRepeatPreset): void {
     const nextRepeat = applyRepeatPreset(repeat, preset, { startDayKey, todayKey, firstWeekday });
@@ -96,14 +100,14 @@ export function RepeatFields({
             todayKey={todayKey}
             onChange={onChange}
           />
-          {getRepeatError(value) === null && (
+          {nextDates !== null && (
             <AppText
               aria-live="polite"
               variant="subtitle"
               color="secondary"
               className="min-h-10 px-4"
             >
-              {describeNextDates(value, todayKey, localizer)}
+              {nextDates}
             </AppText>
           )}
         </View>

@@ -20,7 +20,7 @@ export function WeekdayBadges({ weekdays, color }: IWeekdayBadgesProps): ReactEl
     .join(getText('time.listSeparator'));
 
   return (
-    <View role="img" aria-label={label} className="flex-row gap-1">
+    <View role="img" aria-label={label} collapsable={false} className="flex-row gap-1">
       {orderWeekdays(firstWeekday).map((weekday) => (
         <CircleBadge
           key={weekday}
