@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { createFormControl } from 'react-hook-form';
 
 import type { IEditorValues } from '@/lib/types/drafts';
@@ -14,8 +14,7 @@ export function createValidatedValues(
   const { control, getFieldState, getValues, handleSubmit, setValue, subscribe, trigger } =
     createFormControl<IEditorValues>({
       defaultValues,
-      criteriaMode: 'all',
-      resolver: valibotResolver(schema)
+      resolver: standardSchemaResolver(schema)
     });
   const fieldNames = Object.keys(defaultValues) as TFieldName[];
 
