@@ -13,6 +13,7 @@ import type { TRecord } from '@/lib/types/records';
 import { findRecord, readBucket } from '@/storage/buckets';
 import { readMovedPointers, readUntimedPointers } from '@/storage/pointers';
 import { addDays, compareDayKeys } from '@/utils/dayKeys';
+import { omitReplacedInstances } from '@/utils/items/convertedItems';
 import { compareOccurrences, isSplit, isTimed } from '@/utils/items/itemTimes';
 import { buildOccurrence, getListedDayKey } from '@/utils/items/occurrences';
 import { resolveItem } from '@/utils/items/resolveItem';
@@ -49,12 +50,13 @@ const getListedItemsAtom = memoizeByKey(MAX_CACHED_ATOMS, (dayKey: TDayKey): Ato
     for (const id of listInstanceIds(schedule, dayKey)) recordsById.set(id, undefined);
     for (const { record } of get(bucketAtom)) recordsById.set(record.id, record);
 
-    return [
+    const items = [
       ...[...recordsById].map(([id, record]) => resolveItem(id, record, schedule)),
       ...Object.keys(get(pointersAtom)).map((id) => get(getItemAtom(id)))
     ]
       .filter((item) => item !== undefined)
       .filter((item) => getListedDayKey(item.when, item.doneDayKey) === dayKey);
+    return omitReplacedInstances(items);
   });
 });
 

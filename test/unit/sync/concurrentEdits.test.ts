@@ -5,6 +5,7 @@ import { commitNoteDrafts } from '@/services/notes/noteEdits';
 import { deleteRoutine } from '@/services/routines/routineEdits';
 
 import { buildTimes, buildWhen } from '../../support/builders';
+import { convertToRoutine } from '../../support/convertToRoutine';
 import {
   addItem,
   addRoutine,
@@ -45,6 +46,19 @@ async function expectOnBoth(readValue, expected) {
   await syncBoth();
   expect([readValue(phone), readValue(tablet)]).toMatchObject([expected, expected]);
 }
+
+describe('a task that becomes a routine', () => {
+  beforeEach(() => {
+    convertToRoutine(phone, run);
+    updateItem(tablet, run, { title: 'Jog' });
+  });
+
+  it("is shown once, with the other device's edit", () =>
+    expectOnBoth(listDay, ['Jog 07:00-07:45']));
+
+  it('still fills later days', () =>
+    expectOnBoth((device) => listDay(device, TOMORROW), ['Run 07:00-07:45']));
+});
 
 describe('a task', () => {
   const listThreeDays = (device) =>
