@@ -1,5 +1,6 @@
 import type { IRuntime } from '@/lib/types/IRuntime';
 import { processInSlices, type TProgressListener } from '@/services/backup/progress';
+import { showNotice } from '@/services/notices';
 import { listAllBucketKeys, listRecords, readBucket } from '@/storage/buckets';
 import { formatBackup } from '@/utils/backup/backupFormat';
 import { belongsInBackup } from '@/utils/records/recordTypes';
@@ -7,9 +8,14 @@ import { readClock } from '@/utils/wallClock';
 
 /** Writes every plan and changed setting to one JSON file and opens the share sheet. */
 export async function exportBackup(
-  { database, platform }: IRuntime,
+  runtime: IRuntime,
   onProgress?: TProgressListener
 ): Promise<void> {
+  const { database, platform } = runtime;
+
+  // The file would lack every record that this release cannot read.
+  if (database.isFormatNewer) return showNotice(runtime, 'notice.updateNeeded');
+
   const recordTexts: string[] = [];
   await processInSlices(listAllBucketKeys(database), onProgress, (bucketKey) => {
     for (const record of listRecords(readBucket(database, bucketKey)).filter(belongsInBackup)) {

@@ -1,5 +1,6 @@
 import { isUpdateNeededAtom } from '@/atoms/database';
 import { noticeAtom } from '@/atoms/notice';
+import { exportBackup } from '@/services/backup/exportBackup';
 import { updateSettings } from '@/services/edits/settingEdits';
 
 import { buildNoteRecord } from '../../support/builders';
@@ -82,6 +83,11 @@ describe('storage in a newer format', () => {
     expect(
       Object.fromEntries(getAllKeys().map((key) => [key, JSON.parse(getString(key))]))
     ).toEqual(VALUES);
+  });
+
+  it('is not exported as an incomplete backup', async () => {
+    await exportBackup(device);
+    expect(device.platform.files.sharedFiles).toEqual([]);
   });
 
   it('answers an edit by asking for an update', () => {
