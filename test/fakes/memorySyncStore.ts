@@ -1,6 +1,6 @@
 import { SyncError } from '@/lib/errors/SyncError';
 import type { SyncStore } from '@/lib/types/SyncStore';
-import { waitForDelay } from '@/utils/async';
+import { mapInSlices, waitForDelay } from '@/utils/async';
 import { createEmitter } from '@/utils/emitter';
 import { isRecord, parseRecord } from '@/utils/records/parseRecord';
 import { getCloudValueKey, mergeIntoCloudCopy } from '@/utils/sync/cloudCopies';
@@ -29,18 +29,20 @@ export function createMemorySyncStore(cloud: ICloudLog = createMemoryCloud()): I
   let mode: TSyncMode = 'normal';
   let isOffline = false;
 
-  async function openConnection(): Promise<void> {
+  // Returns the part of the log that is indexed. The server's work is sliced, so that it blocks no frame.
+  async function openConnection(): Promise<unknown[]> {
     if (mode === 'slow') await waitForDelay(SLOW_DELAY_MS);
     if (mode === 'signedOut') throw new SyncError('signedOut');
     if (isOffline) throw new SyncError('offline');
 
     if (indexed.generation !== cloud.getGeneration()) {
       latestRecords.clear();
-      indexed.recordCount = 0;
+      indexed = { generation: cloud.getGeneration(), recordCount: 0 };
     }
-    const log = cloud.readRecords();
-    log.slice(indexed.recordCount).forEach(indexValue);
-    indexed = { generation: cloud.getGeneration(), recordCount: log.length };
+    const log = [...cloud.readRecords()];
+    await mapInSlices(log.slice(indexed.recordCount), indexValue);
+    indexed.recordCount = log.length;
+    return log;
   }
 
   // Two connections can append versions of one record without seeing each other's.
@@ -75,11 +77,10 @@ export function createMemorySyncStore(cloud: ICloudLog = createMemoryCloud()): I
       return isOffline ? { state: 'offline' } : { state: 'available', accountId: cloud.accountId };
     },
     async pull(since) {
-      await openConnection();
+      const log = await openConnection();
       const [generation, offset] = since?.split(':').map(Number) ?? [cloud.getGeneration(), 0];
       if (generation !== cloud.getGeneration()) throw new SyncError('cloudErased');
 
-      const log = cloud.readRecords();
       const records = log
         .slice(offset, offset + PAGE_SIZE)
         .map((value) => findLatest(value) ?? value);
@@ -95,7 +96,9 @@ export function createMemorySyncStore(cloud: ICloudLog = createMemoryCloud()): I
       if (mode === 'refusing') throw new SyncError('refused');
       if (mode === 'full') throw new SyncError('quotaExceeded');
 
-      const replacements = records.map((record) => mergeIntoCloudCopy(findLatest(record), record));
+      const replacements = await mapInSlices(records, (record) =>
+        mergeIntoCloudCopy(findLatest(record), record)
+      );
       const cloudRecords = records.map(
         (record, index) => replacements[index] ?? findLatest(record)
       );

@@ -9,7 +9,7 @@ import { storeUnsentRecords } from '@/storage/recordWrites';
 import { storedUnjoinedDays } from '@/storage/storedValues';
 import { createTimeSlicer } from '@/utils/async';
 import { addDays } from '@/utils/dayKeys';
-import { joinNight, listAdjacentNights } from '@/utils/migration/joinNight';
+import { iterateAdjacentNights, joinNight } from '@/utils/migration/joinNight';
 import { joinRoutines } from '@/utils/migration/joinRoutines';
 import { buildVersion1Histories } from '@/utils/migration/routineHalves';
 import { getDayBucketKey } from '@/utils/records/recordTypes';
@@ -51,7 +51,7 @@ export async function joinQueuedDays(runtime: IRuntime): Promise<void> {
   const dayKeys = storedUnjoinedDays.read(database) ?? [];
   const histories = readVersion1Histories(database);
   const yieldIfDue = createTimeSlicer();
-  for (const dayKey of listAdjacentNights(dayKeys).sort().reverse()) {
+  for (const dayKey of iterateAdjacentNights(dayKeys)) {
     storeUnsentRecords(
       database,
       mergeWithStored(database, joinNight(dayKey, readNightRecords(database, dayKey), histories))

@@ -2,10 +2,11 @@ import type { IRuntime } from '@/lib/types/IRuntime';
 import type { TRecord } from '@/lib/types/records';
 import { processInSlices } from '@/services/backup/progress';
 import { findRecord, listAllBucketKeys, readBucket } from '@/storage/buckets';
+import { createTimeSlicer } from '@/utils/async';
 import { groupValues } from '@/utils/collections';
 import { addDays } from '@/utils/dayKeys';
 import { getHomeDayKey, getLocalId } from '@/utils/items/itemIds';
-import { joinNight, listAdjacentNights } from '@/utils/migration/joinNight';
+import { iterateAdjacentNights, joinNight } from '@/utils/migration/joinNight';
 import { joinRoutines } from '@/utils/migration/joinRoutines';
 import { buildVersion1Histories } from '@/utils/migration/routineHalves';
 import { addVersion, isLiveRecord } from '@/utils/records/recordTypes';
@@ -19,11 +20,13 @@ async function joinHalves(recordsByKey: Map<string, TRecord>): Promise<void> {
   );
 
   for (const revision of joinRoutines(histories)) addVersion(recordsByKey, revision);
-  await processInSlices(listAdjacentNights([...itemsByDay.keys()]), undefined, (dayKey) => {
+  const yieldIfDue = createTimeSlicer();
+  for (const dayKey of iterateAdjacentNights([...itemsByDay.keys()])) {
     const nightRecords = [dayKey, addDays(dayKey, 1)].flatMap((key) => itemsByDay.get(key) ?? []);
     for (const record of joinNight(dayKey, nightRecords, histories))
       addVersion(recordsByKey, record);
-  });
+    await yieldIfDue();
+  }
 }
 
 // Version 1 moved an item by writing a second record with the same local id on another day.

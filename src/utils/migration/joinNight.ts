@@ -91,7 +91,12 @@ export function joinNight(
   return [...resultsById.values()];
 }
 
-/** Lists the nights that the items of `dayKeys` can be halves of, by the day that each starts on. */
-export function listAdjacentNights(dayKeys: TDayKey[]): TDayKey[] {
-  return [...new Set(dayKeys.flatMap((dayKey) => [addDays(dayKey, -1), dayKey]))];
+/** Yields the start day of each night that the items of `dayKeys` can be halves of, latest first. */
+export function* iterateAdjacentNights(dayKeys: TDayKey[]): Generator<TDayKey> {
+  const sortedDayKeys = [...dayKeys].sort().reverse();
+  for (const [index, dayKey] of sortedDayKeys.entries()) {
+    yield dayKey;
+    const previousDayKey = addDays(dayKey, -1);
+    if (previousDayKey !== sortedDayKeys[index + 1]) yield previousDayKey;
+  }
 }
