@@ -24,9 +24,13 @@ export function Agenda({ dayKey, rowCount }: IAgendaProps): ReactElement {
   // A tablet has its rows side by side. In a short window, one row fills the height of a card.
   const rowClassName = `${isTablet ? 'flex-1 rounded-xl bg-card' : ''} ${isShort ? 'py-2' : ''}`;
 
+  // With room for one row, a toast would push a card below the rows out of view.
+  const isCardFirst = rowCount === 1;
+
   return (
     <OverflowScrollView>
       <View className="w-full max-w-[680px] self-center">
+        {isCardFirst && <OnboardingCard />}
         <View testID="agenda-rows" className={`px-2.5 ${isTablet ? 'flex-row gap-3' : ''}`}>
           {rows.map((row) => (
             <View key={row.item.id} className={rowClassName}>
@@ -37,7 +41,7 @@ export function Agenda({ dayKey, rowCount }: IAgendaProps): ReactElement {
         <View className="px-[22px]">
           <AnytimeChips dayKey={dayKey} />
         </View>
-        <OnboardingCard />
+        {!isCardFirst && <OnboardingCard />}
       </View>
     </OverflowScrollView>
   );
