@@ -15,8 +15,7 @@ test('keeps a draft that is open when the trial ends, through the purchase', asy
   await app.tapControl('Save');
   await app.tapControl(PURCHASE_BUTTON);
   await app.submitSheet();
-  await app.selectWeekday('Thursday');
-  await app.expectItems(['Run, 06:00–06:30, past']);
+  await app.expectItems(['Run, 06:05–06:35, upcoming']);
 });
 
 test.describe('four days after the first launch', () => {

@@ -1,3 +1,4 @@
+import { recheckEntitlement } from '@/services/purchases/purchaseService';
 import { localizerAtom } from '@/atoms/locale';
 import { createDayReader } from '@/services/days';
 import { describeOffer, describePurchase } from '@/utils/purchases/offerTexts';
@@ -47,4 +48,11 @@ it('prefers a day that was planned to one that holds only the night', () => {
   for (const dayKey of ['2027-01-05', '2027-01-06'])
     addItem(device, 'Sleep', '23:00', '07:00', { dayKey });
   expect(listRecentDayKeys(TODAY, createDayReader(device))).toContain('2027-01-04');
+});
+
+it('reports no failed save when only the entitlement check cannot be stored', async () => {
+  const device = createTestDevice();
+  device.platform.keyValueStore.shouldFailWrites = true;
+  await recheckEntitlement(device);
+  expect(device.database.hasFailedWrites()).toBe(false);
 });
