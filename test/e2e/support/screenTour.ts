@@ -8,6 +8,11 @@ export function readCatalog(language) {
   return Object.assign({}, ...files);
 }
 
+/** Converts a catalog text with `%{count}` to a pattern that matches any count. */
+function buildCountPattern(template) {
+  return new RegExp(`^${template.replace(/[+()]/g, '\\$&').replace('%{count}', '\\d+')}$`);
+}
+
 /** Opens every screen of the sample week in turn and calls `inspectScreen` with its name. */
 export async function visitEveryScreen(app, language, inspectScreen) {
   const text = readCatalog(language);
@@ -17,9 +22,14 @@ export async function visitEveryScreen(app, language, inspectScreen) {
     repeat: [text.home.add, new RegExp(`^${text.repeat.title}`)],
     routineInstance: [/^Lunch/],
     taskActions: [app.center],
+    anytimeActions: [text.anytime.itemName.replace('%{title}', 'Buy stamps')],
+    anytime: [buildCountPattern(text.anytime.showAll)],
+    leftovers: [buildCountPattern(text.leftovers.chip)],
+    event: [/^Client call/],
     dayNote: [/Bring the blue folder/],
     calendar: [text.calendar.title],
     routines: [text.routines.title],
+    daysOff: [text.routines.title, text.daysOff.title],
     routineEditor: [text.routines.title, /^Lunch/],
     settings: [text.settings.title],
     privacy: [text.settings.title, text.about.privacy],
@@ -28,6 +38,9 @@ export async function visitEveryScreen(app, language, inspectScreen) {
   };
 
   await app.openApp('', '2027-01-07T11:18:00Z');
+  await app.tapControl(text.settings.title);
+  await app.tapControl(text.deviceCalendar.show, 'switch');
+  await app.submitSheet(text.common.close);
   await inspectScreen('dial');
 
   for (const [screenName, steps] of Object.entries(stepsByScreen)) {
