@@ -28,6 +28,14 @@ test("shows an event's place and calendar, and hides it", async ({ app }) => {
   await app.expectItems([]);
 });
 
+test('brings a hidden event back with Undo', async ({ app }) => {
+  await app.submitSheet('Close');
+  await app.tapDial('09:30');
+  await app.submitSheet('Hide');
+  await app.tapControl('Undo');
+  await app.expectItems([REVIEW]);
+});
+
 test('does not drag an event', async ({ app }) => {
   await app.submitSheet('Close');
   await app.dragDial('09:30', 60);

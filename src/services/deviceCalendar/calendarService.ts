@@ -60,7 +60,6 @@ export function hideEvent(runtime: IRuntime, eventOrSeriesId: string): void {
   setHiddenEventIds(runtime, [...previousIds, eventOrSeriesId]);
   store.set(noticeAtom, {
     text: store.get(localizerAtom).getText('deviceCalendar.hidden'),
-    changes: [],
     onUndo: () => setHiddenEventIds(runtime, previousIds)
   });
 }

@@ -16,14 +16,16 @@ function buildCountPattern(template) {
 /** Opens every screen of the sample week in turn and calls `inspectScreen` with its name. */
 export async function visitEveryScreen(app, language, inspectScreen) {
   const text = readCatalog(language);
+  const stepsByChipScreen = {
+    anytimeActions: [text.anytime.itemName.replace('%{title}', 'Buy stamps')],
+    anytime: [buildCountPattern(text.anytime.showAll)]
+  };
   const stepsByScreen = {
     newItem: [text.home.add],
     moreOptions: [text.home.add, text.item.more],
     repeat: [text.home.add, new RegExp(`^${text.repeat.title}`)],
     routineInstance: [/^Lunch/],
     taskActions: [app.center],
-    anytimeActions: [text.anytime.itemName.replace('%{title}', 'Buy stamps')],
-    anytime: [buildCountPattern(text.anytime.showAll)],
     leftovers: [buildCountPattern(text.leftovers.chip)],
     event: [/^Client call/],
     dayNote: [/Bring the blue folder/],
@@ -42,6 +44,10 @@ export async function visitEveryScreen(app, language, inspectScreen) {
   await app.tapControl(text.deviceCalendar.show, 'switch');
   await app.submitSheet(text.common.close);
   await inspectScreen('dial');
+
+  // Where the list shows, it replaces the Anytime chips.
+  if (await app.page.getByTestId('day-list').isHidden())
+    Object.assign(stepsByScreen, stepsByChipScreen);
 
   for (const [screenName, steps] of Object.entries(stepsByScreen)) {
     for (const step of steps) await (step === app.center ? step : app.getControl(step)).tap();

@@ -1,6 +1,6 @@
-import { recheckEntitlement } from '@/services/purchases/purchaseService';
 import { localizerAtom } from '@/atoms/locale';
 import { createDayReader } from '@/services/days';
+import { recheckEntitlement } from '@/services/purchases/purchaseService';
 import { describeOffer, describePurchase } from '@/utils/purchases/offerTexts';
 import { listRecentDayKeys } from '@/utils/purchases/recentDays';
 
