@@ -128,6 +128,16 @@ test.describe('with Coffee at 08:00 on weekdays', () => {
     await app.expectItems(['Coffee, 09:00–09:30, upcoming']);
   });
 
+  test('says in the editor when a held-back time starts', async ({ app }) => {
+    for (const name of ['Routines', /^Coffee .* Weekdays$/]) await app.tapControl(name);
+    await app.fillFields({ Start: '09:00' });
+    for (const name of ['Save', 'Keep the next 30 days as they are', /^Coffee .* Weekdays$/])
+      await app.tapControl(name);
+    await expect(app.getControl('Edit routine', 'dialog')).toContainText(
+      'From 7 February: 09:00–09:30'
+    );
+  });
+
   test('offers to keep an edited day when the routine is deleted', async ({ app }) => {
     await app.tapDial('08:15');
     await app.fillFields({ Title: 'Tea' });
