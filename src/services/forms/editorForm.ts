@@ -9,7 +9,7 @@ import type { IRuntime } from '@/lib/types/IRuntime';
 import { createEditorContext, parseEditorText } from '@/services/forms/editorContext';
 import { createValidatedValues } from '@/services/forms/validatedValues';
 import { areDraftsEqual } from '@/utils/forms/draftFields';
-import { buildEndRule } from '@/utils/forms/draftTimes';
+import { buildEndRule, isRunningOvernight } from '@/utils/forms/draftTimes';
 import { itemFormSchema, routineFormSchema } from '@/utils/forms/editorSchemas';
 import { resolveEditorValues } from '@/utils/forms/resolveEditorValues';
 import { matchTitles } from '@/utils/items/titleSuggestions';
@@ -71,7 +71,10 @@ export function createEditorForm(runtime: IRuntime, readSource: () => IEditorSou
       const unsubscribe = events.timeChanged.subscribe(() => {
         if (!isNew) return;
         context = createEditorContext(runtime, readSource());
-        updateValues();
+
+        // A night that is under way stays on its day, while any other draft follows today.
+        const draft = values.getValues();
+        setManualValues(isRunningOvernight(draft, context.clock) ? { dayKey: draft.dayKey } : {});
       });
       return () => {
         unsubscribe();

@@ -1,7 +1,15 @@
 import { DEFAULT_TASK_DURATION_MIN, MIN_TASK_DURATION_MIN } from '@/lib/constants/limits';
 import { MINUTES_PER_DAY } from '@/lib/constants/time';
-import type { IDraftTimes, IEditorSource, IManualValues, TEndRule } from '@/lib/types/drafts';
+import type { IClockReading } from '@/lib/types/calendar';
+import type {
+  IDraft,
+  IDraftTimes,
+  IEditorSource,
+  IManualValues,
+  TEndRule
+} from '@/lib/types/drafts';
 import type { IQuickEntry } from '@/lib/types/quickEntry';
+import { addDays } from '@/utils/dayKeys';
 import { getDurationMin, isSplit } from '@/utils/items/itemTimes';
 
 export const PRESET_DURATIONS_MIN = [15, 30, 60, 120];
@@ -55,4 +63,14 @@ export function resolveDraftTimes(
   const canSplit = manual.isSplitAccepted || isEntrySplit || isSplit(times);
   const endsNextDay = canSplit && endRule.endMin <= startMin;
   return { startMin, endMin: endRule.endMin + (endsNextDay ? MINUTES_PER_DAY : 0) };
+}
+
+/** Tells whether `draft` is a one-off split task that started yesterday and has not ended. */
+export function isRunningOvernight(
+  draft: IDraft,
+  { todayKey, minuteOfDay }: IClockReading
+): boolean {
+  const { kind, recurrence, dayKey, times } = draft;
+  if (kind !== 'task' || recurrence.repeat || addDays(dayKey, 1) !== todayKey) return false;
+  return times.endMin - MINUTES_PER_DAY > minuteOfDay;
 }

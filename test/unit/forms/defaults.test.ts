@@ -8,6 +8,7 @@ import {
   getItem,
   getItems,
   listDay,
+  setTime,
   TODAY,
   TOMORROW
 } from '../../support/testDevice';
@@ -59,4 +60,15 @@ it('keeps the length of a suggestion when a time is typed after it', async () =>
   editor.applySuggestion({ title: 'Piano', durationMin: 50, color: 'brown' });
   await editor.fillFields({ Title: 'Piano 5pm' }).saveForm();
   expect(listDay(device)).toEqual(['Piano 17:00-17:50']);
+});
+
+it.each([
+  ['Nap 23:55-03:00', 'Nap 00:00-03:00'],
+  ['Run 07:00-07:45', 'Run 07:00-07:45']
+])('saves %j, typed before midnight and saved after it, as %j', async (line, expected) => {
+  setTime(device, `${TODAY}T23:50:00Z`);
+  const editor = openNewItem(device).fillFields({ Title: line });
+  setTime(device, `${TOMORROW}T00:05:00Z`);
+  await editor.saveForm();
+  expect(listDay(device, TOMORROW)).toEqual([expected]);
 });
