@@ -5,6 +5,10 @@ import type { LaunchOptions } from '@playwright/test';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser'];
 
+// The first two would render the address bar's popups in each new context, at a second of CPU time.
+// The flag replaces Playwright's own, so the rest repeat that list.
+const LAUNCH_ARGUMENTS = ['--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,MediaRouter,OptimizationHints,PaintHolding,Translate'];
+
 function findOnPath(): string | undefined {
   const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   return directories
@@ -15,5 +19,8 @@ function findOnPath(): string | undefined {
 /** Selects the browser at CHROMIUM_PATH, or Chromium on PATH, or else an installed Chrome. */
 export function getLaunchOptions(): LaunchOptions {
   const executablePath = process.env.CHROMIUM_PATH ?? findOnPath();
-  return executablePath ? { executablePath } : { channel: 'chrome' };
+  return {
+    args: LAUNCH_ARGUMENTS,
+    ...(executablePath ? { executablePath } : { channel: 'chrome' })
+  };
 }
