@@ -1,4 +1,4 @@
-import { type ChangeEvent, type ReactElement, useState } from 'react';
+import { type ChangeEvent, type KeyboardEvent, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { AppText, TYPOGRAPHY } from '@/components/text/AppText';
@@ -25,6 +25,13 @@ export function BrowserTimeInput({
     if (target.value !== '') onChange(Math.floor(target.valueAsNumber / MS_PER_MINUTE));
   }
 
+  // Saving returns focus to the opener, which the same key press would otherwise activate.
+  function handleKeyDown(event: KeyboardEvent): void {
+    if (event.key !== 'Enter') return;
+    event.preventDefault();
+    onSubmit?.();
+  }
+
   return (
     <View className="min-h-11 min-w-11 items-end justify-center">
       <AppText aria-hidden variant="label" color="accent">
@@ -38,7 +45,7 @@ export function BrowserTimeInput({
         value={isIncomplete ? '' : formatTime24(minuteOfDay)}
         onChange={handleChange}
         onBlur={() => setIsIncomplete(false)}
-        onKeyDown={({ key }) => key === 'Enter' && onSubmit?.()}
+        onKeyDown={handleKeyDown}
       />
     </View>
   );

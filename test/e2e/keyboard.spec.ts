@@ -38,3 +38,11 @@ test('closes only the top dialog on Escape', async ({ app, page }) => {
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toHaveAccessibleName('Edit item');
 });
+
+test('saves on Enter in a time field, and opens no second sheet', async ({ app }) => {
+  await app.tapControl('Add');
+  await app.fillFields({ Title: 'Run', End: '07:00' });
+  await app.getField('End').press('Enter');
+  await app.expectItems(['Run, 06:00–07:00, current']);
+  await app.waitForSheetsToClose();
+});

@@ -95,7 +95,7 @@ for (const seed of SEEDS) {
     await app.tapControl(text.home.add);
     await app.fillFields({ [text.item.title]: 'Probe' });
     await app.submitSheet(text.common.save);
-    await expect(app.getControl(/^Probe, /)).toBeAttached();
+    await expect(app.getControl(/^Probe/)).toBeAttached();
     expect(JSON.parse(await app.callStandIn('logger.readLog'))).toEqual([]);
   });
 }

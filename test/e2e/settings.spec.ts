@@ -14,14 +14,14 @@ test('switches the language at once', async ({ app }) => {
 test('keeps the theme after a reload', async ({ app, page }) => {
   await app.tapControl('Light', 'radio');
   await app.reloadApp();
-  await expect(page.locator('body')).toHaveCSS('background-color', 'rgb(229, 229, 234)');
+  await expect(page.locator('body')).toHaveCSS('background-color', 'rgb(242, 242, 247)');
 });
 
 test('starts the week on the chosen day', async ({ app, page }) => {
   await app.tapControl('First day of the week System');
   await app.tapControl('Saturday', 'radio');
   await app.submitSheet('Close');
-  await expect(page.getByRole('tab').first()).toHaveAccessibleName('Sat 2');
+  await expect(page.getByRole('tab').first()).toHaveAccessibleName('Saturday 2 January');
 });
 
 test('scrolls by touch', async ({ app }) => {

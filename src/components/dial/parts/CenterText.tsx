@@ -36,7 +36,7 @@ export function CenterText({ content, isCompact, scale }: ICenterTextProps): Rea
 
   const { heading, figure, detail } =
     draggedArc && draggedWhen ? describeDrag(draggedArc, draggedWhen, localizer) : content;
-  const headingFontSize = scaleFontSize(14, 11, scale) * scale;
+  const headingFontSize = scaleFontSize(14, 10, scale) * scale;
   const headingLineCount = scale / fontScale < MIN_TWO_LINE_SCALE ? 1 : 2;
   const lineCount = heading ? headingLineCount : MAX_HINT_LINE_COUNT;
   const textProps = {

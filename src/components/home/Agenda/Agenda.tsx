@@ -3,6 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { createAgendaRowsAtom } from '@/atoms/home';
+import { activeCardAtom } from '@/atoms/onboarding';
 import { OnboardingCard } from '@/components/onboarding/OnboardingCard';
 import { AnytimeChips } from '@/components/replanning/AnytimeChips';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
@@ -24,8 +25,8 @@ export function Agenda({ dayKey, rowCount }: IAgendaProps): ReactElement {
   // A tablet has its rows side by side. In a short window, one row fills the height of a card.
   const rowClassName = `${isTablet ? 'flex-1 rounded-xl bg-card' : ''} ${isShort ? 'py-2' : ''}`;
 
-  // With room for one row, a toast would push a card below the rows out of view.
-  const isCardFirst = rowCount === 1;
+  // This card appears together with a toast, which would push it out of a small window.
+  const isCardFirst = useAtomValue(activeCardAtom) === 'calendars' && rowCount === 1;
 
   return (
     <OverflowScrollView>
