@@ -1,11 +1,16 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { getLaunchOptions } from './scripts/chromium';
+
+const MAX_WORKER_COUNT = 6;
 
 export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: './test/e2e/support/serveBuild.ts',
   fullyParallel: true,
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,

@@ -1,8 +1,10 @@
-import { useAtomValue } from 'jotai';
+import { use } from 'react';
 
-import { localizerAtom } from '@/atoms/locale';
 import type { ILocalizer } from '@/i18n/localizer';
+import { LocalizerContext } from '@/providers/LocalizerProvider';
 
 export function useLocalizer(): ILocalizer {
-  return useAtomValue(localizerAtom);
+  const localizer = use(LocalizerContext);
+  if (!localizer) throw new Error('useLocalizer was called outside LocalizerProvider');
+  return localizer;
 }

@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 
 import { isAppActiveAtom } from '@/atoms/clock';
 import type { IRuntime } from '@/lib/types/IRuntime';
+import { LocalizerProvider } from '@/providers/LocalizerProvider';
 
 export const RuntimeContext = createContext<IRuntime | null>(null);
 
@@ -25,7 +26,9 @@ export function RuntimeProvider({ runtime, children }: IRuntimeProviderProps): R
 
   return (
     <RuntimeContext value={runtime}>
-      <StoreProvider store={runtime.store}>{children}</StoreProvider>
+      <StoreProvider store={runtime.store}>
+        <LocalizerProvider>{children}</LocalizerProvider>
+      </StoreProvider>
     </RuntimeContext>
   );
 }
