@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/text/AppText';
+import { SectionHeading } from '@/components/text/SectionHeading';
 
 export interface ISectionProps {
   heading?: string;
@@ -12,17 +13,7 @@ export interface ISectionProps {
 export function Section({ heading, caption, children }: ISectionProps): ReactElement {
   return (
     <View className="gap-2">
-      {heading && (
-        <AppText
-          role="heading"
-          aria-level={2}
-          variant="overline"
-          color="secondary"
-          className="px-4 pt-2"
-        >
-          {heading}
-        </AppText>
-      )}
+      {heading && <SectionHeading text={heading} />}
       {children}
       {caption && (
         <AppText variant="caption" color="secondary" className="px-4">

@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/text/AppText';
+import { SectionHeading } from '@/components/text/SectionHeading';
 import { Fold } from '@/components/views/Fold';
 import type { IEditorForm, IFieldGroup, TFieldSpec } from '@/lib/types/forms';
 
@@ -46,17 +46,7 @@ export function FieldGroups({ form, groups, onSubmit }: IFieldGroupsProps): Reac
     <View className={isReadOnly ? 'pointer-events-none' : ''}>
       {groups.map(({ heading, fields, isUnframed, footer }, groupIndex) => (
         <Fragment key={fields[0].name}>
-          {heading && (
-            <AppText
-              role="heading"
-              aria-level={2}
-              variant="overline"
-              color="secondary"
-              className="px-4 pt-2"
-            >
-              {heading}
-            </AppText>
-          )}
+          {heading && <SectionHeading text={heading} />}
           <View className={isUnframed ? '' : 'overflow-hidden rounded-xl bg-field'}>
             {fields.map(renderField)}
           </View>
