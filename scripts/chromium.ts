@@ -7,7 +7,9 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser'];
 
 // The first two would render the address bar's popups in each new context, at a second of CPU time.
 // The flag replaces Playwright's own, so the rest repeat that list.
-const LAUNCH_ARGUMENTS = ['--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,MediaRouter,OptimizationHints,PaintHolding,Translate'];
+const LAUNCH_ARGUMENTS = [
+  '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,MediaRouter,OptimizationHints,PaintHolding,Translate'
+];
 
 function findOnPath(): string | undefined {
   const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);

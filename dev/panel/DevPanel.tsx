@@ -35,9 +35,11 @@ export default function DevPanel({ platform, onClose }: IDevPanelProps): ReactEl
   const frame = snapshot && buildWidgetFrames(snapshot, clock, 1)[0];
 
   useEffect(() => {
- const { notifier } = platform;
- void Promise.all([notifier.listDelivered(), notifier.pending()]).then((lists) => setAlerts(lists.flat()));
- }, [alertStatus, platform]);
+    const { notifier } = platform;
+    void Promise.all([notifier.listDelivered(), notifier.pending()]).then((lists) =>
+      setAlerts(lists.flat())
+    );
+  }, [alertStatus, platform]);
 
   function handlePressControl(runControl: () => void): void {
     runControl();
@@ -92,7 +94,13 @@ export default function DevPanel({ platform, onClose }: IDevPanelProps): ReactEl
             <AppText variant="caption">{`${payload.wallTime} ${title}\n${body}`}</AppText>
             <ChipRow>
               <Chip label="tap" onPress={() => handleRespond({ action: 'open', payload })} />
-              {payload.actions?.map((action) => (<Chip key={action} label={action} onPress={() => handleRespond({ action, payload })} />))}
+              {payload.actions?.map((action) => (
+                <Chip
+                  key={action}
+                  label={action}
+                  onPress={() => handleRespond({ action, payload })}
+                />
+              ))}
             </ChipRow>
           </View>
         ))}

@@ -3,11 +3,11 @@ import { selectAtom } from 'jotai/utils';
 
 import { clockAtom } from '@/atoms/clock';
 import { getDayAtom, getItemAtom, getOpenUntimedIdsAtom } from '@/atoms/days';
+import { memoizeByKey } from '@/lib/memoize';
 import type { TDayKey } from '@/lib/types/calendar';
 import type { Item } from '@/lib/types/Item';
 import { addDays } from '@/utils/dayKeys';
 import { areValuesEqual } from '@/utils/json';
-import { memoizeByKey } from '@/lib/memoize';
 import { findFreeUntilMin } from '@/utils/replanning/freeTime';
 import { isLeftover } from '@/utils/replanning/leftovers';
 
@@ -37,7 +37,9 @@ export const getAnytimeSummaryAtom = memoizeByKey(
   (dayKey: TDayKey): Atom<IAnytimeSummary> => {
     const summaryAtom = atom((get) => {
       const ids = get(getOpenUntimedIdsAtom(dayKey));
-      const firstItems = ids.slice(0, MAX_ANYTIME_CHIPS).flatMap((id) => get(getItemAtom(id)) ?? []);
+      const firstItems = ids
+        .slice(0, MAX_ANYTIME_CHIPS)
+        .flatMap((id) => get(getItemAtom(id)) ?? []);
       return { firstItems, totalCount: ids.length };
     });
     return selectAtom(summaryAtom, (summary) => summary, areValuesEqual);

@@ -123,7 +123,9 @@ it("applies the app's theme to the system's pickers", async () => {
 });
 
 it('says that an update is needed until the toast is dismissed', async () => {
-  device.database.runTransaction(() => storedNewerRecords.write(device.database, { record: { version: 99 } }));
+  device.database.runTransaction(() =>
+    storedNewerRecords.write(device.database, { record: { version: 99 } })
+  );
   await renderApp(device);
   expect(screen.getByText(/^Update Halora to see everything/)).toBeOnTheScreen();
   await pressButton('Dismiss');

@@ -1,10 +1,10 @@
 import { TODAY_URL } from '@/lib/constants/brand';
 import { ITEM_COLORS, PALETTES, type TColorScheme } from '@/lib/constants/palettes';
 import { WIDGET_DIAL } from '@/lib/constants/widgets';
+import { memoizeByKey } from '@/lib/memoize';
 import type { ILiveTask } from '@/lib/types/ILiveActivity';
 import type { Settings } from '@/lib/types/Settings';
 import { getDurationMin } from '@/utils/items/itemTimes';
-import { memoizeByKey } from '@/lib/memoize';
 import type { IWidgetCaption, IWidgetFrame } from '@/utils/widgets/frames';
 import type { IWidgetArc } from '@/utils/widgets/widgetArcs';
 

@@ -11,7 +11,8 @@ export function useReplanTarget(item: Item): IReplanTarget | null {
   const { id } = item;
   const { dayKey } = item.when;
   const targetAtom = useMemo(
-    () => atom((get) => findReplanTarget(id, dayKey, (key) => get(getDayAtom(key)), get(clockAtom))),
+    () =>
+      atom((get) => findReplanTarget(id, dayKey, (key) => get(getDayAtom(key)), get(clockAtom))),
     [id, dayKey]
   );
   return useAtomValue(targetAtom);
