@@ -1,5 +1,7 @@
-/* Focusing a field in a sheet that is still sliding in must not scroll the page behind it. */
+/* Focusing a control in a sheet or a week that is still sliding in must not scroll its container. */
 #root main,
+#root [data-testid='week-strip'],
+#root [data-testid='carousel-content-container'],
 [role='dialog'] {
   overflow: clip;
 }

@@ -3,8 +3,9 @@ import axe from 'axe-core';
 import { expect, test } from './support/fixtures';
 import { visitEveryScreen } from './support/screenTour';
 
+test.beforeEach(({ page }) => page.addInitScript(axe.source));
+
 async function listViolations(page) {
-  await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() =>
     globalThis.axe.run({ resultTypes: ['violations'] })
   );

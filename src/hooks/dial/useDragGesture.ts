@@ -16,6 +16,7 @@ import {
 } from '@/utils/dial/dragging';
 import type { IDragSubject } from '@/utils/dial/dragSubjects';
 import { findHandleDrag, findLongPressDrag, type IDragTargets } from '@/utils/dial/dragTargets';
+import { findTarget } from '@/utils/dial/hitTesting';
 import { getDistance } from '@/utils/dial/polar';
 import { convertToDialPoint } from '@/utils/dial/viewCoordinates';
 
@@ -37,15 +38,20 @@ interface IPanContext extends IDragListeners {
 function createPan(
   { scale, targets, draggedTimes, onStart, onStep, onEnd }: IPanContext,
   sharedDrag: SharedValue<IDrag | null>,
-  findDrag: typeof findHandleDrag
+  { isLongPress }: { isLongPress: boolean }
 ): PanGesture {
+  const findDrag = isLongPress ? findLongPressDrag : findHandleDrag;
   return Gesture.Pan()
     .maxPointers(1)
     .onTouchesDown(({ allTouches: [touch], numberOfTouches }, stateManager) => {
       const point = convertToDialPoint(touch.x, touch.y, scale);
-      const drag = findDrag(targets.get(), point, TOUCH_TARGET_SIZE / scale);
+      const targetSize = TOUCH_TARGET_SIZE / scale;
+      const drag = findDrag(targets.get(), point, targetSize);
       sharedDrag.set(numberOfTouches === 1 ? drag : null);
-      if (!sharedDrag.get()) stateManager.fail();
+
+      // A held calendar event stays where it is, and the finger's movement must not change the day.
+      const isOnItem = isLongPress && findTarget(targets.get().items, point, targetSize);
+      if (!sharedDrag.get() && (numberOfTouches > 1 || !isOnItem)) stateManager.fail();
     })
     .onStart(() => {
       const drag = sharedDrag.get();
@@ -91,10 +97,10 @@ export function useDragGesture(
 
   return useMemo(() => {
     const context = { scale, targets, draggedTimes, onStart, onStep, onEnd };
-    const itemPan = createPan(context, itemDrag, findLongPressDrag)
+    const itemPan = createPan(context, itemDrag, { isLongPress: true })
       .withTestId('item-drag')
       .activateAfterLongPress(LONG_PRESS_MS);
-    const handlePan = createPan(context, handleDrag, findHandleDrag)
+    const handlePan = createPan(context, handleDrag, { isLongPress: false })
       .withTestId('handle-drag')
       .manualActivation(true)
       .onTouchesMove(({ allTouches: [touch] }, stateManager) => {
