@@ -3,7 +3,7 @@
 #root [data-testid='week-strip'],
 #root [data-testid='carousel-content-container'],
 [role='dialog'] {
-  overflow: clip;
+  overflow: clip !important;
 }
 
 /* On a device, `pointerEvents: 'none'` on a closing sheet's card applies to all its descendants. */
