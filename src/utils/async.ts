@@ -1,6 +1,6 @@
 import { TimeoutError } from '@/lib/errors/TimeoutError';
 
-const TIME_SLICE_MS = 8;
+const TIME_SLICE_MS = 4;
 
 export function waitForDelay(delayMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, delayMs));

@@ -17,7 +17,7 @@ import { mergeDuplicates } from '@/utils/records/recordTypes';
 import { buildRoutineHistories } from '@/utils/routines/histories';
 import { readClock } from '@/utils/wallClock';
 
-const RECORDS_PER_WRITE = 50;
+const RECORDS_PER_WRITE = 20;
 
 export interface IRestorePreview {
   records: TRecord[];
