@@ -18,8 +18,11 @@ function describeMove(move: ITaskMove, { getText, formatTime }: ILocalizer): str
   const start = formatTime(move.startMin % MINUTES_PER_DAY);
   const end = formatTime(move.endMin % MINUTES_PER_DAY || MINUTES_PER_DAY);
 
-  if (followingFixedTask)
-    return getText('replan.endsAtFixed', { title, end, fixedTitle: followingFixedTask.title });
+  if (followingFixedTask) {
+    const isAdjacent = followingFixedTask.when.startMin === move.endMin % MINUTES_PER_DAY;
+    const textKey = isAdjacent ? 'replan.endsAtFixed' : 'replan.overlapsFixed';
+    return getText(textKey, { title, end, fixedTitle: followingFixedTask.title });
+  }
   if (precedingFixedTask)
     return getText('replan.startsAfterFixed', {
       title,

@@ -52,9 +52,11 @@ export function slideTask(timeline: ITimeline, entry: ITimelineEntry, startMin: 
   return move;
 }
 
+// A task that already reaches into `obstacle` keeps its end.
 function endAtObstacle(move: ITaskMove, obstacle: ITimelineEntry | undefined): ITaskMove {
   if (!obstacle || move.endMin <= obstacle.startMin) return move;
-  return { ...move, endMin: obstacle.startMin, followingFixedTask: obstacle.task };
+  const endMin = Math.max(obstacle.startMin, move.entry.endMin);
+  return { ...move, endMin, followingFixedTask: obstacle.task };
 }
 
 /** Adds `extraMin` to the end of `entry`, or to now if it has ended, up to the next fixed task. */
@@ -68,7 +70,7 @@ export function stretchTask(
     Math.max(entry.endMin, timeline.nowMin) + extraMin,
     startMin + MINUTES_PER_DAY
   );
-  const obstacle = listObstacles(timeline, entry).find((other) => other.startMin >= entry.endMin);
+  const obstacle = listObstacles(timeline, entry).find((other) => other.endMin > entry.endMin);
   return endAtObstacle({ entry, startMin, endMin }, obstacle);
 }
 

@@ -133,3 +133,20 @@ describe('a task that ended unticked', () => {
     expect(extendTask(device, getItem(device, 'Write').id, 10)).toBe(EEditResult.UNCHANGED);
   });
 });
+
+describe('a running task that already reaches into a meeting', () => {
+  let device;
+  beforeEach(() => {
+    device = createDay('09:20', WRITE);
+    setMeeting(device, '09:45', '10:30', true);
+    delayTask(device, 'Write', 15);
+  });
+
+  it('keeps its end', () => {
+    expect(listDay(device)).toEqual(['Write 09:00-10:00', 'Meeting 09:45-10:30']);
+  });
+
+  it('names the meeting in the notice', () => {
+    expect(getNoticeText(device)).toBe('Write already runs into Meeting');
+  });
+});
