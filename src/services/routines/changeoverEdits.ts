@@ -8,23 +8,22 @@ import { buildItemEdits } from '@/services/items/itemEdits';
 import { getItemState, isTimed } from '@/utils/items/itemTimes';
 import { pickChangedFields } from '@/utils/json';
 import { listChangeovers } from '@/utils/routines/changeovers';
-import type { IRoutineHistory } from '@/utils/routines/histories';
+import type { IRoutineSchedule } from '@/utils/routines/instances';
 
 function isUpcoming({ when, done }: Item, clock: IClockReading): boolean {
   return isTimed(when) && getItemState({ ...when, done }, clock) === 'upcoming';
 }
 
-/** Creates, updates and deletes a routine's upcoming changeover items to match `newHistory`. */
+/** Creates, updates and deletes a routine's upcoming changeover items after `scheduleChanges`. */
 export function buildChangeoverEdits(
   runtime: IRuntime,
   routineId: string,
-  newHistory: IRoutineHistory,
+  scheduleChanges: Partial<IRoutineSchedule>,
   clock: IClockReading
 ): TRecordEdit[] {
   const schedule = runtime.store.get(routineScheduleAtom);
-  const histories = new Map([[routineId, newHistory]]);
   const oldContents = listChangeovers(schedule, routineId, clock);
-  const newContents = listChangeovers({ ...schedule, histories }, routineId, clock);
+  const newContents = listChangeovers({ ...schedule, ...scheduleChanges }, routineId, clock);
 
   function listChanges(id: string): TItemChange[] {
     const [oldContent, content] = [oldContents.get(id), newContents.get(id)];

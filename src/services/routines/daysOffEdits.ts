@@ -1,12 +1,29 @@
 import { todayKeyAtom } from '@/atoms/clock';
 import { localizerAtom } from '@/atoms/locale';
+import { routineScheduleAtom } from '@/atoms/routines';
 import type { EEditResult } from '@/lib/enums/EEditResult';
 import type { IRuntime } from '@/lib/types/IRuntime';
 import type { TRecordEdit } from '@/lib/types/records';
 import type { IDaysOff, IDaysOffFields } from '@/lib/types/Routine';
 import { commitEdit } from '@/services/edits/commitEdit';
+import { buildChangeoverEdits } from '@/services/routines/changeoverEdits';
 import { addDays } from '@/utils/dayKeys';
 import { pickChangedFields } from '@/utils/json';
+import { readClock } from '@/utils/wallClock';
+
+/** A changeover item stands for an instance, so days off skip it too. Without `daysOff`, range `id` is removed. */
+function buildDaysOffChangeoverEdits(
+  runtime: IRuntime,
+  id: string,
+  daysOff?: IDaysOff
+): TRecordEdit[] {
+  const schedule = runtime.store.get(routineScheduleAtom);
+  const ranges = schedule.daysOff.filter((other) => other.id !== id).concat(daysOff ?? []);
+  const clock = readClock(runtime.platform.clock);
+  return [...schedule.histories.keys()].flatMap((routineId) =>
+    buildChangeoverEdits(runtime, routineId, { daysOff: ranges }, clock)
+  );
+}
 
 /** Writes the fields of `daysOff` that differ from `original`, which is absent for a new range. */
 export function saveDaysOff(
@@ -22,7 +39,8 @@ export function saveDaysOff(
     lastKnown: { fields, stamps: {}, updatedAt: 0 }
   };
   const noticeText = runtime.store.get(localizerAtom).getText('daysOff.saved');
-  return commitEdit(runtime, Object.keys(changedFields).length > 0 ? [edit] : [], noticeText);
+  const edits = [edit, ...buildDaysOffChangeoverEdits(runtime, id, { ...fields, id })];
+  return commitEdit(runtime, Object.keys(changedFields).length > 0 ? edits : [], noticeText);
 }
 
 /** Ends `daysOff`, which started before today, with yesterday. The days already taken stay empty. */
@@ -33,5 +51,9 @@ export function endDaysOff(runtime: IRuntime, daysOff: IDaysOff): EEditResult {
 
 export function removeDaysOff(runtime: IRuntime, id: string): EEditResult {
   const noticeText = runtime.store.get(localizerAtom).getText('daysOff.removed');
-  return commitEdit(runtime, [{ type: 'daysOff', id, fields: null }], noticeText);
+  return commitEdit(
+    runtime,
+    [{ type: 'daysOff', id, fields: null }, ...buildDaysOffChangeoverEdits(runtime, id)],
+    noticeText
+  );
 }

@@ -38,7 +38,12 @@ function buildChangeEdits(
   if (!history) return [];
   const addChangeoverEdits = (revisions: TRevision[]): TRecordEdit[] => [
     ...revisions,
-    ...buildChangeoverEdits(runtime, routineId, appendRevisions(history, revisions), clock)
+    ...buildChangeoverEdits(
+      runtime,
+      routineId,
+      { histories: new Map([[routineId, appendRevisions(history, revisions)]]) },
+      clock
+    )
   ];
   if (change.type === 'update')
     return addChangeoverEdits(scheduleUpdate(history, change, clock).map(buildRevisionEdit));

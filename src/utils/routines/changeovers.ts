@@ -23,14 +23,14 @@ function buildChangeover(
   const previous = findStateOnDay(histories.get(id), previousDayKey);
   if (!previous?.active || !isSameNight(state.times, previous.times)) return undefined;
   if (!isRoutineDay({ ...state, repeat: previous.repeat }, fromDayKey)) return undefined;
-  if (daysOff.some((range) => isSkippedOnDay(range, { ...state, id }, fromDayKey)))
-    return undefined;
 
   const when = [
     { dayKey: previousDayKey, ...state.times },
     { dayKey: fromDayKey, ...previous.times }
   ].find((candidate) => getItemState({ ...candidate, done: false }, clock) === 'upcoming');
-  return when && { ...pickItemDetails(state), when };
+  if (!when || daysOff.some((range) => isSkippedOnDay(range, { ...state, id }, when.dayKey)))
+    return undefined;
+  return { ...pickItemDetails(state), when };
 }
 
 /**

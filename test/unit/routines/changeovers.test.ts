@@ -1,5 +1,6 @@
 import { WEEKDAYS } from '@/lib/constants/time';
 import { undoLastEdit } from '@/services/edits/commitEdit';
+import { removeDaysOff, saveDaysOff } from '@/services/routines/daysOffEdits';
 import { deleteRoutine } from '@/services/routines/routineEdits';
 import { listDayKeys } from '@/utils/dayKeys';
 
@@ -20,6 +21,11 @@ const BEFORE_MIDNIGHT = buildTimes('23:00', '07:00');
 const OLD_DAY = ['Sleep 00:30-07:00'];
 const CHANGEOVER_DAY = ['Sleep 00:30-07:00', 'Sleep 23:00-24:00'];
 const NEW_DAY = ['Sleep 00:00-07:00', 'Sleep 23:00-24:00'];
+const DAY_OFF = {
+  id: 'holiday',
+  range: { firstDayKey: TODAY, lastDayKey: TODAY },
+  isKeptByRoutineId: {}
+};
 
 let cloud, device, routineId;
 beforeEach(() => {
@@ -64,6 +70,19 @@ describe('moving a nightly task back across midnight', () => {
     moveBack();
     applyEdit();
     expect(listTwoDays()).toEqual([OLD_DAY, expectedTomorrow]);
+  });
+
+  it('skips tonight when it becomes a day off', () => {
+    moveBack();
+    saveDaysOff(device, DAY_OFF);
+    expect(listTwoDays()).toEqual([[], ['Sleep 23:00-24:00']]);
+  });
+
+  it('restores tonight when its day off is removed', () => {
+    moveBack();
+    saveDaysOff(device, DAY_OFF);
+    removeDaysOff(device, DAY_OFF.id);
+    expect(listTwoDays()).toEqual([CHANGEOVER_DAY, NEW_DAY]);
   });
 
   it('applies a later change to tonight too', () => {
