@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { isReadOnlyAtom } from '@/atoms/access';
-import { RoundButton } from '@/components/buttons/RoundButton';
+import { ConfirmButton } from '@/components/buttons/ConfirmButton';
 import { UnlockButton } from '@/components/buttons/UnlockButton';
 import { SheetFrame } from '@/components/modals/SheetFrame/SheetFrame';
 import { RowGroup } from '@/components/rows/RowGroup';
@@ -33,15 +33,7 @@ export function DayNoteSheet({ route }: IScreenProps<ERoute.DAY_NOTE>): ReactEle
   const isTooLong = !isWithinLength(text.trim(), lengthLimit);
   const discardGuard = useDiscardGuard(isTooLong, discardText);
 
-  const saveButton = (
-    <RoundButton
-      icon="check"
-      tone="primary"
-      label={getText('common.save')}
-      isDisabled={isTooLong}
-      onPress={closeScreen}
-    />
-  );
+  const saveButton = <ConfirmButton isDisabled={isTooLong} onPress={closeScreen} />;
   return (
     <SheetFrame
       title={getText('note.title')}

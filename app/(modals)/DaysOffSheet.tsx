@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react';
 
 import { isReadOnlyAtom } from '@/atoms/access';
 import { todayKeyAtom } from '@/atoms/clock';
+import { ConfirmButton } from '@/components/buttons/ConfirmButton';
 import { PillButton } from '@/components/buttons/PillButton';
-import { RoundButton } from '@/components/buttons/RoundButton';
 import { UnlockButton } from '@/components/buttons/UnlockButton';
 import { MonthSheet } from '@/components/month/MonthSheet';
 import { DaysOffRoutines } from '@/components/routines/DaysOffRoutines';
@@ -41,17 +41,7 @@ export function DaysOffSheet({ route }: IScreenProps<ERoute.DAYS_OFF>): ReactEle
     <MonthSheet
       title={getText('daysOff.title')}
       headerAction={
-        isReadOnly ? (
-          <UnlockButton />
-        ) : (
-          <RoundButton
-            icon="check"
-            tone="primary"
-            label={getText('common.save')}
-            isDisabled={!daysOff}
-            onPress={handleSave}
-          />
-        )
+        isReadOnly ? <UnlockButton /> : <ConfirmButton isDisabled={!daysOff} onPress={handleSave} />
       }
       discardGuard={discardGuard}
       grid={{

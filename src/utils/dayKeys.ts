@@ -49,6 +49,10 @@ export function compareDayKeys(first: TDayKey, second: TDayKey): number {
   return Number(first > second) - Number(first < second);
 }
 
+export function isSameYear(first: TDayKey, second: TDayKey): boolean {
+  return parseDayKey(first).year === parseDayKey(second).year;
+}
+
 export function getLaterDayKey(first: TDayKey, second: TDayKey): TDayKey {
   return first > second ? first : second;
 }

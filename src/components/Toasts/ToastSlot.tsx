@@ -23,7 +23,7 @@ export const ToastSlot = memo(function ToastSlot({
   if (!isFocused || !(persistentToast || notice)) return null;
 
   return (
-    <View testID="toast-slot" className={className}>
+    <View className={className}>
       {persistentToast && <PersistentToastHost />}
       {notice && <NoticeToast notice={notice} />}
     </View>

@@ -1,10 +1,9 @@
 import type { ILocalizer } from '@/i18n/localizer';
 import type { IClockReading, TDayKey } from '@/lib/types/calendar';
 import type { IDraft, IEditorValues } from '@/lib/types/drafts';
+import { isSameYear } from '@/utils/dayKeys';
 import { getDraftTimes } from '@/utils/forms/draftFields';
 import { describeRepeat } from '@/utils/routines/describeRepeat';
-
-const YEAR_LENGTH = 'YYYY'.length;
 
 export function joinSummary(parts: (string | false)[]): string {
   return parts.filter(Boolean).join(' · ');
@@ -12,8 +11,7 @@ export function joinSummary(parts: (string | false)[]): string {
 
 /** Formats a day, with its year if that is not the current one. */
 export function describeDay(dayKey: TDayKey, todayKey: TDayKey, localizer: ILocalizer): string {
-  const isCurrentYear = dayKey.startsWith(todayKey.slice(0, YEAR_LENGTH));
-  return localizer.formatDay(dayKey, isCurrentYear ? 'short' : 'dayMonthYear');
+  return localizer.formatDay(dayKey, isSameYear(dayKey, todayKey) ? 'short' : 'dayMonthYear');
 }
 
 /** Says when `draft` takes place: `Mon, Wed, Fri · 18:00–19:00`. Today is not named. */

@@ -1,8 +1,7 @@
 import { memo, type ReactElement } from 'react';
 
-import { RoundButton } from '@/components/buttons/RoundButton';
+import { ConfirmButton } from '@/components/buttons/ConfirmButton';
 import { useFormSelector } from '@/hooks/forms/useEditorForm';
-import { useLocalizer } from '@/hooks/useLocalizer';
 import type { IEditorForm } from '@/lib/types/forms';
 
 interface ISaveButtonProps {
@@ -14,15 +13,6 @@ export const SaveButton = memo(function SaveButton({
   form,
   onPress
 }: ISaveButtonProps): ReactElement {
-  const { getText } = useLocalizer();
   const hasErrors = useFormSelector(form, form.hasErrors);
-  return (
-    <RoundButton
-      icon="check"
-      tone="primary"
-      label={getText('common.save')}
-      isDisabled={hasErrors}
-      onPress={onPress}
-    />
-  );
+  return <ConfirmButton isDisabled={hasErrors} onPress={onPress} />;
 });

@@ -7,6 +7,7 @@ import { AppText, TYPOGRAPHY } from '@/components/text/AppText';
 import { useFontScale } from '@/hooks/home/useFontScale';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { TDayKey } from '@/lib/types/calendar';
+import { isSameYear } from '@/utils/dayKeys';
 import { capitalizeFirstLetter } from '@/utils/descriptions';
 import { estimateTextWidthEm } from '@/utils/textWidth';
 
@@ -31,8 +32,7 @@ export function DayHeader({ dayKey, width }: IDayHeaderProps): ReactElement {
   const todayKey = useAtomValue(todayKeyAtom);
 
   const weekday = capitalizeFirstLetter(formatDay(dayKey, 'weekday'));
-  const isThisYear = dayKey.startsWith(todayKey.slice(0, 'YYYY'.length));
-  const date = formatDay(dayKey, isThisYear ? 'dayMonth' : 'dayMonthYear');
+  const date = formatDay(dayKey, isSameYear(dayKey, todayKey) ? 'dayMonth' : 'dayMonthYear');
 
   function fitFontSize(text: string, maxFontSize: number): number {
     return Math.min(maxFontSize, (width - RESERVED_WIDTH) / estimateTextWidthEm(text));

@@ -2,9 +2,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useCallback, useEffect } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
 
-import { RoundButton } from '@/components/buttons/RoundButton';
+import { ConfirmButton } from '@/components/buttons/ConfirmButton';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useLocalizer } from '@/hooks/useLocalizer';
 import { useTouchShield } from '@/hooks/useTouchShield';
 
 import { SheetHeader } from './SheetHeader';
@@ -23,8 +22,6 @@ export function SubPageHeader({
   onClose,
   onConfirm
 }: ISubPage): ReactElement {
-  const { getText } = useLocalizer();
-
   useTouchShield();
   useAnnouncement(title);
   useEffect(() => Keyboard.dismiss(), []);
@@ -39,13 +36,7 @@ export function SubPageHeader({
   );
 
   const confirmButton = (
-    <RoundButton
-      icon="check"
-      tone="primary"
-      label={getText('subPage.confirm')}
-      isDisabled={isConfirmDisabled}
-      onPress={onConfirm}
-    />
+    <ConfirmButton labelKey="subPage.confirm" isDisabled={isConfirmDisabled} onPress={onConfirm} />
   );
   return <SheetHeader title={title} action={confirmButton} onClose={onClose} />;
 }
