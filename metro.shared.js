@@ -8,9 +8,10 @@ function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];
 
-  // With inline requires a module is evaluated on first use, not at start.
+  // These are React Native's defaults. With inline requires a module is evaluated on first use, and
+  // Babel's import transform gives 5% less bytecode than Expo's, which adds a getter to each export.
   config.transformer.getTransformOptions = async () => ({
-    transform: { experimentalImportSupport: true, inlineRequires: true }
+    transform: { experimentalImportSupport: false, inlineRequires: true }
   });
 
   return withNativeWind(config, {
