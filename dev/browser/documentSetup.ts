@@ -1,6 +1,7 @@
 import './browser.css';
 
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { MaterialSymbols_400Regular } from '@expo-google-fonts/material-symbols/400Regular';
 import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
 import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
 import { FontDisplay, loadAsync } from 'expo-font';
@@ -14,7 +15,8 @@ export function loadFonts(): void {
   void loadAsync({
     [FONTS.roundedHeavy.fontFamily]: { uri: Nunito_800ExtraBold, display: FontDisplay.SWAP },
     [FONTS.roundedMedium.fontFamily]: { uri: Nunito_600SemiBold, display: FontDisplay.SWAP },
-    [FONTS.plain.fontFamily]: { uri: Inter_400Regular, display: FontDisplay.SWAP }
+    [FONTS.plain.fontFamily]: { uri: Inter_400Regular, display: FontDisplay.SWAP },
+    [FONTS.symbols.fontFamily]: { uri: MaterialSymbols_400Regular, display: FontDisplay.BLOCK }
   });
 }
 

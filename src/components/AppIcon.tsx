@@ -1,31 +1,33 @@
-import { type AndroidSymbol, type SFSymbol, SymbolView } from 'expo-symbols';
+import { type SFSymbol, SymbolView } from 'expo-symbols';
 import { memo, type ReactElement } from 'react';
-import { PixelRatio, Platform, View } from 'react-native';
+import { Platform, Text, View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
+import { FONTS } from '@/lib/constants/fonts';
 import type { TColorToken } from '@/lib/constants/palettes';
 
+/** Each icon's SF Symbol, and its character in the Material Symbols font. */
 const SYMBOLS = {
-  add: ['plus', 'add'],
-  back: ['arrow.uturn.backward', 'undo'],
-  calendar: ['calendar', 'calendar_month'],
-  check: ['checkmark', 'check'],
-  chevronDown: ['chevron.down', 'keyboard_arrow_down'],
-  chevronLeft: ['chevron.left', 'chevron_left'],
-  chevronRight: ['chevron.right', 'chevron_right'],
-  chevronUp: ['chevron.up', 'keyboard_arrow_up'],
-  close: ['xmark', 'close'],
-  event: ['calendar.badge.clock', 'event'],
-  alertOff: ['bell.slash', 'notifications_off'],
-  daysOff: ['beach.umbrella', 'beach_access'],
-  remove: ['minus', 'remove'],
-  list: ['list.bullet', 'format_list_bulleted'],
-  lock: ['lock', 'lock'],
-  note: ['pencil.line', 'edit'],
-  repeat: ['repeat', 'repeat'],
-  settings: ['gearshape', 'settings'],
-  share: ['square.and.arrow.up', 'ios_share']
-} satisfies Record<string, [SFSymbol, AndroidSymbol]>;
+  add: ['plus', '\ue145'],
+  back: ['arrow.uturn.backward', '\ue166'],
+  calendar: ['calendar', '\uebcc'],
+  check: ['checkmark', '\ue5ca'],
+  chevronDown: ['chevron.down', '\ue313'],
+  chevronLeft: ['chevron.left', '\ue5cb'],
+  chevronRight: ['chevron.right', '\ue5cc'],
+  chevronUp: ['chevron.up', '\ue316'],
+  close: ['xmark', '\ue5cd'],
+  event: ['calendar.badge.clock', '\ue878'],
+  alertOff: ['bell.slash', '\ue7f6'],
+  daysOff: ['beach.umbrella', '\ueb3e'],
+  remove: ['minus', '\ue15b'],
+  list: ['list.bullet', '\ue241'],
+  lock: ['lock', '\ue897'],
+  note: ['pencil.line', '\ue3c9'],
+  repeat: ['repeat', '\ue040'],
+  settings: ['gearshape', '\ue8b8'],
+  share: ['square.and.arrow.up', '\ue6b8']
+} satisfies Record<string, [SFSymbol, string]>;
 
 export type TIconName = keyof typeof SYMBOLS;
 
@@ -40,19 +42,33 @@ export const AppIcon = memo(function AppIcon({
   size = 22,
   color = 'text'
 }: IAppIconProps): ReactElement {
-  const { palette } = useTheme();
-  const [sfSymbol, materialSymbol] = SYMBOLS[name];
+  const tintColor = useTheme().palette[color];
+  const [sfSymbol, glyph] = SYMBOLS[name];
 
-  // On Android a symbol is a glyph, which the system's text size would scale out of its box.
-  const glyphSize = Platform.OS === 'android' ? size / PixelRatio.getFontScale() : size;
+  if (Platform.OS === 'ios') {
+    return (
+      <View aria-hidden>
+        <SymbolView name={sfSymbol} size={size} tintColor={tintColor} />
+      </View>
+    );
+  }
+
+  // On Android, SymbolView loads its font on each mount and is empty in its first frame.
   return (
-    <View aria-hidden>
-      <SymbolView
-        name={{ ios: sfSymbol, android: materialSymbol, web: materialSymbol }}
-        size={glyphSize}
-        style={{ width: size, height: size }}
-        tintColor={palette[color]}
-      />
-    </View>
+    <Text
+      aria-hidden
+      cssInterop={false}
+      allowFontScaling={false}
+      style={{
+        ...FONTS.symbols,
+        width: size,
+        height: size,
+        fontSize: size,
+        lineHeight: size,
+        color: tintColor
+      }}
+    >
+      {glyph}
+    </Text>
   );
 });

@@ -4,6 +4,7 @@ export const CREDITS_BY_LICENSE: Record<string, string[]> = {
   'Apache-2.0': ['Material Symbols © Google LLC'],
   MIT: [
     '@expo-google-fonts/inter',
+    '@expo-google-fonts/material-symbols',
     '@expo-google-fonts/nunito',
     '@expo/ui',
     '@gluestack-ui/overlay',

@@ -5,5 +5,6 @@
 export const FONTS = {
   roundedHeavy: { fontFamily: 'Nunito-ExtraBold', fontWeight: '800' },
   roundedMedium: { fontFamily: 'Nunito-SemiBold', fontWeight: '600' },
-  plain: { fontFamily: 'Inter-Regular', fontWeight: '400' }
+  plain: { fontFamily: 'Inter-Regular', fontWeight: '400' },
+  symbols: { fontFamily: 'MaterialSymbols-Regular', fontWeight: '400' }
 } as const;
