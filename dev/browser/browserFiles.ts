@@ -7,8 +7,8 @@ function downloadFile(fileName: string, url: string): void {
 /** Sharing downloads the file. */
 export const browserFiles: IFileExchange = {
   sharePng: async (fileName, base64) => downloadFile(fileName, `data:image/png;base64,${base64}`),
-  shareJson: async (fileName, text) =>
-    downloadFile(fileName, URL.createObjectURL(new Blob([text], { type: 'application/json' }))),
+  shareJson: async (fileName, textParts) =>
+    downloadFile(fileName, URL.createObjectURL(new Blob(textParts, { type: 'application/json' }))),
   pickFile: () =>
     new Promise((resolve) => {
       const input = Object.assign(document.createElement('input'), { type: 'file' });

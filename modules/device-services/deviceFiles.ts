@@ -3,22 +3,28 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { IFileExchange } from '@/lib/types/IFileExchange';
+import { mapInSlices } from '@/utils/async';
 
-function writeCacheFile(fileName: string, content: string, encoding: 'utf8' | 'base64'): string {
+// `write` blocks the JavaScript thread.
+async function writeCacheFile(
+  fileName: string,
+  parts: string[],
+  encoding: 'utf8' | 'base64'
+): Promise<string> {
   const file = new File(Paths.cache, fileName);
   file.create({ overwrite: true });
-  file.write(content, { encoding });
+  await mapInSlices(parts, (part, index) => file.write(part, { encoding, append: index > 0 }));
   return file.uri;
 }
 
 export const deviceFiles: IFileExchange = {
   sharePng: async (fileName, base64) =>
-    shareAsync(writeCacheFile(fileName, base64, 'base64'), {
+    shareAsync(await writeCacheFile(fileName, [base64], 'base64'), {
       mimeType: 'image/png',
       UTI: 'public.png'
     }),
-  shareJson: async (fileName, text) =>
-    shareAsync(writeCacheFile(fileName, text, 'utf8'), {
+  shareJson: async (fileName, textParts) =>
+    shareAsync(await writeCacheFile(fileName, textParts, 'utf8'), {
       mimeType: 'application/json',
       UTI: 'public.json'
     }),

@@ -18,6 +18,6 @@ export function createErrorHandler(
 export async function exportErrorLog(runtime: IRuntime): Promise<void> {
   const { files, logger } = runtime.platform;
   await files
-    .shareJson('halora-error-log.json', logger.readLog())
+    .shareJson('halora-error-log.json', [logger.readLog()])
     .catch(createErrorHandler(runtime, 'exportErrorLog', 'about.exportLogFailed'));
 }

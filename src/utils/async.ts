@@ -22,13 +22,13 @@ export function createTimeSlicer(): () => Promise<void> {
 /** Like `values.map`, but it yields to rendering and input after each time slice. */
 export async function mapInSlices<TValue, TResult>(
   values: readonly TValue[],
-  transform: (value: TValue) => TResult,
+  transform: (value: TValue, index: number) => TResult,
   yieldIfDue = createTimeSlicer()
 ): Promise<TResult[]> {
   const results: TResult[] = [];
   for (const value of values) {
     await yieldIfDue();
-    results.push(transform(value));
+    results.push(transform(value, results.length));
   }
   return results;
 }

@@ -33,7 +33,12 @@ export function createTestPlatform({
     calendar: createMemoryCalendar(),
     widgets,
     liveActivity: widgets,
-    files: { sharedFiles, sharePng: shareFile, shareJson: shareFile, pickFile: async () => null },
+    files: {
+      sharedFiles,
+      sharePng: shareFile,
+      shareJson: (fileName: string, textParts: string[]) => shareFile(fileName, textParts.join('')),
+      pickFile: async () => null
+    },
     getDeviceLocale: () => ({
       languageTags: ['en-GB'],
       uses24HourClock: true,

@@ -26,6 +26,6 @@ export async function exportBackup(
   const { nowMs, todayKey } = readClock(platform.clock);
   await platform.files.shareJson(
     `halora-backup-${todayKey}.json`,
-    formatBackup(recordTexts, nowMs)
+    await formatBackup(recordTexts, nowMs)
   );
 }

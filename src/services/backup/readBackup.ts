@@ -12,6 +12,7 @@ import {
 } from '@/utils/backup/backupFormat';
 import { isNewerRecord } from '@/utils/records/parseRecord';
 import { addVersion, belongsInBackup } from '@/utils/records/recordTypes';
+import { findDamagedRevision } from '@/utils/routines/histories';
 
 export interface IRestoreRefusal {
   error: TBackupError;
@@ -27,7 +28,7 @@ export async function readBackup(
 ): Promise<TRecord[] | IRestoreRefusal> {
   if (file.byteCount > MAX_BACKUP_BYTES) return { error: 'backup.tooLarge' };
   const bytes = await file.readBytes().catch(createErrorHandler(runtime, 'readBackup'));
-  const backup = bytes ? parseBackup(bytes) : 'backup.unreadable';
+  const backup = bytes ? await parseBackup(bytes) : 'backup.unreadable';
   if (typeof backup === 'string') return { error: backup };
 
   const recordsByKey = new Map<string, TRecord>();
@@ -42,6 +43,12 @@ export async function readBackup(
     return !refusal;
   });
   if (refusal) return refusal;
+
+  const damagedRevision = findDamagedRevision([...recordsByKey.values()]);
+  if (damagedRevision) {
+    const index = (backup.records as TRecord[]).findIndex(({ id }) => id === damagedRevision.id);
+    return { error: 'backup.invalidRecord', position: index + 1 };
+  }
 
   if (backup.version === 1) await upgradeVersion1Backup(runtime, recordsByKey);
   return [...recordsByKey.values()];

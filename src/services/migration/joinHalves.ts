@@ -7,7 +7,7 @@ import { notifyLocalChange } from '@/services/edits/changeEvents';
 import { listRecords, listStoredDayKeys, mergeWithStored, readBucket } from '@/storage/buckets';
 import { storeUnsentRecords } from '@/storage/recordWrites';
 import { storedUnjoinedDays } from '@/storage/storedValues';
-import { createTimeSlicer } from '@/utils/async';
+import { createTimeSlicer, mapInSlices } from '@/utils/async';
 import { addDays } from '@/utils/dayKeys';
 import { iterateAdjacentNights, joinNight } from '@/utils/migration/joinNight';
 import { joinRoutines } from '@/utils/migration/joinRoutines';
@@ -19,10 +19,12 @@ function readVersion1Histories(database: IDatabase): TRoutineHistories {
   return buildVersion1Histories(listRecords(readBucket(database, EDatabaseKey.ROUTINES)));
 }
 
+function listNightBucketKeys(dayKey: TDayKey): string[] {
+  return [dayKey, addDays(dayKey, 1)].map(getDayBucketKey);
+}
+
 function readNightRecords(database: IDatabase, dayKey: TDayKey): TRecord[] {
-  return [dayKey, addDays(dayKey, 1)].flatMap((key) =>
-    listRecords(readBucket(database, getDayBucketKey(key)))
-  );
+  return listNightBucketKeys(dayKey).flatMap((key) => listRecords(readBucket(database, key)));
 }
 
 /** Makes `joinQueuedDays` join the version 1 routines, and the items of `dayKeys`. */
@@ -52,11 +54,13 @@ export async function joinQueuedDays(runtime: IRuntime): Promise<void> {
   const histories = readVersion1Histories(database);
   const yieldIfDue = createTimeSlicer();
   for (const dayKey of iterateAdjacentNights(dayKeys)) {
+    // A day's first read upgrades all its records, which is a step of its own.
+    await mapInSlices(listNightBucketKeys(dayKey), (key) => readBucket(database, key), yieldIfDue);
+    await yieldIfDue();
     storeUnsentRecords(
       database,
       mergeWithStored(database, joinNight(dayKey, readNightRecords(database, dayKey), histories))
     );
-    await yieldIfDue();
   }
 
   // A pull that queued more days meanwhile starts another run.

@@ -2,10 +2,14 @@ import * as v from 'valibot';
 
 import { FORMAT_VERSION } from '@/lib/constants/format';
 import type { TRecord } from '@/lib/types/records';
+import { createTimeSlicer, mapInSlices } from '@/utils/async';
+import { splitIntoChunks } from '@/utils/collections';
 import { parseJson } from '@/utils/json';
 import { parseRecord } from '@/utils/records/parseRecord';
 
 const BACKUP_FORMAT = 'halora-backup';
+const RECORDS_PER_PART = 200;
+const BYTES_PER_DECODE = 16_384;
 const MAX_DEPTH = 16;
 const MAX_STRING_LENGTH = 20_000;
 
@@ -31,24 +35,32 @@ interface IBackup {
 
 const headerSchema = v.looseObject({ format: v.literal(BACKUP_FORMAT) });
 
-/** Joins records that are already serialized, one per line. */
-export function formatBackup(recordTexts: string[], exportedAtMs: number): string {
+/** Returns the file's text in consecutive parts, with one of the serialized `recordTexts` per line. */
+export async function formatBackup(recordTexts: string[], exportedAtMs: number): Promise<string[]> {
   const exportedAt = new Date(exportedAtMs).toISOString();
   const header = `"format":"${BACKUP_FORMAT}","version":${FORMAT_VERSION},"exportedAt":"${exportedAt}"`;
-  return `{${header},"records":[\n${recordTexts.join(',\n')}\n]}\n`;
+  const bodyParts = await mapInSlices(
+    splitIntoChunks(recordTexts, RECORDS_PER_PART),
+    (texts, partIndex) => `${partIndex === 0 ? '' : ',\n'}${texts.join(',\n')}`
+  );
+  return [`{${header},"records":[\n`, ...bodyParts, '\n]}\n'];
 }
 
-function decodeUtf8(bytes: Uint8Array): string | undefined {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    return undefined;
+// On a phone TextDecoder is Expo's JavaScript polyfill, which takes about 100 ms for a megabyte.
+async function decodeUtf8(bytes: Uint8Array): Promise<string> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const yieldIfDue = createTimeSlicer();
+  const texts: string[] = [];
+  for (let offset = 0; offset < bytes.length; offset += BYTES_PER_DECODE) {
+    texts.push(decoder.decode(bytes.subarray(offset, offset + BYTES_PER_DECODE), { stream: true }));
+    await yieldIfDue();
   }
+  return [...texts, decoder.decode()].join('');
 }
 
 /** Returns a backup with its records unvalidated, or the reason that it is refused. */
-export function parseBackup(bytes: Uint8Array): IBackup | TBackupError {
-  const text = decodeUtf8(bytes);
+export async function parseBackup(bytes: Uint8Array): Promise<IBackup | TBackupError> {
+  const text = await decodeUtf8(bytes).catch(() => undefined);
   if (text === undefined) return 'backup.notUtf8';
 
   const json = parseJson(text);

@@ -71,6 +71,20 @@ export function buildRoutineHistories(records: TRecord[]): TRoutineHistories {
   return histories;
 }
 
+/**
+ * Finds a first revision that has lost a field, so that its routine has no history. An edit whose
+ * first revision has yet to sync also has none, but it sets few fields.
+ */
+export function findDamagedRevision(records: TRecord[]): TRevision | undefined {
+  const revisions = records.filter((record) => isLiveRecord(record, 'routine'));
+  const histories = buildRoutineHistories(revisions);
+  const fieldCount = Object.keys(routineFieldsSchema.entries).length;
+  return revisions.find(
+    ({ fields }) =>
+      !histories.has(fields.routineId) && Object.keys(fields.changes).length > fieldCount / 2
+  );
+}
+
 /** `newRevisions` must be newer than all of `history`. */
 export function appendRevisions(
   history: IRoutineHistory,

@@ -155,6 +155,24 @@ it.each([
   });
 });
 
+it('refuses a routine that has lost its title, and gives its position', async () => {
+  const backup = JSON.parse(readFileSync('test/fixtures/backupVersion2.json', 'utf8'));
+  const index = backup.records.findIndex(({ type }) => type === 'routine');
+  delete backup.records[index].fields.changes.title;
+  expect(await previewRestore(device, buildFile(JSON.stringify(backup)))).toEqual({
+    error: 'backup.invalidRecord',
+    position: index + 1
+  });
+});
+
+it('restores a large export whole, wherever its parts divide a character', async () => {
+  const source = createTestDevice();
+  for (let index = 0; index < 450; index++)
+    addItem(source, `${index} ${'散歩🌙'.repeat(18)}`, '07:00', '08:00');
+  await restoreText(device, await exportText(source));
+  expect(listDay(device)).toEqual(listDay(source));
+});
+
 it('takes the newer of two duplicate records', async () => {
   const older = buildVersion1Item('Run', '07:00', '07:45');
   await restoreText(
