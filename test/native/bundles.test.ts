@@ -1,6 +1,4 @@
-import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync, rmSync } from 'node:fs';
-import path from 'node:path';
+import { readFileSync } from 'node:fs';
 import vm from 'node:vm';
 
 import { Lang, parse } from '@ast-grep/napi';
@@ -10,58 +8,29 @@ import { publishWidgetSnapshot, updateLiveActivity } from '@/services/widgets/wi
 import { readClock } from '@/utils/wallClock';
 import { buildWidgetFrames } from '@/utils/widgets/frames';
 
+import { runNodeScript } from '../../scripts/expoCli';
+import { exportReleaseBundles, HAS_HERMES_COMPILER, PLATFORMS } from '../../scripts/releaseBundles';
 import { buildActivityProps, buildRingProps } from '../../widgets/ios/widgetProps';
+import { createNativeHost } from '../fakes/nativeHost/nativeHost';
 import { addItem, createTestDevice } from '../support/testDevice';
-import { createTemporaryDirectory, runExpo, runNodeScript } from './expoCli';
 
 const EXPORT_TIMEOUT_MS = 20 * 60_000;
 const HERMES_MAGIC_NUMBER = 'c61fbc03c103191f';
-const HERMES_COMPILERS = {
-  linux: 'linux64-bin/hermesc',
-  darwin: 'osx-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe'
-};
 
-const outputDirectory = createTemporaryDirectory();
+let bundles;
 
-function getOutputPath(platform, extension) {
-  const directory = path.join(outputDirectory, '_expo/static/js', platform);
-  return path.join(
-    directory,
-    readdirSync(directory).find((name) => name.endsWith(extension))
-  );
-}
-
-const readOutput = (platform, extension) =>
-  readFileSync(getOutputPath(platform, extension), 'utf8');
+const readOutput = (platform, extension) => bundles.readOutput(platform, extension);
 
 beforeAll(() => {
-  runExpo([
-    'export',
-    '--platform',
-    'ios',
-    '--platform',
-    'android',
-    '--no-bytecode',
-    '--source-maps',
-    '--output-dir',
-    outputDirectory
-  ]);
+  bundles = exportReleaseBundles();
   runNodeScript('node_modules/expo-widgets/scripts/build-bundle.mjs');
 }, EXPORT_TIMEOUT_MS);
-afterAll(() => rmSync(outputDirectory, { recursive: true }));
+afterAll(() => bundles.deleteOutput());
 
-it.each(['ios', 'android'])(
-  'bundles the app for %s with nothing from dev/, test/ or bench/',
-  (platform) => {
-    const { sources } = JSON.parse(readOutput(platform, '.map'));
-    expect(sources).toContain('/app/Root.tsx');
-    expect(sources.filter((source) => /^\/(dev|test|bench)\//.test(source))).toEqual([]);
-  }
-);
-
-it.each(['ios', 'android'])('compiles the class names to styles for %s', (platform) => {
-  expect(readOutput(platform, '.js').includes('--color-page')).toBe(true);
+it.each(PLATFORMS)('bundles the app for %s with nothing from dev/, test/ or bench/', (platform) => {
+  const { sources } = JSON.parse(readOutput(platform, '.map'));
+  expect(sources).toContain('/app/Root.tsx');
+  expect(sources.filter((source) => /^\/(dev|test|bench)\//.test(source))).toEqual([]);
 });
 
 it.each([
@@ -73,24 +42,49 @@ it.each([
   ).toEqual([]);
 });
 
-// hermes-compiler has no binary for Linux on Arm.
-const itWithHermes = process.platform === 'linux' && process.arch !== 'x64' ? it.skip : it;
+const itWithHermes = HAS_HERMES_COMPILER ? it : it.skip;
 
-itWithHermes.each(['ios', 'android'])('compiles the %s bundle to Hermes bytecode', (platform) => {
-  const bytecodePath = path.join(outputDirectory, `${platform}.hbc`);
-  const compilerPath = path.join(
-    'node_modules/hermes-compiler/hermesc',
-    HERMES_COMPILERS[process.platform]
-  );
-  execFileSync(compilerPath, [
-    '-emit-binary',
-    '-O',
-    '-w',
-    '-out',
-    bytecodePath,
-    getOutputPath(platform, '.js')
-  ]);
-  expect(readFileSync(bytecodePath).toString('hex', 0, 8)).toBe(HERMES_MAGIC_NUMBER);
+itWithHermes.each(PLATFORMS)('compiles the %s bundle to Hermes bytecode', (platform) => {
+  expect(bundles.compileBytecode(platform).toString('hex', 0, 8)).toBe(HERMES_MAGIC_NUMBER);
+});
+
+describe.each(PLATFORMS)('the %s bundle, on stand-ins for native code', (platform) => {
+  let host;
+
+  const waitForLabel = (pattern) =>
+    host.waitForView(({ accessibilityLabel }) => pattern.test(accessibilityLabel ?? ''));
+
+  beforeEach(async () => {
+    host = createNativeHost();
+    host.runBundle(new vm.Script(readOutput(platform, '.js')));
+    await waitForLabel(/^Add$/);
+  });
+  afterEach(() => {
+    host.stopTimers();
+    expect(host.listProblems()).toEqual([]);
+  });
+
+  it('resolves class names to styles', () => {
+    expect(host.getViewByLabel('Add').props).toMatchObject({ alignItems: 'center' });
+  });
+
+  it('saves a typed line and draws it on the dial', async () => {
+    await host.tapView(host.getViewByLabel('Add'));
+    host.changeText(await waitForLabel(/^Title$/), 'Run 7am 45m');
+    await host.tapView(
+      await host.waitForView(
+        (props) => props.accessibilityLabel === 'Save' && !props.accessibilityState.disabled
+      )
+    );
+    expect((await waitForLabel(/^Run, 07:00–07:45/)).props.role).toBe('button');
+  });
+
+  it.each(['Calendar', 'Routines', 'Settings'])('opens %s', async (name) => {
+    await host.tapView(host.getViewByLabel(name));
+    await waitForLabel(/^Close$/);
+    const [dialog] = host.findViews(({ role }) => role === 'dialog');
+    expect(dialog.props.accessibilityLabel).toBe(name);
+  });
 });
 
 describe("the exported layouts, in the widget extension's JavaScript runtime", () => {

@@ -6,7 +6,7 @@ import { IOSConfig } from 'expo/config-plugins';
 
 import { LANGUAGES } from '@/lib/constants/languages';
 
-import { createTemporaryDirectory, runExpo, runNodeScript } from './expoCli';
+import { createTemporaryDirectory, runExpo, runNodeScript } from '../../scripts/expoCli';
 
 const APP_GROUP = { 'com.apple.security.application-groups': ['group.app.halora.planner'] };
 
