@@ -3,11 +3,12 @@ import {
   NavigationContainer,
   useNavigationContainerRef
 } from '@react-navigation/native';
-import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import type { StackNavigationOptions } from '@react-navigation/stack';
 import { useAtomValue } from 'jotai';
 import type { ComponentType, ReactElement } from 'react';
 
 import { isMotionReducedAtom } from '@/atoms/motion';
+import { createLayeredStack } from '@/components/navigation/createLayeredStack';
 import { useNavigationRequests } from '@/hooks/useNavigationRequests';
 import { FADE_DURATION_MS } from '@/lib/constants/layout';
 import { ERoute } from '@/lib/enums/ERoute';
@@ -16,7 +17,7 @@ import type { TRouteParams } from '@/lib/types/routes';
 import { DialScreen } from './(screens)/DialScreen';
 import { SHEET_LOADERS } from './sheets';
 
-const Stack = createStackNavigator<TRouteParams>();
+const Stack = createLayeredStack<TRouteParams>();
 
 const SHEET_ROUTES = Object.values(ERoute).filter((route) => route !== ERoute.DIAL);
 const NAVIGATION_THEME = {

@@ -31,7 +31,7 @@ export function DayNoteSheet({ route }: IScreenProps<ERoute.DAY_NOTE>): ReactEle
 
   const characterCount = countCharacters(text.trim());
   const isTooLong = !isWithinLength(text.trim(), lengthLimit);
-  const discardGuard = useDiscardGuard(isTooLong, discardText);
+  const discardGuard = useDiscardGuard({ isGuarding: () => isTooLong }, discardText);
 
   const saveButton = <ConfirmButton isDisabled={isTooLong} onPress={closeScreen} />;
   return (

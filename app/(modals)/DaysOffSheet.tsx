@@ -25,7 +25,7 @@ export function DaysOffSheet({ route }: IScreenProps<ERoute.DAYS_OFF>): ReactEle
   const isReadOnly = useAtomValue(isReadOnlyAtom);
   const todayKey = useAtomValue(todayKeyAtom);
   const { original, daysOff, ...draft } = useDaysOffDraft(route.params.daysOffId);
-  const discardGuard = useDiscardGuard(draft.isChanged);
+  const discardGuard = useDiscardGuard({ isGuarding: () => draft.isChanged });
   const editAndClose = useEditAndClose(discardGuard.releaseGuard);
   const [monthKey, setMonthKey] = useState(
     getMonthStart(original?.range.firstDayKey ?? route.params.monthKey ?? todayKey)

@@ -7,7 +7,6 @@ import { EditorFrame } from '@/components/forms/EditorFrame';
 import { ItemFields } from '@/components/forms/ItemFields';
 import { ItemSheetActions } from '@/components/forms/ItemSheetActions';
 import { useRepeatPage } from '@/components/forms/useRepeatPage';
-import { useFormSelector } from '@/hooks/forms/useEditorForm';
 import { useFormSubmit } from '@/hooks/forms/useFormSubmit';
 import { useItemForm } from '@/hooks/forms/useItemForm';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -28,7 +27,7 @@ export function ItemEditorSheet({ route }: IScreenProps<ERoute.ITEM_EDITOR>): Re
   const routineId = useAtomValue(routinesAtom).find(({ id }) => id === item?.routineId)?.id;
   const isInstance = routineId !== undefined;
   const { subPage, openPage } = useRepeatPage(form);
-  const discardGuard = useDiscardGuard(useFormSelector(form, form.hasChanges));
+  const discardGuard = useDiscardGuard({ isGuarding: form.hasChanges, subscribe: form.subscribe });
   const editAndClose = useEditAndClose(discardGuard.releaseGuard);
 
   const handleSubmit = useFormSubmit(form, (values) =>

@@ -8,7 +8,7 @@ import { RoutineFields } from '@/components/forms/RoutineFields';
 import { ApplyQuestionDialog } from '@/components/routines/ApplyQuestionDialog';
 import { DeleteRoutineButton } from '@/components/routines/DeleteRoutineButton';
 import { PendingChanges } from '@/components/routines/parts/PendingChanges';
-import { useEditorForm, useFormSelector } from '@/hooks/forms/useEditorForm';
+import { useEditorForm } from '@/hooks/forms/useEditorForm';
 import { useFormSubmit } from '@/hooks/forms/useFormSubmit';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useEditAndClose } from '@/hooks/useEditAndClose';
@@ -42,11 +42,10 @@ export function RoutineEditorSheet({ route }: IScreenProps<ERoute.ROUTINE_EDITOR
     return routine && fields ? pickChangedFields<IRoutineFields>(routine, fields) : {};
   }
 
-  const discardGuard = useDiscardGuard(
-    useFormSelector(form, () =>
-      routine ? Object.keys(getChangedFields()).length > 0 : form.hasChanges()
-    )
-  );
+  const discardGuard = useDiscardGuard({
+    isGuarding: () => (routine ? Object.keys(getChangedFields()).length > 0 : form.hasChanges()),
+    subscribe: form.subscribe
+  });
   const editAndClose = useEditAndClose(discardGuard.releaseGuard);
 
   function handleSave(applyToUpcoming: boolean): void {

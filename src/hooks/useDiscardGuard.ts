@@ -1,8 +1,15 @@
 import { type NavigationAction, useNavigation } from '@react-navigation/native';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState, useSyncExternalStore } from 'react';
 
-export interface IDiscardGuard {
-  isGuarding: boolean;
+import type { TUnsubscribe } from '@/lib/types/TUnsubscribe';
+
+interface IGuardCondition {
+  isGuarding(): boolean;
+  /** Reports the changes of `isGuarding` that happen without a render of the sheet. */
+  subscribe?(listener: () => void): TUnsubscribe;
+}
+
+export interface IDiscardGuard extends IGuardCondition {
   isQuestionOpen: boolean;
   /** Lets the sheet close without the question, after its input was saved or handed on. */
   releaseGuard(): void;
@@ -10,8 +17,13 @@ export interface IDiscardGuard {
   cancelDiscard(): void;
 }
 
+const subscribeToNothing = (): TUnsubscribe => () => {};
+
 /** Holds back any navigation that would close the sheet while `isGuarding`, until it is confirmed. */
-export function useDiscardGuard(isGuarding: boolean, onDiscard?: () => void): IDiscardGuard {
+export function useDiscardGuard(
+  { isGuarding, subscribe }: IGuardCondition,
+  onDiscard?: () => void
+): IDiscardGuard {
   const navigation = useNavigation();
   const isReleasedRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -19,7 +31,7 @@ export function useDiscardGuard(isGuarding: boolean, onDiscard?: () => void): ID
   useLayoutEffect(
     () =>
       navigation.addListener('beforeRemove', (event) => {
-        if (!isGuarding || isReleasedRef.current) return;
+        if (isReleasedRef.current || !isGuarding()) return;
         event.preventDefault();
         setBlockedAction(event.data.action);
       }),
@@ -32,6 +44,7 @@ export function useDiscardGuard(isGuarding: boolean, onDiscard?: () => void): ID
 
   return {
     isGuarding,
+    subscribe,
     isQuestionOpen: blockedAction !== null,
     releaseGuard,
     confirmDiscard() {
@@ -41,4 +54,11 @@ export function useDiscardGuard(isGuarding: boolean, onDiscard?: () => void): ID
     },
     cancelDiscard: () => setBlockedAction(null)
   };
+}
+
+export function useIsGuarding(guard: IDiscardGuard | undefined): boolean {
+  return useSyncExternalStore(
+    guard?.subscribe ?? subscribeToNothing,
+    () => guard?.isGuarding() ?? false
+  );
 }

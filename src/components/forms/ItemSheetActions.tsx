@@ -6,7 +6,7 @@ import { PillButton } from '@/components/buttons/PillButton';
 import { Dialog } from '@/components/modals/Dialog';
 import { LateActions } from '@/components/replanning/LateActions';
 import { Fold } from '@/components/views/Fold';
-import type { IDiscardGuard } from '@/hooks/useDiscardGuard';
+import { type IDiscardGuard, useIsGuarding } from '@/hooks/useDiscardGuard';
 import { useEditAndClose } from '@/hooks/useEditAndClose';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -31,6 +31,7 @@ export function ItemSheetActions({
   const { closeScreen } = useScreens();
   const storedItem = useAtomValue(getItemAtom(item.id));
   const editAndClose = useEditAndClose(discardGuard.releaseGuard);
+  const hasChanges = useIsGuarding(discardGuard);
   const [isConfirming, setIsConfirming] = useState(false);
   const deleteAction = { label: getText('common.delete'), tone: 'destructive' } as const;
 
@@ -42,7 +43,7 @@ export function ItemSheetActions({
 
   return (
     <>
-      <Fold isOpen={!discardGuard.isGuarding}>
+      <Fold isOpen={!hasChanges}>
         {storedItem && <LateActions item={storedItem} onDone={closeScreen} />}
       </Fold>
       <PillButton {...deleteAction} className="mt-4" onPress={() => setIsConfirming(true)} />

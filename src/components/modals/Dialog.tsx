@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type IPillButtonProps, PillButton } from '@/components/buttons/PillButton';
 import { Scrim } from '@/components/modals/Scrim';
 import { AppText } from '@/components/text/AppText';
+import { MotionView } from '@/components/views/MotionView';
 import { TouchShieldArea } from '@/components/views/TouchShieldArea';
 import { useExclusiveKeyCommands } from '@/hooks/useKeyCommands';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -63,7 +64,9 @@ export function Dialog({
           className="flex-1 items-center justify-center px-1.5"
           style={{ paddingTop: insets.top + MARGIN, paddingBottom: insets.bottom + MARGIN }}
         >
-          <Scrim onPress={onClose} />
+          <MotionView animation="fadeIn" style={StyleSheet.absoluteFill}>
+            <Scrim onPress={onClose} />
+          </MotionView>
           <ScrollView
             className="w-full max-w-[348px] grow-0 rounded-3xl bg-sheet"
             contentContainerClassName="gap-2 p-4"

@@ -19,20 +19,25 @@ function createAnimation(keyframes: CSSAnimationKeyframes): CSSAnimationProperti
   return {
     animationName: css.keyframes(keyframes),
     animationDuration: FADE_DURATION_MS,
-    animationFillMode: 'both'
+    animationFillMode: 'backwards'
   };
+}
+
+// Only an exit holds its last frame. A held animation stays active, and is applied on every commit.
+function createExitAnimation(keyframes: CSSAnimationKeyframes): CSSAnimationProperties {
+  return { ...createAnimation(keyframes), animationFillMode: 'forwards' };
 }
 
 const ANIMATIONS = {
   fadeIn: createAnimation({ from: { opacity: 0 }, to: { opacity: 1 } }),
-  fadeOut: createAnimation({ from: { opacity: 1 }, to: { opacity: 0 } }),
+  fadeOut: createExitAnimation({ from: { opacity: 1 }, to: { opacity: 0 } }),
   slideIn: {
     ...createAnimation({ from: OFF_SCREEN, to: ON_SCREEN }),
     animationDuration: SLIDE_IN_DURATION_MS,
     animationTimingFunction: cubicBezier(0.2, 0.9, 0.3, 1)
   },
   slideOut: {
-    ...createAnimation({ from: ON_SCREEN, to: OFF_SCREEN }),
+    ...createExitAnimation({ from: ON_SCREEN, to: OFF_SCREEN }),
     animationTimingFunction: 'ease-in'
   }
 } satisfies Record<string, CSSAnimationProperties>;

@@ -1,16 +1,15 @@
-import { useNavigationState, useRoute } from '@react-navigation/native';
 import { useSetAtom } from 'jotai';
 import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
-import { type ScrollView, View } from 'react-native';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 
 import { shieldLastTouchAtom } from '@/atoms/touchShield';
 import { DiscardDialog } from '@/components/modals/DiscardDialog';
 import { Scrim } from '@/components/modals/Scrim';
+import { SheetTransition } from '@/components/modals/SheetTransition';
 import type { IDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useKeyCommands } from '@/hooks/useKeyCommands';
 import { useScreens } from '@/hooks/useScreens';
 import { useSheetFocus } from '@/hooks/useSheetFocus';
-import { useTouchShield } from '@/hooks/useTouchShield';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { SheetScrollContext } from '@/providers/SheetScrollContext';
 
@@ -44,10 +43,6 @@ export function SheetFrame({
   const { closeScreen } = useScreens();
   const { sheetRef, firstControlRef } = useSheetFocus();
   const shieldLastTouch = useSetAtom(shieldLastTouchAtom);
-  const route = useRoute();
-  const isClosing = useNavigationState(({ routes }) =>
-    routes.every(({ key }) => key !== route.key)
-  );
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const sheetScroll = useMemo(() => ({ scrollRef, contentRef }), []);
@@ -56,7 +51,6 @@ export function SheetFrame({
   useEffect(() => {
     if (hasSubPage) scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [hasSubPage]);
-  useTouchShield(isClosing);
   useKeyCommands({ escape: subPage?.onClose ?? closeScreen });
 
   const Container = isTablet ? CenteredCard : BottomSheet;
@@ -82,12 +76,13 @@ export function SheetFrame({
       className="flex-1"
       onAccessibilityEscape={subPage?.onClose ?? closeScreen}
     >
-      <Scrim isClosing={isClosing} onPress={closeScreen} />
+      <SheetTransition effect="fade" style={StyleSheet.absoluteFill}>
+        <Scrim onPress={closeScreen} />
+      </SheetTransition>
       <Container
         header={header}
         scrollRef={scrollRef}
-        isClosing={isClosing}
-        isGuarded={discardGuard?.isGuarding}
+        discardGuard={discardGuard}
         onClose={closeScreen}
         onResize={() => shieldLastTouch()}
       >

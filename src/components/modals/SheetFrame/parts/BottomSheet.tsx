@@ -1,12 +1,13 @@
 import { useAtomValue } from 'jotai';
 import { type ReactElement, type ReactNode, type RefObject, useLayoutEffect, useRef } from 'react';
-import { type ScrollView, StyleSheet, View } from 'react-native';
+import { type ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Modalize } from 'react-native-modalize';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { isMotionReducedAtom } from '@/atoms/motion';
+import { SheetTransition } from '@/components/modals/SheetTransition';
 import { ToastSlot } from '@/components/Toasts/ToastSlot';
-import { MotionView } from '@/components/views/MotionView';
+import { type IDiscardGuard, useIsGuarding } from '@/hooks/useDiscardGuard';
 import { useSwipeToClose } from '@/hooks/useSwipeToClose';
 import { useTheme } from '@/hooks/useTheme';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
@@ -16,22 +17,28 @@ import { KeyboardSpacer } from './KeyboardSpacer';
 
 const LANDSCAPE_WIDTH = 440;
 const MARGIN = 16;
+const TOP_MARGIN = 20;
 const MIN_SIDE_TOAST_WIDTH = 200;
 
 export interface ISheetContainerProps {
   header: ReactNode;
   scrollRef: RefObject<ScrollView | null>;
-  isClosing: boolean;
-  /** True if `onClose` will ask a question instead of closing. */
-  isGuarded?: boolean;
+  /** While it is guarding, `onClose` asks a question instead of closing. */
+  discardGuard?: IDiscardGuard;
   children: ReactNode;
   onClose: () => void;
   onResize: () => void;
 }
 
 const styles = StyleSheet.create({
+  root: { position: 'relative', flex: 1 },
   // The header, the content and the spacer draw the background, so that a toast floats above them.
-  modal: { backgroundColor: 'transparent', elevation: 0, shadowColor: 'transparent' },
+  modal: {
+    flexShrink: 1,
+    backgroundColor: 'transparent',
+    elevation: 0,
+    shadowColor: 'transparent'
+  },
   // The overlap closes the seams that fractional pixel densities leave between the three.
   body: { marginVertical: -1 },
   content: { paddingHorizontal: MARGIN, paddingBottom: MARGIN }
@@ -40,8 +47,7 @@ const styles = StyleSheet.create({
 export function BottomSheet({
   header,
   scrollRef,
-  isClosing,
-  isGuarded = false,
+  discardGuard,
   children,
   onClose,
   onResize
@@ -50,7 +56,7 @@ export function BottomSheet({
   const { palette } = useTheme();
   const { width, isLandscape } = useWindowLayout();
   const isMotionReduced = useAtomValue(isMotionReducedAtom);
-  const swipeProps = useSwipeToClose(isGuarded, onClose);
+  const swipeProps = useSwipeToClose(useIsGuarding(discardGuard), onClose);
   const modalizeRef = useRef<Modalize>(null);
 
   useLayoutEffect(() => modalizeRef.current?.open(), []);
@@ -59,15 +65,19 @@ export function BottomSheet({
   const sideWidth = width - insets.left - insets.right - LANDSCAPE_WIDTH - MARGIN;
   const isToastBeside = isLandscape && sideWidth >= MIN_SIDE_TOAST_WIDTH;
   const toastSlot = <ToastSlot className="px-3" />;
+  const columnStyle: StyleProp<ViewStyle> = isLandscape && {
+    alignSelf: 'flex-end',
+    width: LANDSCAPE_WIDTH,
+    marginRight: insets.right + MARGIN
+  };
 
   return (
-    <MotionView
-      animation={isClosing ? 'slideOut' : 'slideIn'}
-      pointerEvents="box-none"
-      style={StyleSheet.absoluteFill}
-    >
+    <SheetTransition effect="slide" pointerEvents="box-none" style={StyleSheet.absoluteFill}>
       {isToastBeside && (
-        <View style={{ width: sideWidth, marginLeft: insets.left, marginTop: insets.top + MARGIN }}>
+        <View
+          className="absolute"
+          style={{ width: sideWidth, left: insets.left, top: insets.top + MARGIN }}
+        >
           {toastSlot}
         </View>
       )}
@@ -85,14 +95,8 @@ export function BottomSheet({
         modalTopOffset={insets.top}
         openAnimationConfig={{ timing: { duration: 0 } }}
         closeAnimationConfig={{ timing: { duration: isMotionReduced ? 0 : FADE_DURATION_MS } }}
-        modalStyle={[
-          styles.modal,
-          isLandscape && {
-            alignSelf: 'flex-end',
-            width: LANDSCAPE_WIDTH,
-            marginRight: insets.right + MARGIN
-          }
-        ]}
+        rootStyle={[styles.root, { marginTop: insets.top + TOP_MARGIN }]}
+        modalStyle={[styles.modal, columnStyle]}
         childrenStyle={[styles.body, { backgroundColor: palette.sheet }]}
         scrollViewProps={{
           tabIndex: 0,
@@ -105,7 +109,6 @@ export function BottomSheet({
             {header}
           </>
         }
-        FooterComponent={<KeyboardSpacer backgroundColor={palette.sheet} />}
         onLayout={onResize}
         // Android's Back goes to the navigator, where the discard guard sees it.
         onBackButtonPress={() => false}
@@ -113,6 +116,8 @@ export function BottomSheet({
       >
         {children}
       </Modalize>
-    </MotionView>
+      {/* As Modalize's footer, it would render Modalize on each frame of the keyboard's animation. */}
+      <KeyboardSpacer style={[columnStyle, { backgroundColor: palette.sheet }]} />
+    </SheetTransition>
   );
 }

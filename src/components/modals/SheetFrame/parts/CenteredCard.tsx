@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SheetTransition } from '@/components/modals/SheetTransition';
 import { ToastSlot } from '@/components/Toasts/ToastSlot';
-import { MotionView } from '@/components/views/MotionView';
 
 import type { ISheetContainerProps } from './BottomSheet';
 import { KeyboardSpacer } from './KeyboardSpacer';
@@ -14,14 +14,13 @@ const CARD_MARGIN = 24;
 export function CenteredCard({
   header,
   scrollRef,
-  isClosing,
   children,
   onResize
 }: ISheetContainerProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <MotionView
-      animation={isClosing ? 'fadeOut' : 'fadeIn'}
+    <SheetTransition
+      effect="fade"
       pointerEvents="box-none"
       style={{
         flex: 1,
@@ -46,6 +45,6 @@ export function CenteredCard({
         </ScrollView>
       </View>
       <KeyboardSpacer />
-    </MotionView>
+    </SheetTransition>
   );
 }
