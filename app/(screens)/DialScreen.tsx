@@ -1,9 +1,9 @@
-import { useAtomValue, useSetAtom } from 'jotai';
+import { useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { selectedDayKeyAtom, shiftSelectedDayAtom } from '@/atoms/selectedDay';
+import { shiftSelectedDayAtom } from '@/atoms/selectedDay';
 import { Agenda } from '@/components/home/Agenda/Agenda';
 import { DayFooter } from '@/components/home/DayFooter';
 import { DayHeader } from '@/components/home/DayHeader/DayHeader';
@@ -19,7 +19,6 @@ export function DialScreen(): ReactElement {
   const { isLandscape, isShort } = useWindowLayout();
   const { dialSize, dialColumnWidth, panelWidth, headerMargin, hasWeekStrip, rowCount } =
     useHomeLayout();
-  const dayKey = useAtomValue(selectedDayKeyAtom);
   const shiftDay = useSetAtom(shiftSelectedDayAtom);
 
   useKeyCommands({ left: () => shiftDay(-1), right: () => shiftDay(1) });
@@ -36,21 +35,16 @@ export function DialScreen(): ReactElement {
   // Above the glow, which overhangs the dial.
   const header = (
     <View className="z-10" style={{ marginBottom: headerMargin }}>
-      <DayHeader dayKey={dayKey} width={panelWidth} />
+      <DayHeader width={panelWidth} />
       {hasWeekStrip && <WeekStrip width={panelWidth} />}
     </View>
   );
   const dial = (
-    <DayPager
-      dayKey={dayKey}
-      dialSize={dialSize}
-      width={dialColumnWidth}
-      isBesideList={isBesideList}
-    >
-      {!hasList && <Agenda dayKey={dayKey} rowCount={rowCount} />}
+    <DayPager dialSize={dialSize} width={dialColumnWidth} isBesideList={isBesideList}>
+      {!hasList && <Agenda rowCount={rowCount} />}
     </DayPager>
   );
-  const list = hasList && <DayList key={dayKey} />;
+  const list = hasList && <DayList />;
 
   if (isLandscape) {
     return (

@@ -1,10 +1,12 @@
 import { type Atom, atom } from 'jotai';
+import { selectAtom } from 'jotai/utils';
 
 import { environmentAtom } from '@/atoms/environment';
 import type { IDatabase } from '@/lib/types/IDatabase';
 import type { TRecord } from '@/lib/types/records';
 import { listRecords, readBucket } from '@/storage/buckets';
 import { storedNewerRecords } from '@/storage/storedValues';
+import { haveSameElements } from '@/utils/collections';
 
 const databaseVersionAtom = atom(0);
 
@@ -20,9 +22,10 @@ export function createQueryAtom<TResult>(query: (database: IDatabase) => TResult
   });
 }
 
+/** The value keeps its identity when a sync only marks records as sent. */
 export function createRecordsAtom(bucketKey: string): Atom<TRecord[]> {
   const bucketAtom = createQueryAtom((database) => readBucket(database, bucketKey));
-  return atom((get) => listRecords(get(bucketAtom)));
+  return selectAtom(bucketAtom, listRecords, haveSameElements);
 }
 
 export const hasFailedWritesAtom = createQueryAtom((database) => database.hasFailedWrites());

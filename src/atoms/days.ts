@@ -1,7 +1,7 @@
 import { type Atom, atom } from 'jotai';
 import { selectAtom } from 'jotai/utils';
 
-import { createQueryAtom } from '@/atoms/database';
+import { createQueryAtom, createRecordsAtom } from '@/atoms/database';
 import { createDayEventsAtom } from '@/atoms/deviceCalendar';
 import { horizonDayKeyAtom, routineScheduleAtom } from '@/atoms/routines';
 import { memoizeByKey } from '@/lib/memoize';
@@ -10,7 +10,7 @@ import type { DayNote } from '@/lib/types/DayNote';
 import type { Item } from '@/lib/types/Item';
 import type { IOccurrence } from '@/lib/types/occurrences';
 import type { TRecord } from '@/lib/types/records';
-import { findRecord, readBucket } from '@/storage/buckets';
+import { findRecord } from '@/storage/buckets';
 import { readMovedPointers, readUntimedPointers } from '@/storage/pointers';
 import { addDays, compareDayKeys } from '@/utils/dayKeys';
 import { omitReplacedInstances } from '@/utils/items/convertedItems';
@@ -41,14 +41,14 @@ export const getItemAtom = memoizeByKey(MAX_CACHED_ATOMS, (id: string): Atom<Ite
 
 // The items of a day's bucket and routines that have not moved away, and those that moved here.
 const getListedItemsAtom = memoizeByKey(MAX_CACHED_ATOMS, (dayKey: TDayKey): Atom<Item[]> => {
-  const bucketAtom = createQueryAtom((database) => readBucket(database, getDayBucketKey(dayKey)));
+  const recordsAtom = createRecordsAtom(getDayBucketKey(dayKey));
   const pointersAtom = createQueryAtom((database) => readMovedPointers(database, dayKey));
 
   return atom((get) => {
     const schedule = get(routineScheduleAtom);
     const recordsById = new Map<string, TRecord | undefined>();
     for (const id of listInstanceIds(schedule, dayKey)) recordsById.set(id, undefined);
-    for (const { record } of get(bucketAtom)) recordsById.set(record.id, record);
+    for (const record of get(recordsAtom)) recordsById.set(record.id, record);
 
     const items = [
       ...[...recordsById].map(([id, record]) => resolveItem(id, record, schedule)),

@@ -12,6 +12,11 @@ export function groupValues<TValue>(
   return groups;
 }
 
+/** Compares the elements by identity, in order. */
+export function haveSameElements(first: readonly unknown[], second: readonly unknown[]): boolean {
+  return first.length === second.length && first.every((value, index) => value === second[index]);
+}
+
 export function splitIntoChunks<TValue>(values: readonly TValue[], chunkSize: number): TValue[][] {
   return Array.from({ length: Math.ceil(values.length / chunkSize) }, (_, chunkIndex) =>
     values.slice(chunkIndex * chunkSize, (chunkIndex + 1) * chunkSize)

@@ -56,7 +56,7 @@ export function Chip({
     </View>
   );
 
-  const className = 'min-h-11 min-w-11 max-w-full shrink justify-center py-2';
+  const className = 'min-h-11 min-w-11 max-w-full shrink justify-center py-1';
   if (!onPress) return <View className={className}>{outline}</View>;
   return (
     <Touchable className={className} onPress={onPress} {...accessibilityProps}>

@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useId } from 'react';
 import { View } from 'react-native';
 
+import { useEntryKeys } from '@/hooks/dial/useEntryKeys';
 import { type IDialEntry, isTitleInWedges } from '@/utils/dial/dialLayout';
 
 import { DialCanvas } from './parts/DialCanvas';
@@ -23,11 +24,11 @@ interface IDialFaceProps {
 /** The track, shapes, wedges and titles, as both the screen and the share picture draw them. */
 export function DialFace({ entries, scale, titleTestId, children }: IDialFaceProps): ReactElement {
   const gradientIdPrefix = useId();
+  const keys = useEntryKeys(entries);
   const colors = new Set(entries.map(({ item }) => item.color));
   const outermostFirst = [...entries].sort((first, second) => first.ringIndex - second.ringIndex);
   const currentEntries = entries.filter(({ appearance }) => appearance === 'current');
 
-  // Keys are indexes, so that a change of day updates the native views instead of replacing them.
   return (
     <View className="absolute inset-0 items-center justify-center">
       <DialCanvas>
@@ -35,9 +36,9 @@ export function DialFace({ entries, scale, titleTestId, children }: IDialFacePro
           <WedgeGradient key={color} id={gradientIdPrefix + color} color={color} />
         ))}
         <DialTrack />
-        {outermostFirst.map(({ item, ringIndex, appearance }, index) => (
+        {outermostFirst.map(({ item, ringIndex, appearance }) => (
           <ItemShape
-            key={index}
+            key={keys.get(item.id)}
             startMin={item.startMin}
             endMin={item.endMin}
             color={item.color}
@@ -50,9 +51,9 @@ export function DialFace({ entries, scale, titleTestId, children }: IDialFacePro
         {children}
       </DialCanvas>
       <HourLabels scale={scale} />
-      {entries.map((entry, index) => (
+      {entries.map((entry) => (
         <DialTitle
-          key={index}
+          key={keys.get(entry.item.id)}
           layout={entry.titleLayout}
           color={entry.item.color}
           // A running task's wedge has too little contrast with gray or colored text.

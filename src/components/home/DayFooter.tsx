@@ -1,10 +1,9 @@
-import { useAtom, useAtomValue, useSetAtom } from 'jotai';
+import { useAtom, useSetAtom } from 'jotai';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { isListOpenAtom } from '@/atoms/home';
 import { shiftSelectedDayAtom } from '@/atoms/selectedDay';
-import { hasToastAtom } from '@/atoms/toasts';
 import { RoundButton } from '@/components/buttons/RoundButton';
 import { NotePreview } from '@/components/notes/NotePreview';
 import { ToastSlot } from '@/components/Toasts/ToastSlot';
@@ -21,7 +20,6 @@ export const DayFooter = memo(function DayFooter(): ReactElement {
   const { openNewItem } = useScreens();
   const { isLandscape, isShort, isTablet } = useWindowLayout();
   const [isListOpen, setIsListOpen] = useAtom(isListOpenAtom);
-  const hasToast = useAtomValue(hasToastAtom);
   const shiftDay = useSetAtom(shiftSelectedDayAtom);
 
   // A short window has no height to spare for a toast, and a tablet has the width for one.
@@ -37,7 +35,7 @@ export const DayFooter = memo(function DayFooter(): ReactElement {
         onSwipeUp={openNewItem}
       >
         <View className="flex-1 flex-row items-center">
-          <NotePreview isCollapsed={isToastInline && hasToast} />
+          <NotePreview isBesideToast={isToastInline} />
           {isToastInline && <ToastSlot className="flex-1" />}
         </View>
         {!isLandscape && (

@@ -4,11 +4,13 @@ import { FlatList, View } from 'react-native';
 
 import { clockAtom } from '@/atoms/clock';
 import { listEntriesAtom } from '@/atoms/home';
+import { selectedDayKeyAtom } from '@/atoms/selectedDay';
 import { DayListEntry } from '@/components/items/DayListEntry';
 import { OnboardingCard } from '@/components/onboarding/OnboardingCard';
 import { AppText } from '@/components/text/AppText';
 import { useFontScale } from '@/hooks/home/useFontScale';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import type { TDayKey } from '@/lib/types/calendar';
 import { findAnchorIndex, type TListEntry } from '@/utils/home/listEntries';
 
 const BASE_ROW_HEIGHT = 50;
@@ -24,24 +26,26 @@ function EmptyList(): ReactElement {
   );
 }
 
-/** The selected day's items in order. It opens scrolled to now, so give it a `key` for each day. */
+/** The selected day's items in order. Each day opens scrolled to now. */
 export function DayList(): ReactElement {
   const store = useStore();
+  const dayKey = useAtomValue(selectedDayKeyAtom);
   const entries = useAtomValue(listEntriesAtom);
   const rowHeight = BASE_ROW_HEIGHT * useFontScale();
   const listRef = useRef<FlatList<TListEntry>>(null);
-  const hasScrolledRef = useRef(false);
+  const scrolledDayKeyRef = useRef<TDayKey>(null);
 
-  // Only once: a later scroll would move the rows under a finger that is ticking them.
+  // Once for a day: a later scroll would move the rows under a finger that is ticking them.
   function handleContentSizeChange(): void {
-    if (hasScrolledRef.current) return;
-    hasScrolledRef.current = true;
+    if (scrolledDayKeyRef.current === dayKey) return;
+    scrolledDayKeyRef.current = dayKey;
     const index = findAnchorIndex(entries, store.get(clockAtom));
     listRef.current?.scrollToOffset({ offset: index * rowHeight, animated: false });
   }
 
   return (
     <FlatList
+      key={dayKey}
       ref={listRef}
       testID="day-list"
       data={entries}

@@ -1,8 +1,9 @@
-import { useAtomValue } from 'jotai';
-import type { ReactElement } from 'react';
+import { atom, useAtomValue, useStore } from 'jotai';
+import { type ReactElement, useMemo } from 'react';
 
 import { getNoteAtom } from '@/atoms/days';
 import { selectedDayKeyAtom } from '@/atoms/selectedDay';
+import { hasToastAtom } from '@/atoms/toasts';
 import { AppIcon } from '@/components/AppIcon';
 import { Touchable } from '@/components/buttons/Touchable';
 import { AppText } from '@/components/text/AppText';
@@ -10,18 +11,23 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { useScreens } from '@/hooks/useScreens';
 import { ERoute } from '@/lib/enums/ERoute';
 
-/** The start of the selected day's note. Collapsed, it is the icon alone. */
-export function NotePreview({ isCollapsed }: { isCollapsed?: boolean }): ReactElement {
+const noteTextAtom = atom((get) => get(getNoteAtom(get(selectedDayKeyAtom))).text);
+
+/** The start of the selected day's note. While a toast shares its row, it is the icon alone. */
+export function NotePreview({ isBesideToast }: { isBesideToast: boolean }): ReactElement {
   const { getText } = useLocalizer();
   const { openScreen } = useScreens();
-  const dayKey = useAtomValue(selectedDayKeyAtom);
-  const label = useAtomValue(getNoteAtom(dayKey)).text || getText('note.add');
+  const store = useStore();
+  const label = useAtomValue(noteTextAtom) || getText('note.add');
+  const isCollapsed = useAtomValue(
+    useMemo(() => atom((get) => isBesideToast && get(hasToastAtom)), [isBesideToast])
+  );
 
   return (
     <Touchable
       aria-label={label}
       className="min-h-11 max-w-full shrink flex-row items-center gap-2 px-4"
-      onPress={() => openScreen(ERoute.DAY_NOTE, { dayKey })}
+      onPress={() => openScreen(ERoute.DAY_NOTE, { dayKey: store.get(selectedDayKeyAtom) })}
     >
       <AppIcon name="note" size={16} color="secondary" />
       {!isCollapsed && (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/text/AppText';
@@ -11,7 +11,11 @@ export interface IRowLabelProps {
   detail?: string;
 }
 
-export function RowLabel({ label, labelColor, detail }: IRowLabelProps): ReactElement {
+export const RowLabel = memo(function RowLabel({
+  label,
+  labelColor,
+  detail
+}: IRowLabelProps): ReactElement {
   if (!detail) {
     return (
       <AppText variant="row" color={labelColor} className="shrink grow py-3">
@@ -30,4 +34,4 @@ export function RowLabel({ label, labelColor, detail }: IRowLabelProps): ReactEl
       </AppText>
     </View>
   );
-}
+});

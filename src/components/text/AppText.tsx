@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
 import { FONTS } from '@/lib/constants/fonts';
 import { MAX_FONT_SCALE } from '@/lib/constants/layout';
 import type { TColorToken } from '@/lib/constants/palettes';
+import { memoizeByKey } from '@/lib/memoize';
 
 const { roundedHeavy, roundedMedium, plain } = FONTS;
 
-export const TYPOGRAPHY = {
+export const TYPOGRAPHY = StyleSheet.create({
   display: { ...roundedHeavy, fontSize: 28 },
   heading: { ...roundedHeavy, fontSize: 18 },
   label: { ...roundedHeavy, fontSize: 15 },
@@ -24,10 +25,17 @@ export const TYPOGRAPHY = {
   row: { ...plain, fontSize: 16 },
   paragraph: { ...plain, fontSize: 15, lineHeight: 22 },
   caption: { ...plain, fontSize: 13, lineHeight: 18 }
-} satisfies Record<string, TextStyle>;
+});
+
+type TVariant = keyof typeof TYPOGRAPHY;
+
+// NativeWind resolves an element's classes again, in a second render, whenever its style is a new object.
+const getStylesOfVariant = memoizeByKey(Infinity, (variant: TVariant) =>
+  memoizeByKey(Infinity, (color: string): TextStyle[] => [TYPOGRAPHY[variant], { color }])
+);
 
 interface IAppTextProps extends TextProps {
-  variant: keyof typeof TYPOGRAPHY;
+  variant: TVariant;
   color?: TColorToken;
 }
 
@@ -37,13 +45,13 @@ export function AppText({
   style,
   ...textProps
 }: IAppTextProps): ReactElement {
-  const { palette } = useTheme();
+  const baseStyle = getStylesOfVariant(variant)(useTheme().palette[color]);
   return (
     <Text
       // Most text has no class, and NativeWind's wrapper would double its cost.
       cssInterop={'className' in textProps}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[TYPOGRAPHY[variant], { color: palette[color] }, style]}
+      style={style ? [baseStyle, style] : baseStyle}
       {...textProps}
     />
   );

@@ -1,16 +1,18 @@
+import { memoizeByKey } from '@/lib/memoize';
 import type { ITitleSuggestion } from '@/lib/types/drafts';
 import { groupValues } from '@/utils/collections';
 
 const MAX_SUGGESTIONS = 3;
+const MAX_CACHED_TITLES = 1000;
 
-/** Removes the differences of case, accents and width between titles. */
-export function foldTitle(title: string): string {
-  return title
+/** Removes the differences of case, accents and width between titles. `normalize` is a native call on a phone. */
+export const foldTitle = memoizeByKey(MAX_CACHED_TITLES, (title: string): string =>
+  title
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
-    .trim();
-}
+    .trim()
+);
 
 // The sort is stable, so the earlier value wins a tie.
 function findMostCommon<TValue>(values: TValue[]): TValue {

@@ -5,6 +5,7 @@ import useLatestCallback from 'use-latest-callback';
 
 import { clockAtom } from '@/atoms/clock';
 import { Touchable } from '@/components/buttons/Touchable';
+import { useEntryKeys } from '@/hooks/dial/useEntryKeys';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useScreens } from '@/hooks/useScreens';
 import { TOUCH_TARGET_SIZE } from '@/lib/constants/layout';
@@ -40,6 +41,7 @@ export const DialTargets = memo(function DialTargets({
   const localizer = useLocalizer();
   const { openItem, openNewItem, openScreen } = useScreens();
   const clock = useAtomValue(clockAtom);
+  const keys = useEntryKeys(entries);
   const touchPointRef = useRef({ x: 0, y: 0 });
 
   function handlePressIn({ nativeEvent }: GestureResponderEvent): void {
@@ -75,7 +77,7 @@ export const DialTargets = memo(function DialTargets({
         const { length, width } = getShapeSize(entry);
         return (
           <ItemTarget
-            key={entry.item.id}
+            key={keys.get(entry.item.id)}
             itemId={entry.item.id}
             label={describeItem(entry.item, clock, localizer)}
             {...getShapeCenter(entry)}

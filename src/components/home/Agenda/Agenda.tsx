@@ -4,21 +4,17 @@ import { View } from 'react-native';
 
 import { createAgendaRowsAtom } from '@/atoms/home';
 import { activeCardAtom } from '@/atoms/onboarding';
+import { selectedDayKeyAtom } from '@/atoms/selectedDay';
 import { OnboardingCard } from '@/components/onboarding/OnboardingCard';
 import { AnytimeChips } from '@/components/replanning/AnytimeChips';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
-import type { TDayKey } from '@/lib/types/calendar';
 
 import { AgendaRow } from './parts/AgendaRow';
 import { OverflowScrollView } from './parts/OverflowScrollView';
 
-interface IAgendaProps {
-  dayKey: TDayKey;
-  rowCount: number;
-}
-
 /** What lies below the dial: the due and next rows, Anytime, and a first-launch card. */
-export function Agenda({ dayKey, rowCount }: IAgendaProps): ReactElement {
+export function Agenda({ rowCount }: { rowCount: number }): ReactElement {
+  const dayKey = useAtomValue(selectedDayKeyAtom);
   const { isTablet, isShort } = useWindowLayout();
   const rows = useAtomValue(useMemo(() => createAgendaRowsAtom(rowCount), [rowCount]));
 

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { todayKeyAtom } from '@/atoms/clock';
+import { selectedDayKeyAtom } from '@/atoms/selectedDay';
 import { AppText, TYPOGRAPHY } from '@/components/text/AppText';
 import { useFontScale } from '@/hooks/home/useFontScale';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import type { TDayKey } from '@/lib/types/calendar';
 import { isSameYear } from '@/utils/dayKeys';
 import { capitalizeFirstLetter } from '@/utils/descriptions';
 import { estimateTextWidthEm } from '@/utils/textWidth';
@@ -21,14 +21,10 @@ const RESERVED_WIDTH = 4 * 45 + 2 * 16 + 12;
 const WEEKDAY_LINE_HEIGHT = 34;
 const DATE_LINE_HEIGHT = 18;
 
-interface IDayHeaderProps {
-  dayKey: TDayKey;
-  width: number;
-}
-
-export function DayHeader({ dayKey, width }: IDayHeaderProps): ReactElement {
+export function DayHeader({ width }: { width: number }): ReactElement {
   const { formatDay } = useLocalizer();
   const fontScale = useFontScale();
+  const dayKey = useAtomValue(selectedDayKeyAtom);
   const todayKey = useAtomValue(todayKeyAtom);
 
   const weekday = capitalizeFirstLetter(formatDay(dayKey, 'weekday'));

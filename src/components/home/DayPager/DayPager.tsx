@@ -5,14 +5,11 @@ import { DialPreview } from '@/components/dial/DialPreview';
 import { SwipeArea } from '@/components/views/SwipeArea';
 import { useDayPaging } from '@/hooks/home/useDayPaging';
 import { useScreens } from '@/hooks/useScreens';
-import type { TDayKey } from '@/lib/types/calendar';
-import { addDays } from '@/utils/dayKeys';
 
 import { DayDial } from './parts/DayDial';
 import { DialPage } from './parts/DialPage';
 
 interface IDayPagerProps {
-  dayKey: TDayKey;
   dialSize: number;
   width: number;
   /** Centers the dial vertically, and keeps it off the list while it moves. */
@@ -23,7 +20,6 @@ interface IDayPagerProps {
 
 /** The dial, which follows a sideways swipe to the neighboring day. A swipe up adds an item. */
 export function DayPager({
-  dayKey,
   dialSize,
   width,
   isBesideList,
@@ -45,11 +41,11 @@ export function DayPager({
       <View style={{ height: dialSize }}>
         {isMoving && (
           <DialPage pageIndex={neighborIndex} position={position} width={width}>
-            <DialPreview dayKey={addDays(dayKey, neighborIndex - pageIndex)} size={dialSize} />
+            <DialPreview dayOffset={neighborIndex - pageIndex} size={dialSize} />
           </DialPage>
         )}
         <DialPage pageIndex={pageIndex} position={position} width={width}>
-          <DayDial dayKey={dayKey} size={dialSize} />
+          <DayDial size={dialSize} />
         </DialPage>
       </View>
       {children}

@@ -1,10 +1,10 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 
 import { clockAtom } from '@/atoms/clock';
 import { Chip } from '@/components/buttons/Chip';
-import { ChipRow } from '@/components/views/ChipRow';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { IEditorValues } from '@/lib/types/drafts';
 import type { IEditorForm } from '@/lib/types/forms';
@@ -19,28 +19,35 @@ export function LineChips({ form }: { form: IEditorForm }): ReactElement {
   const { getText } = localizer;
   const clock = useAtomValue(clockAtom);
 
-  // Without the text, a keystroke that changes nothing else does not render the chips.
+  // The chips show neither the text nor the color, so a change to those alone does not render them.
   const values = useWatch({
     control: form.control,
-    compute: (allValues: IEditorValues) => ({ ...allValues, text: '' })
+    compute: (allValues: IEditorValues) => ({
+      ...allValues,
+      text: '',
+      color: form.initialDraft.color
+    })
   });
   const hasPassed = hasTypedTimePassed(values, clock);
   const schedule = describeSchedule(values, clock.todayKey, localizer);
 
   return (
-    <ChipRow>
+    // One row of constant height, so that the title field does not move while it is typed in.
+    <View className="flex-row gap-x-1.5">
       <SummaryChip
         summary={joinSummary([values.title, schedule, hasPassed && getText('item.timePassed')])}
         onKeepAsText={form.keepTextPlain}
       />
       {hasPassed && (
-        <Chip
-          label={getText('time.tomorrow')}
-          leadingIcon="chevronRight"
-          color="text"
-          onPress={() => form.setManualValues({ dayKey: addDays(clock.todayKey, 1) })}
-        />
+        <View className="justify-center">
+          <Chip
+            label={getText('time.tomorrow')}
+            leadingIcon="chevronRight"
+            color="text"
+            onPress={() => form.setManualValues({ dayKey: addDays(clock.todayKey, 1) })}
+          />
+        </View>
       )}
-    </ChipRow>
+    </View>
   );
 }

@@ -2,17 +2,13 @@ import { useAtom, useAtomValue } from 'jotai';
 import { memo, type ReactElement } from 'react';
 
 import { isSleepArcShownAtom, sleepTimesAtom } from '@/atoms/onboarding';
+import { selectedDayKeyAtom } from '@/atoms/selectedDay';
 import { Dial } from '@/components/dial/Dial';
 import { useDay } from '@/hooks/useDay';
-import type { TDayKey } from '@/lib/types/calendar';
 import { SLEEP_COLOR } from '@/utils/onboarding/cards';
 
-interface IDayDialProps {
-  dayKey: TDayKey;
-  size: number;
-}
-
-export const DayDial = memo(function DayDial({ dayKey, size }: IDayDialProps): ReactElement {
+export const DayDial = memo(function DayDial({ size }: { size: number }): ReactElement {
+  const dayKey = useAtomValue(selectedDayKeyAtom);
   const items = useDay(dayKey);
   const isSleepArcShown = useAtomValue(isSleepArcShownAtom);
   const [times, setTimes] = useAtom(sleepTimesAtom);
