@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppIcon, type TIconName } from '@/components/AppIcon';
 import { type ITouchableProps, Touchable } from '@/components/buttons/Touchable';
 import { AppText } from '@/components/text/AppText';
 import { useTheme } from '@/hooks/useTheme';
+import { TOUCH_TARGET_SIZE } from '@/lib/constants/layout';
 import type { TColorToken } from '@/lib/constants/palettes';
 
 interface IChipProps extends Partial<
@@ -20,6 +21,28 @@ interface IChipProps extends Partial<
   /** Shortens the label with an ellipsis where it would wrap. */
   isSingleLine?: boolean;
 }
+
+const styles = StyleSheet.create({
+  target: {
+    minWidth: TOUCH_TARGET_SIZE,
+    maxWidth: '100%',
+    minHeight: TOUCH_TARGET_SIZE,
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingVertical: 4
+  },
+  outline: {
+    minHeight: 28,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    paddingHorizontal: 10,
+    borderWidth: 1,
+    borderRadius: 16
+  },
+  label: { flexShrink: 1 }
+});
 
 /** A 28-point outlined label inside a 44-point target. */
 export function Chip({
@@ -37,8 +60,8 @@ export function Chip({
   const contentColor = color ?? 'secondary';
   const outline = (
     <View
-      className="min-h-7 flex-row items-center justify-center gap-1 rounded-2xl border px-2.5"
-      style={{ borderColor: palette[color ?? 'separator'] }}
+      cssInterop={false}
+      style={[styles.outline, { borderColor: palette[color ?? 'separator'] }]}
     >
       {dotColor && (
         <View className="h-2.5 w-2.5 rounded-full" style={{ backgroundColor: palette[dotColor] }} />
@@ -48,7 +71,7 @@ export function Chip({
         variant="chip"
         color={contentColor}
         numberOfLines={isSingleLine ? 1 : undefined}
-        className="shrink"
+        style={styles.label}
       >
         {label}
       </AppText>
@@ -56,10 +79,9 @@ export function Chip({
     </View>
   );
 
-  const className = 'min-h-11 min-w-11 max-w-full shrink justify-center py-1';
-  if (!onPress) return <View className={className}>{outline}</View>;
+  if (!onPress) return <View style={styles.target}>{outline}</View>;
   return (
-    <Touchable className={className} onPress={onPress} {...accessibilityProps}>
+    <Touchable style={styles.target} onPress={onPress} {...accessibilityProps}>
       {outline}
     </Touchable>
   );

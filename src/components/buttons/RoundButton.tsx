@@ -1,17 +1,24 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppIcon, type TIconName } from '@/components/AppIcon';
 import { type ITouchableProps, Touchable } from '@/components/buttons/Touchable';
+import { useTheme } from '@/hooks/useTheme';
+import { FULL_RADIUS } from '@/lib/constants/layout';
 
 export const ROUND_BUTTON_SIZE = 45;
 
 const TONES = {
-  plain: { className: '', iconColor: 'text' },
-  quiet: { className: '', iconColor: 'secondary' },
-  filled: { className: 'bg-field', iconColor: 'text' },
-  primary: { className: 'bg-accent', iconColor: 'onFill' },
-  disabled: { className: 'bg-field', iconColor: 'separator' }
+  plain: { fillColor: undefined, iconColor: 'text' },
+  quiet: { fillColor: undefined, iconColor: 'secondary' },
+  filled: { fillColor: 'field', iconColor: 'text' },
+  primary: { fillColor: 'accent', iconColor: 'onFill' },
+  disabled: { fillColor: 'field', iconColor: 'separator' }
 } as const;
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center', borderRadius: FULL_RADIUS }
+});
 
 interface IRoundButtonProps extends Pick<ITouchableProps, 'ref' | 'onPress'> {
   icon: TIconName;
@@ -30,13 +37,16 @@ export function RoundButton({
   isDisabled,
   ...touchableProps
 }: IRoundButtonProps): ReactElement {
-  const { className, iconColor } = TONES[isDisabled ? 'disabled' : tone];
+  const { palette } = useTheme();
+  const { fillColor, iconColor } = TONES[isDisabled ? 'disabled' : tone];
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
-      className={`items-center justify-center rounded-full ${className}`}
-      style={{ width: size, height: size }}
+      style={[
+        styles.button,
+        { width: size, height: size, backgroundColor: fillColor && palette[fillColor] }
+      ]}
       {...touchableProps}
     >
       <AppIcon name={icon} color={iconColor} />

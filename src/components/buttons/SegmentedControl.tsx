@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/buttons/Touchable';
 import { AppText } from '@/components/text/AppText';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { TOUCH_TARGET_SIZE } from '@/lib/constants/layout';
 
 export interface IChoiceProps<TValue> {
   label: string;
@@ -16,6 +17,15 @@ interface ISegmentedControlProps<TValue> extends IChoiceProps<TValue> {
   /** Takes the width of its labels instead of its parent's. */
   isInline?: boolean;
 }
+
+const styles = StyleSheet.create({
+  segment: {
+    minWidth: TOUCH_TARGET_SIZE,
+    minHeight: TOUCH_TARGET_SIZE,
+    flexGrow: 1,
+    justifyContent: 'center'
+  }
+});
 
 export function SegmentedControl<TValue>({
   label,
@@ -38,7 +48,7 @@ export function SegmentedControl<TValue>({
             key={String(option.value)}
             role="radio"
             aria-checked={isSelected}
-            className="min-h-11 min-w-11 grow justify-center"
+            style={styles.segment}
             onPress={() => onChange(option.value)}
           >
             {isSelected && <View className="absolute inset-[3px] rounded-full bg-selection" />}
@@ -46,8 +56,11 @@ export function SegmentedControl<TValue>({
               variant="label"
               color={isSelected ? 'text' : 'secondary'}
               maxFontSizeMultiplier={1.3}
-              className={`text-center ${isInline ? 'px-3.5' : 'px-1.5'}`}
-              style={{ fontSize: isNarrow ? 12 : 14 }}
+              style={{
+                paddingHorizontal: isInline ? 14 : 6,
+                fontSize: isNarrow ? 12 : 14,
+                textAlign: 'center'
+              }}
             >
               {option.label}
             </AppText>

@@ -1,6 +1,13 @@
 import { useStore } from 'jotai';
 import { type ReactElement, type RefObject, use, useRef } from 'react';
-import { Pressable, type PressableProps, type View } from 'react-native';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type View,
+  type ViewStyle
+} from 'react-native';
 
 import { lastPressedControlAtom } from '@/atoms/focus';
 import { markTouchHandledAtom } from '@/atoms/touchShield';
@@ -8,13 +15,17 @@ import { GestureGuardContext } from '@/providers/GestureGuardContext';
 
 export interface ITouchableProps extends Omit<PressableProps, 'onPress'> {
   ref?: RefObject<View | null>;
+  style?: StyleProp<ViewStyle>;
   onPress: () => void;
 }
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.6 } });
 
 /** The base of everything that can be tapped: a button by default, dimmed while pressed. */
 export function Touchable({
   ref,
-  className = '',
+  className,
+  style,
   onPress,
   ...pressableProps
 }: ITouchableProps): ReactElement {
@@ -30,12 +41,17 @@ export function Touchable({
     onPress();
   }
 
+  // Without a class name, it skips NativeWind's wrapper.
+  const styleProps: PressableProps = className
+    ? { className: `active:opacity-60 ${className}`, style }
+    : { cssInterop: false, style: ({ pressed }) => [style, pressed && styles.pressed] };
+
   return (
     <Pressable
       ref={viewRef}
       role="button"
-      className={`active:opacity-60 ${className}`}
       onPress={handlePress}
+      {...styleProps}
       {...pressableProps}
     />
   );

@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Touchable } from '@/components/buttons/Touchable';
 import { AppText } from '@/components/text/AppText';
@@ -16,6 +17,17 @@ interface IDayCellProps extends Omit<IMonthCell, 'occurrences' | 'center'>, IPoi
   isCheckbox: boolean;
   onPress: (dayKey: TDayKey) => void;
 }
+
+const styles = StyleSheet.create({
+  cell: {
+    position: 'absolute',
+    width: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center'
+  },
+  date: { fontSize: 14 }
+});
 
 function getDateColor({ isSelected, isToday, isDimmed }: IDayCellProps): TColorToken {
   if (isSelected) return 'onFill';
@@ -39,15 +51,14 @@ export const DayCell = memo(function DayCell(props: IDayCellProps): ReactElement
       role={isCheckbox ? 'checkbox' : 'button'}
       aria-checked={isCheckbox ? isSelected : undefined}
       aria-label={describeCell(props)}
-      className="absolute h-11 w-11 items-center justify-center"
-      style={{ left: x - TOUCH_TARGET_SIZE / 2, top: y - TOUCH_TARGET_SIZE / 2 }}
+      style={[styles.cell, { left: x - TOUCH_TARGET_SIZE / 2, top: y - TOUCH_TARGET_SIZE / 2 }]}
       onPress={() => onPress(dayKey)}
     >
       <AppText
         variant="label"
         color={getDateColor(props)}
         maxFontSizeMultiplier={1.3}
-        style={{ fontSize: 14 }}
+        style={styles.date}
       >
         {getDayOfMonth(dayKey)}
       </AppText>

@@ -8,14 +8,13 @@ import { createDaySummariesAtom } from '@/atoms/month';
 import { daysOffAtom } from '@/atoms/routines';
 import { DayCell } from '@/components/month/DayCell';
 import { StrokeCanvas } from '@/components/month/StrokeCanvas';
-import { AppText } from '@/components/text/AppText';
+import { WeekdayLabels } from '@/components/month/WeekdayLabels';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { TOUCH_TARGET_SIZE } from '@/lib/constants/layout';
 import { DAYS_PER_WEEK } from '@/lib/constants/time';
 import type { TDayKey } from '@/lib/types/calendar';
 import type { IDaysOff } from '@/lib/types/Routine';
-import { orderWeekdays } from '@/utils/dayKeys';
 import { buildMonthCells } from '@/utils/month/monthCells';
 import { listGridDayKeys, MAX_WEEKS_PER_MONTH } from '@/utils/month/months';
 import { buildMonthStrokes } from '@/utils/month/monthStrokes';
@@ -73,18 +72,7 @@ export function MonthGrid({
 
   return (
     <View className="self-center" style={{ width }}>
-      <View aria-hidden className="flex-row pb-1">
-        {orderWeekdays(firstWeekday).map((weekday) => (
-          <AppText
-            key={weekday}
-            variant="overline"
-            color="secondary"
-            className="flex-1 text-center"
-          >
-            {localizer.formatWeekday(weekday, 'weekdayNarrow')}
-          </AppText>
-        ))}
-      </View>
+      <WeekdayLabels />
       <View>
         <StrokeCanvas width={width} height={height} strokes={buildMonthStrokes(cells)} />
         {cells.map(({ center, occurrences: _, ...cell }, cellIndex) => (

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppIcon, type TIconName } from '@/components/AppIcon';
 import { type ITouchableProps, Touchable } from '@/components/buttons/Touchable';
@@ -21,6 +21,19 @@ interface IRowProps extends IRowLabelProps, Partial<TPressProps> {
   children?: ReactNode;
 }
 
+const styles = StyleSheet.create({
+  row: {
+    maxWidth: '100%',
+    minHeight: 50,
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 16
+  },
+  value: { maxWidth: '60%', paddingVertical: 12, textAlign: 'right' }
+});
+
 export function Row({
   leading,
   label,
@@ -33,7 +46,6 @@ export function Row({
   onPress,
   ...touchableProps
 }: IRowProps): ReactElement {
-  const className = 'min-h-[50px] max-w-full grow flex-row items-center gap-2 px-4';
   const content = (
     <>
       {leading}
@@ -42,7 +54,7 @@ export function Row({
         <AppText
           variant={valueColor ? 'label' : 'row'}
           color={valueColor ?? 'secondary'}
-          className="max-w-[60%] py-3 text-right"
+          style={styles.value}
         >
           {value}
         </AppText>
@@ -52,9 +64,14 @@ export function Row({
     </>
   );
 
-  if (!onPress) return <View className={className}>{content}</View>;
+  if (!onPress)
+    return (
+      <View cssInterop={false} style={styles.row}>
+        {content}
+      </View>
+    );
   return (
-    <Touchable className={className} onPress={onPress} {...touchableProps}>
+    <Touchable style={styles.row} onPress={onPress} {...touchableProps}>
       {content}
     </Touchable>
   );

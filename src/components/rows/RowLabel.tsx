@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/text/AppText';
 import type { TColorToken } from '@/lib/constants/palettes';
@@ -11,6 +11,11 @@ export interface IRowLabelProps {
   detail?: string;
 }
 
+const styles = StyleSheet.create({
+  singleLine: { flexGrow: 1, flexShrink: 1, paddingVertical: 12 },
+  twoLines: { flexGrow: 1, flexShrink: 1, paddingVertical: 8 }
+});
+
 export const RowLabel = memo(function RowLabel({
   label,
   labelColor,
@@ -18,14 +23,14 @@ export const RowLabel = memo(function RowLabel({
 }: IRowLabelProps): ReactElement {
   if (!detail) {
     return (
-      <AppText variant="row" color={labelColor} className="shrink grow py-3">
+      <AppText variant="row" color={labelColor} style={styles.singleLine}>
         {label}
       </AppText>
     );
   }
 
   return (
-    <View className="shrink grow py-2">
+    <View style={styles.twoLines}>
       <AppText variant="row" color={labelColor}>
         {label}
       </AppText>

@@ -4,6 +4,9 @@ export const TOUCH_TARGET_SIZE = 44;
 /** The height of the row below the dial that holds the Add button. */
 export const FOOTER_HEIGHT = 56;
 
+/** Rounds a view's shorter sides completely. */
+export const FULL_RADIUS = 9999;
+
 export const FADE_DURATION_MS = 160;
 export const SETTLE_DURATION_MS = 200;
 

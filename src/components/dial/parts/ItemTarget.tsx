@@ -1,6 +1,8 @@
 import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Touchable } from '@/components/buttons/Touchable';
+import { FULL_RADIUS } from '@/lib/constants/layout';
 import type { IPoint } from '@/utils/dial/polar';
 import { getBoxAround } from '@/utils/dial/viewCoordinates';
 
@@ -12,6 +14,8 @@ interface IItemTargetProps extends IPoint {
   scale: number;
   onPress: (itemId: string) => void;
 }
+
+const styles = StyleSheet.create({ target: { position: 'absolute', borderRadius: FULL_RADIUS } });
 
 /** An item's button. Its props are primitives, so it renders only when it changes. */
 export const ItemTarget = memo(function ItemTarget({
@@ -26,8 +30,7 @@ export const ItemTarget = memo(function ItemTarget({
   return (
     <Touchable
       aria-label={label}
-      className="absolute rounded-full"
-      style={getBoxAround({ x, y }, side, side, scale)}
+      style={[styles.target, getBoxAround({ x, y }, side, side, scale)]}
       onPress={() => onPress(itemId)}
     />
   );

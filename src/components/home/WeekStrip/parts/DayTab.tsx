@@ -1,6 +1,6 @@
 import { useAtomValue, useSetAtom } from 'jotai';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { todayKeyAtom } from '@/atoms/clock';
 import { selectDayAtom } from '@/atoms/selectedDay';
@@ -9,6 +9,7 @@ import { DayRing } from '@/components/month/DayRing';
 import { AppText } from '@/components/text/AppText';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useTheme } from '@/hooks/useTheme';
+import { FULL_RADIUS } from '@/lib/constants/layout';
 import type { TDayKey } from '@/lib/types/calendar';
 import { getDayOfMonth } from '@/utils/dayKeys';
 import { getDayTextColor } from '@/utils/month/dayColors';
@@ -21,6 +22,18 @@ interface IDayTabProps {
   isSelected: boolean;
 }
 
+const styles = StyleSheet.create({
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 1 },
+  disc: {
+    position: 'absolute',
+    inset: 5,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: FULL_RADIUS
+  },
+  date: { fontSize: 13 }
+});
+
 export const DayTab = memo(function DayTab({ dayKey, isSelected }: IDayTabProps): ReactElement {
   const { formatDay } = useLocalizer();
   const { palette } = useTheme();
@@ -32,7 +45,7 @@ export const DayTab = memo(function DayTab({ dayKey, isSelected }: IDayTabProps)
     <Touchable
       role="tab"
       aria-selected={isSelected}
-      className="flex-1 items-center justify-center gap-px"
+      style={styles.tab}
       onPress={() => selectDay(dayKey)}
     >
       <AppText
@@ -45,6 +58,7 @@ export const DayTab = memo(function DayTab({ dayKey, isSelected }: IDayTabProps)
       </AppText>
       {/* The tab takes its screen reader name from this view, so it must not be flattened. */}
       <View
+        cssInterop={false}
         collapsable={false}
         role="img"
         aria-label={`${formatDay(dayKey, 'weekday')} ${formatDay(dayKey, 'dayMonth')}`}
@@ -52,14 +66,14 @@ export const DayTab = memo(function DayTab({ dayKey, isSelected }: IDayTabProps)
         <DayRing dayKey={dayKey} size={RING_SIZE} isDimmed={dayKey < todayKey} />
         <View
           aria-hidden
-          className="absolute inset-[5px] items-center justify-center rounded-full"
-          style={{ backgroundColor: isSelected ? palette[color] : 'transparent' }}
+          cssInterop={false}
+          style={[styles.disc, { backgroundColor: isSelected ? palette[color] : 'transparent' }]}
         >
           <AppText
             variant="label"
             color={isSelected ? 'page' : color}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
-            style={{ fontSize: 13 }}
+            style={styles.date}
           >
             {getDayOfMonth(dayKey)}
           </AppText>
