@@ -9,7 +9,7 @@ import { memoizeByKey } from '@/lib/memoize';
 
 const { roundedHeavy, roundedMedium, plain } = FONTS;
 
-export const TYPOGRAPHY = StyleSheet.create({
+export const TYPOGRAPHY = {
   display: { ...roundedHeavy, fontSize: 28 },
   heading: { ...roundedHeavy, fontSize: 18 },
   label: { ...roundedHeavy, fontSize: 15 },
@@ -25,13 +25,17 @@ export const TYPOGRAPHY = StyleSheet.create({
   row: { ...plain, fontSize: 16 },
   paragraph: { ...plain, fontSize: 15, lineHeight: 22 },
   caption: { ...plain, fontSize: 13, lineHeight: 18 }
-});
+} satisfies Record<string, TextStyle>;
 
 type TVariant = keyof typeof TYPOGRAPHY;
 
 // NativeWind resolves an element's classes again, in a second render, whenever its style is a new object.
 const getStylesOfVariant = memoizeByKey(Infinity, (variant: TVariant) =>
-  memoizeByKey(Infinity, (color: string): TextStyle[] => [TYPOGRAPHY[variant], { color }])
+  memoizeByKey(
+    Infinity,
+    (color: string): TextStyle =>
+      StyleSheet.create({ text: { ...TYPOGRAPHY[variant], color } }).text
+  )
 );
 
 interface IAppTextProps extends TextProps {
