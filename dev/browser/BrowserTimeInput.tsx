@@ -1,7 +1,8 @@
 import { type ChangeEvent, type KeyboardEvent, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { AppText, TYPOGRAPHY } from '@/components/text/AppText';
+import { AppText } from '@/components/text/AppText';
+import { TYPOGRAPHY } from '@/components/text/typography';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useTheme } from '@/hooks/useTheme';
 import { formatTime24 } from '@/i18n/localizer';

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { Appearance, BackHandler } from 'react-native';
+import { Appearance, BackHandler, TextInput } from 'react-native';
 import { PanGestureHandler, State } from 'react-native-gesture-handler';
 import { useKeyboardHandler } from 'react-native-keyboard-controller';
 import { getAnimatedStyle } from 'react-native-reanimated';
@@ -94,6 +94,17 @@ it.each([
     expect(getAnimatedStyle(screen.getByTestId('keyboard-spacer')).height).toBe(keyboardHeight);
   }
 });
+
+it.each(['Add', 'Add a note'])(
+  'hides the keyboard as the sheet of "%s" starts to close',
+  async (buttonName) => {
+    await renderApp(device);
+    await pressButton(buttonName);
+    TextInput.prototype.blur.mockClear();
+    await pressButton('Close');
+    expect(TextInput.prototype.blur).toHaveBeenCalledTimes(1);
+  }
+);
 
 it('gives Escape to an open dialog first', async () => {
   await renderApp(device);

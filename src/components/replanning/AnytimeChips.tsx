@@ -3,7 +3,8 @@ import { memo, type ReactElement, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { getAnytimeSummaryAtom } from '@/atoms/replanning';
-import { AppText, TYPOGRAPHY } from '@/components/text/AppText';
+import { AppText } from '@/components/text/AppText';
+import { TYPOGRAPHY } from '@/components/text/typography';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { FONTS } from '@/lib/constants/fonts';
 import { MAX_FONT_SCALE } from '@/lib/constants/layout';

@@ -1,3 +1,4 @@
+import { getDayAtom } from '@/atoms/days';
 import { settingsAtom } from '@/atoms/settings';
 import { updateSettings } from '@/services/edits/settingEdits';
 
@@ -32,6 +33,14 @@ const syncBoth = () => syncDevices(phone, tablet, phone);
 function expectOnBoth(dayKey, expected) {
   expect([listDay(phone, dayKey), listDay(tablet, dayKey)]).toEqual([expected, expected]);
 }
+
+it('does not update a day when its items are only marked as sent', async () => {
+  addItem(phone, 'Run', '07:00', '07:45');
+  const handleDayChange = jest.fn();
+  phone.store.sub(getDayAtom(TODAY), handleDayChange);
+  await syncBoth();
+  expect(handleDayChange).not.toHaveBeenCalled();
+});
 
 it('has one instance a day after two offline devices extend a routine', async () => {
   addRoutine(phone);

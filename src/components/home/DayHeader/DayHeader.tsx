@@ -4,7 +4,8 @@ import { View } from 'react-native';
 
 import { todayKeyAtom } from '@/atoms/clock';
 import { selectedDayKeyAtom } from '@/atoms/selectedDay';
-import { AppText, TYPOGRAPHY } from '@/components/text/AppText';
+import { AppText } from '@/components/text/AppText';
+import { TYPOGRAPHY } from '@/components/text/typography';
 import { useFontScale } from '@/hooks/home/useFontScale';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { isSameYear } from '@/utils/dayKeys';
