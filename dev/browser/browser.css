@@ -6,7 +6,7 @@
   overflow: clip !important;
 }
 
-/* On a device, `pointerEvents: 'none'` on a closing sheet's card applies to all its descendants. */
+/* On a device, `pointerEvents: 'none'` on a closing sheet's container applies to all its descendants. */
 [aria-hidden='true']:has([aria-modal]) {
   interactivity: inert;
 }
@@ -41,6 +41,11 @@
 html,
 body {
   overscroll-behavior: none;
+}
+
+/* The stack sets the height from a variable, which it stops updating once its last card closes. */
+body {
+  height: 100% !important;
 }
 
 body {

@@ -65,3 +65,10 @@ test('refuses a note past 280 characters without cutting it', async ({ app }) =>
   await expect(app.getText('281/280')).toBeVisible();
   await expect(app.getControl('Save')).toBeDisabled();
 });
+
+test('closes the note on a tablet with the first tap on Save', async ({ app, page }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await typeNote(app, 'Bring the folder');
+  await app.submitSheet();
+  await expect(app.getControl('Bring the folder')).toBeVisible();
+});

@@ -16,3 +16,11 @@ test('animates no sheet under Reduce Motion', async ({ app, page }) => {
   expect(await page.evaluate(() => document.getAnimations().length)).toBe(0);
   await app.submitSheet('Close');
 });
+
+test('follows a rotation after a sheet has closed', async ({ app, page }) => {
+  await app.openApp();
+  await app.tapControl('Settings');
+  await app.submitSheet('Close');
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(page.getByRole('main')).toHaveCSS('height', '390px');
+});

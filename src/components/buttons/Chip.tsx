@@ -29,7 +29,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET_SIZE,
     flexShrink: 1,
     justifyContent: 'center',
-    paddingVertical: 4
+    paddingVertical: 2
   },
   outline: {
     minHeight: 28,
@@ -38,6 +38,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 4,
     paddingHorizontal: 10,
+    paddingVertical: 2,
     borderWidth: 1,
     borderRadius: 16
   },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,6 +18,8 @@ export function CenteredCard({
   onResize
 }: ISheetContainerProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const [toastHeight, setToastHeight] = useState(0);
+
   return (
     <SheetTransition
       effect="fade"
@@ -31,7 +33,16 @@ export function CenteredCard({
         paddingBottom: CARD_MARGIN
       }}
     >
-      <ToastSlot />
+      {/* A toast takes the free space above the card, and moves the card only if that is too little. */}
+      <View
+        pointerEvents="box-none"
+        className="flex-1 justify-end"
+        style={{ minHeight: toastHeight }}
+      >
+        <View onLayout={({ nativeEvent }) => setToastHeight(nativeEvent.layout.height)}>
+          <ToastSlot />
+        </View>
+      </View>
       <View className="max-h-[860px] shrink overflow-hidden rounded-[28px] bg-sheet">
         {header}
         <ScrollView
@@ -44,6 +55,7 @@ export function CenteredCard({
           {children}
         </ScrollView>
       </View>
+      <View pointerEvents="none" className="flex-1" />
       <KeyboardSpacer />
     </SheetTransition>
   );
