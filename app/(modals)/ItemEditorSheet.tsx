@@ -17,15 +17,16 @@ import { useScreens } from '@/hooks/useScreens';
 import { ERoute } from '@/lib/enums/ERoute';
 import type { IScreenProps } from '@/lib/types/routes';
 import { saveItemDraft, saveNewDrafts } from '@/services/forms/saveDrafts';
-import { listDrafts, pickRoutineChanges } from '@/utils/forms/draftFields';
+import { listDrafts } from '@/utils/forms/draftFields';
+import { pickRoutineChanges } from '@/utils/forms/routineChanges';
 
 export function ItemEditorSheet({ route }: IScreenProps<ERoute.ITEM_EDITOR>): ReactElement {
   const runtime = useRuntime();
   const { getText } = useLocalizer();
   const { openScreen, closeScreen } = useScreens();
   const { form, item } = useItemForm(route.params);
-  const routineId = useAtomValue(routinesAtom).find(({ id }) => id === item?.routineId)?.id;
-  const isInstance = routineId !== undefined;
+  const routine = useAtomValue(routinesAtom).find(({ id }) => id === item?.routineId);
+  const isInstance = routine !== undefined;
   const { subPage, openPage } = useRepeatPage(form);
   const discardGuard = useDiscardGuard({ isGuarding: form.hasChanges, subscribe: form.subscribe });
   const editAndClose = useEditAndClose(discardGuard.releaseGuard);
@@ -40,10 +41,11 @@ export function ItemEditorSheet({ route }: IScreenProps<ERoute.ITEM_EDITOR>): Re
 
   // What was already changed here carries over to the routine editor.
   const handleEditRoutine = useLatestCallback(() => {
-    const draft = pickRoutineChanges(form.initialDraft, form.getValues());
+    if (!routine) return;
+    const draft = pickRoutineChanges(form.initialDraft, form.getValues(), routine.times);
     discardGuard.releaseGuard();
     closeScreen();
-    openScreen(ERoute.ROUTINE_EDITOR, { routineId, draft });
+    openScreen(ERoute.ROUTINE_EDITOR, { routineId: routine.id, draft });
   });
 
   return (

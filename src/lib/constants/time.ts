@@ -11,3 +11,9 @@ export const MIN_VALID_DAY_KEY = '2026-01-01';
 
 /** ISO weekdays: 1 is Monday and 7 is Sunday. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
+
+export const HALF_DAY_MIN = MINUTES_PER_DAY / 2;
+
+/** The night starts at dusk and ends at dawn. */
+export const DUSK_MIN = 18 * MINUTES_PER_HOUR;
+export const DAWN_MIN = 6 * MINUTES_PER_HOUR;

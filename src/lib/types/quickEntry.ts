@@ -23,6 +23,8 @@ export interface IQuickEntry {
   /** 1–1440. It is below `startMin` when the range crosses midnight. */
   endMin?: number;
   durationMin?: number;
+  /** The day and the start are not stated, but taken from the end of the previous line. */
+  isChained?: true;
   repeat?: TRepeat;
 }
 

@@ -1,7 +1,5 @@
 import { todayKeyAtom } from '@/atoms/clock';
-import { localizerAtom } from '@/atoms/locale';
 import { daysOffAtom } from '@/atoms/routines';
-import { selectedDayKeyAtom } from '@/atoms/selectedDay';
 import type { EEditResult } from '@/lib/enums/EEditResult';
 import type { TDayKey } from '@/lib/types/calendar';
 import type { IDraft } from '@/lib/types/drafts';
@@ -11,10 +9,9 @@ import type { TRecordEdit } from '@/lib/types/records';
 import type { IRoutineFields } from '@/lib/types/Routine';
 import { findItem } from '@/services/days';
 import { commitEdit } from '@/services/edits/commitEdit';
+import { buildNoticeText } from '@/services/forms/saveNotice';
 import { buildItemEdits } from '@/services/items/itemEdits';
 import { buildRoutineEdits } from '@/services/routines/routineEdits';
-import { addDays } from '@/utils/dayKeys';
-import { describeDay } from '@/utils/forms/describeDraft';
 import {
   convertToItemFields,
   convertToRoutineFields,
@@ -22,21 +19,7 @@ import {
 } from '@/utils/forms/draftFields';
 import { pickItemDetails } from '@/utils/items/itemFields';
 import { buildInstanceId, getLocalId } from '@/utils/items/itemIds';
-import { isSplit } from '@/utils/items/itemTimes';
 import { isRoutineDay, isSkippedOnDay } from '@/utils/routines/instances';
-
-function buildNoticeText({ store }: IRuntime, drafts: IDraft[]): string {
-  const localizer = store.get(localizerAtom);
-  const [{ kind, dayKey, times, recurrence }] = drafts;
-  if (drafts.length > 1) return localizer.getText('item.savedCount', { count: drafts.length });
-  if (recurrence.repeat) return localizer.getText('notice.routineSaved');
-
-  const lastDayKey = kind === 'task' && isSplit(times) ? addDays(dayKey, 1) : dayKey;
-  if ([dayKey, lastDayKey].includes(store.get(selectedDayKeyAtom)))
-    return localizer.getText('notice.saved');
-  const date = describeDay(dayKey, store.get(todayKeyAtom), localizer);
-  return localizer.getText('notice.savedToDay', { date });
-}
 
 function buildCreateEdits(runtime: IRuntime, draft: IDraft): TRecordEdit[] {
   const fields = convertToRoutineFields(draft);

@@ -1,5 +1,6 @@
 import { ITEM_COLORS, type TItemColor } from '@/lib/constants/palettes';
 import type { IDraft, IEditorContext } from '@/lib/types/drafts';
+import { getEndMin } from '@/utils/items/itemTimes';
 import { foldTitle } from '@/utils/items/titleSuggestions';
 
 const AUTOMATIC_COLORS = ITEM_COLORS.filter((color) => color !== 'red');
@@ -16,7 +17,7 @@ function listCandidateColors(foldedTitle: string): TItemColor[] {
   );
 }
 
-/** Returns the color that the title already has, or else one that its neighbors on the day lack. */
+/** Returns the color that the title already has, or else one that the items before, after and around it lack. */
 export function pickAutomaticColor(
   { title, dayKey, times }: IDraft,
   { readDay, getRecentTitles }: Pick<IEditorContext, 'readDay' | 'getRecentTitles'>
@@ -30,7 +31,8 @@ export function pickAutomaticColor(
 
   const neighborColors = [
     dayItems.findLast(({ startMin }) => startMin <= times.startMin)?.color,
-    dayItems.find(({ startMin }) => startMin > times.startMin)?.color
+    dayItems.find(({ startMin }) => startMin > times.startMin)?.color,
+    dayItems.find((item) => getEndMin(item) > times.startMin)?.color
   ];
   return listCandidateColors(foldedTitle).filter((color) => !neighborColors.includes(color))[0];
 }

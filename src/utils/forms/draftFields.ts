@@ -61,11 +61,3 @@ export function pickItemChanges(
   }));
   return pickChangedFields(before, after);
 }
-
-/** Returns the changes to an instance that also apply to its routine. */
-export function pickRoutineChanges(initialDraft: IDraft, draft: IDraft): Partial<IRoutineFields> {
-  return pickChangedFields(
-    { ...pickItemDetails(initialDraft), times: getDraftTimes(initialDraft) },
-    { ...pickItemDetails(draft), times: getDraftTimes(draft) }
-  );
-}

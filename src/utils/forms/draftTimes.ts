@@ -1,5 +1,5 @@
 import { DEFAULT_TASK_DURATION_MIN, MIN_TASK_DURATION_MIN } from '@/lib/constants/limits';
-import { MINUTES_PER_DAY } from '@/lib/constants/time';
+import { DUSK_MIN, HALF_DAY_MIN, MINUTES_PER_DAY } from '@/lib/constants/time';
 import type { IClockReading } from '@/lib/types/calendar';
 import type {
   IDraft,
@@ -47,6 +47,13 @@ function getSlotDurationMin(slot: IDraftTimes): number {
   return Math.max(getDurationMin(slot), minDurationMin);
 }
 
+// With no typed start, as in "till 1am", only an evening runs into the next morning.
+function isEntrySplit(entry: IQuickEntry, startMin: number): boolean {
+  if (entry.endMin === undefined) return false;
+  if (entry.startMin !== undefined) return entry.endMin <= entry.startMin;
+  return startMin >= DUSK_MIN && entry.endMin < HALF_DAY_MIN;
+}
+
 /** An end before the start is on the next day only if the task was split, typed so, or accepted so. */
 export function resolveDraftTimes(
   source: IEditorSource,
@@ -59,8 +66,7 @@ export function resolveDraftTimes(
   if (!endRule) return buildDefaultTimes(startMin, getSlotDurationMin(times));
   if ('durationMin' in endRule) return { startMin, endMin: startMin + endRule.durationMin };
 
-  const isEntrySplit = (entry.endMin ?? Infinity) <= (entry.startMin ?? -Infinity);
-  const canSplit = manual.isSplitAccepted || isEntrySplit || isSplit(times);
+  const canSplit = manual.isSplitAccepted || isEntrySplit(entry, startMin) || isSplit(times);
   const endsNextDay = canSplit && endRule.endMin <= startMin;
   return { startMin, endMin: endRule.endMin + (endsNextDay ? MINUTES_PER_DAY : 0) };
 }

@@ -1,4 +1,4 @@
-import { MINUTES_PER_DAY } from '@/lib/constants/time';
+import { DAWN_MIN, MINUTES_PER_DAY } from '@/lib/constants/time';
 import type {
   IDraft,
   IDraftTimes,
@@ -14,7 +14,6 @@ import { pickAutomaticColor } from '@/utils/forms/automaticColor';
 import { NO_RECURRENCE } from '@/utils/forms/draftFields';
 import { resolveDraftTimes } from '@/utils/forms/draftTimes';
 import { pickItemDetails } from '@/utils/items/itemFields';
-import { DAWN_MIN } from '@/utils/quickEntry/resolution/dayParts';
 
 /** Tells whether `entry` states something that an untimed item cannot hold. */
 export function isEntryScheduled({ startMin, endMin, repeat }: IQuickEntry): boolean {

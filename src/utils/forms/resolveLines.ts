@@ -1,4 +1,5 @@
 import { DEFAULT_TASK_DURATION_MIN } from '@/lib/constants/limits';
+import { MINUTES_PER_DAY } from '@/lib/constants/time';
 import type { IDraft, IDraftTimes, IEditorContext, IManualValues } from '@/lib/types/drafts';
 import type { IQuickEntry } from '@/lib/types/quickEntry';
 import { convertToItemFields } from '@/utils/forms/draftFields';
@@ -10,11 +11,19 @@ import { buildOccurrence } from '@/utils/items/occurrences';
 import { foldTitle } from '@/utils/items/titleSuggestions';
 import { findGapStartMin, findNextFreeSlot, isBlockingTask } from '@/utils/replanning/freeTime';
 
-/** Returns the times of a line that states none: the editor's, or a free slot on the line's own day. */
-export function getDefaultSlot(context: IEditorContext, { dayKey }: IQuickEntry): IDraftTimes {
+/**
+ * Returns the times of a line that states no start: the editor's, or a free slot on the line's own
+ * day. If the line ends before that slot, it starts now.
+ */
+export function getDefaultSlot(context: IEditorContext, entry: IQuickEntry): IDraftTimes {
   const { defaults, isRoutine, readDay, clock } = context;
-  if (!dayKey || dayKey === defaults.dayKey || isRoutine) return defaults.times;
-  return findNextFreeSlot(readDay(dayKey), dayKey, clock);
+  if (isRoutine) return defaults.times;
+
+  const { dayKey = defaults.dayKey, startMin, endMin = Infinity } = entry;
+  const slot =
+    dayKey === defaults.dayKey ? defaults.times : findNextFreeSlot(readDay(dayKey), dayKey, clock);
+  const endsBeforeSlot = startMin === undefined && endMin <= slot.startMin;
+  return endsBeforeSlot ? findNextFreeSlot([], dayKey, clock) : slot;
 }
 
 /** Makes `draft` part of its day and of the recent titles, for the lines after it. */
@@ -59,6 +68,17 @@ function resolveUnscheduledLine(
   );
 }
 
+/** A chained line starts in the first gap after the previous one, or directly after it if there is none. */
+function findChainedStartMin(
+  { readDay, defaults }: IEditorContext,
+  { dayKey = defaults.dayKey, startMin = 0, durationMin = 0 }: IQuickEntry,
+  previous: IDraft | undefined
+): number {
+  const previousEndMin = previous?.dayKey === dayKey ? previous.times.endMin : startMin;
+  const fromMin = previousEndMin < MINUTES_PER_DAY ? previousEndMin : startMin;
+  return findGapStartMin(readDay(dayKey).filter(isBlockingTask), fromMin, durationMin) ?? fromMin;
+}
+
 function resolveLine(
   context: IEditorContext,
   entry: IQuickEntry,
@@ -70,7 +90,10 @@ function resolveLine(
   if (!isEntryScheduled(entry)) return resolveUnscheduledLine(lineContext, entry, manual, previous);
 
   const kind = manual.kind === 'anytime' ? undefined : manual.kind;
-  return resolveDraft(lineContext, entry, { ...manual, kind });
+  const startMin = entry.isChained
+    ? findChainedStartMin(context, { ...entry, dayKey: manual.dayKey ?? entry.dayKey }, previous)
+    : entry.startMin;
+  return resolveDraft(lineContext, { ...entry, startMin }, { ...manual, kind });
 }
 
 /** Resolves one draft for each line. What was set by hand applies to all, except for the times. */
@@ -82,10 +105,17 @@ export function resolveLines(
   const sharedValues = { ...manual, startMin: undefined, endRule: undefined };
   const drafts: IDraft[] = [];
   let lineContext = context;
-  for (const entry of entries) {
-    const draft = resolveLine(lineContext, entry, sharedValues, drafts.at(-1));
-    drafts.push(draft);
-    lineContext = addDraftToContext(lineContext, draft);
+
+  // Lines that state their time go first, so that the others are placed around them.
+  const getRank = (entry: IQuickEntry): number =>
+    isEntryScheduled(entry) && !entry.isChained ? 0 : 1;
+  const orderedEntries = [...entries.entries()].sort(
+    ([, first], [, second]) => getRank(first) - getRank(second)
+  );
+
+  for (const [index, entry] of orderedEntries) {
+    drafts[index] = resolveLine(lineContext, entry, sharedValues, drafts[index - 1]);
+    lineContext = addDraftToContext(lineContext, drafts[index]);
   }
   return drafts;
 }

@@ -49,7 +49,9 @@ export function parseEntryLines(
     const previous = entries.at(-1);
     const followsPrevious = previous && !previous.repeat && hasOnlyLength(entry);
     entries.push(
-      followsPrevious ? { ...entry, ...getFollowingStart(previous, shownDayKey) } : entry
+      followsPrevious
+        ? { ...entry, ...getFollowingStart(previous, shownDayKey), isChained: true }
+        : entry
     );
   }
   return { status: 'parsed', entries };

@@ -1,4 +1,5 @@
 import { eventOccurrencesByDayAtom } from '@/atoms/deviceCalendar';
+import { ITEM_COLORS } from '@/lib/constants/palettes';
 import { updateSettings } from '@/services/edits/settingEdits';
 
 import { buildItem } from '../../support/builders';
@@ -41,6 +42,13 @@ it.each([
   addItem(device, 'Piano', '18:00', '18:50', { color: 'brown' });
   await openEditor(device).fillFields({ Title: text }).saveForm();
   expect(getItem(device, 'piano', TOMORROW).color).toBe('brown');
+});
+
+it.each(ITEM_COLORS)('does not reuse the color of an enclosing %s task', async (color) => {
+  addItem(device, 'Shift', '08:00', '20:00', { color });
+  addItem(device, 'Meds', '09:00', undefined, { color: 'red' });
+  await saveLines(device, 'Round 10am');
+  expect(getItem(device, 'Round').color).not.toBe(color);
 });
 
 it.each([openNewItem, openNewRoutine])('starts with the default early alert: %p', (openEditor) => {

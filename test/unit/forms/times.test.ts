@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { formatTime24 } from '@/i18n/localizer';
+import { pickRoutineChanges } from '@/utils/forms/routineChanges';
 
 import { buildRepeat, buildTimes } from '../../support/builders';
 import {
@@ -87,6 +88,26 @@ it.each([
   setTime(device, '2027-01-08T00:02:00Z');
   await editor.saveForm();
   expect(listBothDays()).toEqual([[], [expected]]);
+});
+
+it.each([
+  ['02:20', 'Charts till 4am', 'Charts 02:20-04:00'],
+  ['23:00', 'Break till 1am', 'Break 23:00-24:00']
+])('during a shift at %s, starts "%s" now', async (time, line, expected) => {
+  addItem(device, 'Shift', '00:00', '07:00');
+  addItem(device, 'Shift', '19:00', '07:00');
+  setTime(device, `2027-01-07T${time}:00Z`);
+  await openNewItem(device).fillFields({ Title: line }).saveForm();
+  expect(listDay(device)).toContain(expected);
+});
+
+it('carries over to the routine only the edge of an instance that was changed', () => {
+  addItem(device, 'Shift', '18:00', '07:00');
+  const editor = openItem(device, getItem(device, 'Shift'));
+  const values = editor.fillFields({ End: '07:30' }).getValues();
+  expect(pickRoutineChanges(editor.initialDraft, values, buildTimes('19:00', '07:00'))).toEqual({
+    times: buildTimes('19:00', '07:30')
+  });
 });
 
 it('saves the times that it shows, or shows an error, after any input', async () => {

@@ -1,11 +1,13 @@
 import { clockAtom } from '@/atoms/clock';
 import { getOpenUntimedIdsAtom } from '@/atoms/days';
 import { localizerAtom } from '@/atoms/locale';
+import { noticeAtom } from '@/atoms/notice';
 import { routinesAtom } from '@/atoms/routines';
 import { LANGUAGES } from '@/lib/constants/languages';
 import { findItem } from '@/services/days';
 import { undoLastEdit } from '@/services/edits/commitEdit';
 import { updateSettings } from '@/services/edits/settingEdits';
+import { saveDaysOff } from '@/services/routines/daysOffEdits';
 import { describeSchedule, hasTypedTimePassed } from '@/utils/forms/describeDraft';
 
 import {
@@ -38,6 +40,13 @@ it('keeps such a line a task when Task is chosen by hand', async () => {
 it('keeps a time in the title of an untimed item', async () => {
   await openNewItem(device).fillFields({ kind: 'anytime', Title: 'Book table 8pm' }).saveForm();
   expect(listUntimedTitles(TODAY)).toEqual(['Book table 8pm']);
+});
+
+it('names the next day of a routine that is created during days off', async () => {
+  const range = { firstDayKey: TODAY, lastDayKey: '2027-01-10' };
+  saveDaysOff(device, { id: 'holiday', range, isKeptByRoutineId: {} });
+  await saveLines(device, 'Call home every day 7pm');
+  expect(device.store.get(noticeAtom).text).toMatch(/^Routine saved · Next: Mon,? 11 Jan$/);
 });
 
 it.each([openNewItem, openNewRoutine])(
@@ -107,6 +116,18 @@ describe('several lines', () => {
   it('makes untimed what the day cannot hold', async () => {
     await saveLines(device, buildLines(50));
     expect([listDay(device).length, listUntimedTitles(TODAY).length]).toEqual([36, 14]);
+  });
+
+  it('keeps a line without a time off a later line that has one', async () => {
+    setTime(device, `${TODAY}T08:00:00Z`);
+    await saveLines(device, 'Book flights\nCall bank 8am');
+    expect(listDay(device)).toEqual(['Call bank 08:00-08:30', 'Book flights 08:30-09:00']);
+  });
+
+  it('places lines with only a length around what the day has', async () => {
+    addItem(device, 'Stand-up', '09:30', '09:45');
+    await saveLines(device, 'Inbox 9am\nReview 45 min\nWrite 1h');
+    expect(listDay(device).slice(2)).toEqual(['Review 09:45-10:30', 'Write 10:30-11:30']);
   });
 
   it('reverts items and routines with one Undo', async () => {

@@ -1,12 +1,7 @@
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/lib/constants/time';
+import { HALF_DAY_MIN, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/lib/constants/time';
 import { EDayPart } from '@/lib/enums/EDayPart';
 import { roundUpToStep } from '@/utils/numbers';
 import type { ITimePoint } from '@/utils/quickEntry/grammar/phrase';
-
-export const HALF_DAY_MIN = MINUTES_PER_DAY / 2;
-
-/** The night ends here. */
-export const DAWN_MIN = 6 * MINUTES_PER_HOUR;
 
 /** The first hour of each part and the hour after its last. From 24, hours are on the next day. */
 const DAY_PART_HOURS: Record<EDayPart, [number, number]> = {

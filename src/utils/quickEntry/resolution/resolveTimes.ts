@@ -1,12 +1,7 @@
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/lib/constants/time';
+import { DAWN_MIN, HALF_DAY_MIN, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/lib/constants/time';
 import { EDayPart } from '@/lib/enums/EDayPart';
 import type { IPhraseFields, ITimePoint } from '@/utils/quickEntry/grammar/phrase';
-import {
-  DAWN_MIN,
-  findMinuteInDayPart,
-  getNextOccurrence,
-  HALF_DAY_MIN
-} from '@/utils/quickEntry/resolution/dayParts';
+import { findMinuteInDayPart, getNextOccurrence } from '@/utils/quickEntry/resolution/dayParts';
 import type { ITitleHints } from '@/utils/quickEntry/resolution/titleHints';
 
 interface ITimeContext {

@@ -1,9 +1,12 @@
-import { DAYS_PER_WEEK, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/lib/constants/time';
+import {
+  DAWN_MIN,
+  DAYS_PER_WEEK,
+  DUSK_MIN,
+  MINUTES_PER_DAY,
+  MINUTES_PER_HOUR
+} from '@/lib/constants/time';
 import { EDayPart } from '@/lib/enums/EDayPart';
 import type { IPhraseFields } from '@/utils/quickEntry/grammar/phrase';
-import { DAWN_MIN } from '@/utils/quickEntry/resolution/dayParts';
-
-const DUSK_MIN = 18 * MINUTES_PER_HOUR;
 
 /** Tells whether `startMin` is in the night that follows the line's day: "Friday night at 1am". */
 export function isAfterMidnight(startMin: number, { dayPart }: IPhraseFields): boolean {
