@@ -13,8 +13,8 @@ import type { IDialProposal } from '@/lib/types/dial';
 import type { IItemTimes } from '@/lib/types/Item';
 import type { IOccurrence } from '@/lib/types/occurrences';
 import { GestureGuardContext } from '@/providers/GestureGuardContext';
+import { saveDraggedTimes } from '@/services/dial/dragEdits';
 import { showDragStep } from '@/services/dial/dragFeedback';
-import { applyItemChanges } from '@/services/items/itemEdits';
 import type { IDialEntry } from '@/utils/dial/dialLayout';
 import { type IDragSubject, PROPOSAL_KEY } from '@/utils/dial/dragSubjects';
 import { buildDragTargets } from '@/utils/dial/dragTargets';
@@ -85,9 +85,7 @@ export function useDialDrag(options: IDialDragOptions): IDialDrag {
     store.set(clearDragAtom);
     if (!item) return;
     setSelection({ dayKey, itemId: item.id });
-    if (!times) return;
-    const fields = { when: buildTimedWhen(dayKey, times) };
-    applyItemChanges(runtime, [{ type: 'update', item, fields }], 'notice.moved');
+    if (times) saveDraggedTimes(runtime, item, times);
   });
 
   const listeners = { onStart: handleStart, onStep: handleStep, onEnd: handleEnd };

@@ -41,6 +41,13 @@ export function advanceDrag(drag: IDrag, pointer: IPoint, scale: number): IDrag 
   return { ...drag, pointer, travelMin: (drag.travelMin ?? 0) + stepMin };
 }
 
+// Without bounds, one edge can pass the other, so either can be dragged first. The span runs clockwise.
+function buildRingTimes(startMin: number, endMin: number): IItemTimes {
+  'worklet';
+  const dayCount = Math.floor((endMin - startMin - 1) / MINUTES_PER_DAY);
+  return { startMin, endMin: endMin - dayCount * MINUTES_PER_DAY };
+}
+
 /** Returns the dragged times, snapped to 5 minutes and kept within the subject's bounds. */
 export function getDraggedTimes({
   subject: { times, bounds },
@@ -57,6 +64,10 @@ export function getDraggedTimes({
   const dragMinute = (minute: number, min: number, max: number): number =>
     clampNumber(roundToStep(minute + travelMin, SNAP_STEP_MIN), min, max);
 
+  if (mode !== 'move' && bounds.toMin === Infinity) {
+    const edgeMin = dragMinute(mode === 'start' ? startMin : endMin, -Infinity, Infinity);
+    return mode === 'start' ? buildRingTimes(edgeMin, endMin) : buildRingTimes(startMin, edgeMin);
+  }
   if (mode === 'start') {
     const earliestMin = Math.max(bounds.fromMin, endMin - MINUTES_PER_DAY);
     return { startMin: dragMinute(startMin, earliestMin, endMin - MIN_TASK_DURATION_MIN), endMin };

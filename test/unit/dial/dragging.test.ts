@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { TRACK } from '@/lib/constants/dial';
 import { advanceDrag, beginDrag, getDraggedTimes, getDropTimes } from '@/utils/dial/dragging';
-import { buildItemSubject } from '@/utils/dial/dragSubjects';
+import { buildItemSubject, buildProposalSubject } from '@/utils/dial/dragSubjects';
 import { findHandleMode, getHandleCenter, getLongPressMode } from '@/utils/dial/handles';
 import { getPoint } from '@/utils/dial/polar';
 import { getMiddleMin } from '@/utils/dial/shapeGeometry';
@@ -46,6 +46,16 @@ it.each([
   ['can return to one step', ['09:30', '09:50', '09:35'], '09:05', '10:05']
 ])('a drag of 09:00–10:00 %s', (_, path, start, end) => {
   expect(dragAlong(TASK, path.map(parseTime))).toEqual(buildWhen(start, end));
+});
+
+it.each([
+  ['start', '23:00', 570, '07:00'],
+  ['end', '08:30', 510, '15:30']
+])("drags the sleep proposal's %s past its other edge", (mode, start, travelMin, expectedEnd) => {
+  const subject = buildProposalSubject(buildTimes(start, '07:00'));
+  expect(buildTimedWhen(THURSDAY, getDraggedTimes({ subject, mode, travelMin }))).toMatchObject(
+    buildTimes('08:30', expectedEnd)
+  );
 });
 
 it.each([
