@@ -5,7 +5,6 @@ import { getItemAtom } from '@/atoms/days';
 import { PillButton } from '@/components/buttons/PillButton';
 import { Dialog } from '@/components/modals/Dialog';
 import { LateActions } from '@/components/replanning/LateActions';
-import { Fold } from '@/components/views/Fold';
 import { type IDiscardGuard, useIsGuarding } from '@/hooks/useDiscardGuard';
 import { useEditAndClose } from '@/hooks/useEditAndClose';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -20,7 +19,7 @@ interface IItemSheetActionsProps {
   discardGuard: IDiscardGuard;
 }
 
-/** Replans or deletes a stored item. Replanning writes at once, so it is absent while there are changes. */
+/** Replans or deletes a stored item. Replanning writes at once, so it is disabled while there are changes. */
 export function ItemSheetActions({
   item,
   isInstance,
@@ -43,9 +42,7 @@ export function ItemSheetActions({
 
   return (
     <>
-      <Fold isOpen={!hasChanges}>
-        {storedItem && <LateActions item={storedItem} onDone={closeScreen} />}
-      </Fold>
+      {storedItem && <LateActions item={storedItem} isDisabled={hasChanges} onDone={closeScreen} />}
       <PillButton {...deleteAction} className="mt-4" onPress={() => setIsConfirming(true)} />
       {isConfirming && (
         <Dialog

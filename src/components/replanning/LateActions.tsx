@@ -9,8 +9,8 @@ import { isBlockingTask } from '@/utils/replanning/freeTime';
 /** The replanning controls of a task's editor. Absent unless `item` is an unticked task of today. */
 export function LateActions({
   item,
-  onDone
-}: Pick<ITimedActionsProps, 'item' | 'onDone'>): ReactElement | null {
+  ...actionProps
+}: Omit<ITimedActionsProps, 'children'>): ReactElement | null {
   const task = useDay(useAtomValue(todayKeyAtom)).find(({ id }) => id === item.id);
-  return task && isBlockingTask(task) ? <TimedActions item={task} onDone={onDone} /> : null;
+  return task && isBlockingTask(task) ? <TimedActions item={task} {...actionProps} /> : null;
 }

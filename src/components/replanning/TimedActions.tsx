@@ -18,6 +18,7 @@ import { UnfitDialog } from './parts/UnfitDialog';
 
 export interface ITimedActionsProps {
   item: Item;
+  isDisabled?: boolean;
   /** Further rows for the last group. */
   children?: ReactNode;
   /** Called once an action is complete, to close the sheet. */
@@ -25,7 +26,12 @@ export interface ITimedActionsProps {
 }
 
 /** The ways to give a task or a reminder another time. */
-export function TimedActions({ item, children, onDone }: ITimedActionsProps): ReactElement {
+export function TimedActions({
+  item,
+  isDisabled,
+  children,
+  onDone
+}: ITimedActionsProps): ReactElement {
   const runtime = useRuntime();
   const navigation = useNavigation();
   const { getText } = useLocalizer();
@@ -55,13 +61,14 @@ export function TimedActions({ item, children, onDone }: ITimedActionsProps): Re
 
   return (
     <View className="gap-4">
-      {target && <ReplanButtons target={target} onReplan={handleReplan} />}
+      {target && <ReplanButtons target={target} isDisabled={isDisabled} onReplan={handleReplan} />}
       {(hasMoveRow || children) && (
         <RowGroup>
           {hasMoveRow && (
             <Row
               label={getText('replan.moveToTomorrow')}
-              labelColor="accent"
+              labelColor={isDisabled ? 'secondary' : 'accent'}
+              disabled={isDisabled}
               onPress={handleMove}
             />
           )}

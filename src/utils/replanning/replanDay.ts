@@ -1,6 +1,12 @@
 import type { TTask } from '@/lib/types/occurrences';
 import { isSplit } from '@/utils/items/itemTimes';
-import { isValidMove, type ITaskMove, slideTask, stretchTask } from '@/utils/replanning/taskMoves';
+import {
+  isValidMove,
+  type ITaskMove,
+  slideTask,
+  startTaskNow,
+  stretchTask
+} from '@/utils/replanning/taskMoves';
 import {
   doSlotsOverlap,
   getDayEndMin,
@@ -22,7 +28,7 @@ export interface IReplan {
 }
 
 function moveTarget({ timeline, entry }: IReplanTarget, action: TReplanAction): ITaskMove {
-  if (action.type === 'startNow') return slideTask(timeline, entry, timeline.nowMin);
+  if (action.type === 'startNow') return startTaskNow(timeline, entry);
   if (entry.startMin <= timeline.nowMin) return stretchTask(timeline, entry, action.delayMin);
   return slideTask(timeline, entry, entry.startMin + action.delayMin);
 }

@@ -59,6 +59,21 @@ function endAtObstacle(move: ITaskMove, obstacle: ITimelineEntry | undefined): I
   return { ...move, endMin, followingFixedTask: obstacle.task };
 }
 
+/** Moves `entry` to now. A running task that already reaches into a later fixed one keeps its end. */
+export function startTaskNow(timeline: ITimeline, entry: ITimelineEntry): ITaskMove {
+  const { nowMin } = timeline;
+  const obstacle = listObstacles(timeline, entry).find(({ endMin }) => endMin > nowMin);
+  const isOverlapAhead =
+    obstacle !== undefined &&
+    nowMin + MIN_TASK_DURATION_MIN <= obstacle.startMin &&
+    obstacle.startMin < entry.endMin;
+  if (entry.startMin > nowMin || !isOverlapAhead) return slideTask(timeline, entry, nowMin);
+  return endAtObstacle(
+    { entry, startMin: nowMin, endMin: nowMin + getDurationMin(entry) },
+    obstacle
+  );
+}
+
 /** Adds `extraMin` to the end of `entry`, or to now if it has ended, up to the next fixed task. */
 export function stretchTask(
   timeline: ITimeline,

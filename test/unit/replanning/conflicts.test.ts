@@ -6,6 +6,13 @@ import { listDay } from '../../support/testDevice';
 import { createDay, delayTask, setMeeting, startTask } from './support';
 
 describe('a task that a meeting partly covers', () => {
+  it('starts now and keeps its end when it is running and the meeting is ahead', () => {
+    const device = createDay('13:35', ['Write', '13:15', '14:45']);
+    setMeeting(device, '14:30', '15:00');
+    startTask(device, 'Write');
+    expect(listDay(device)).toContain('Write 13:35-14:45');
+  });
+
   it('starts after the meeting when it is started during it', () => {
     const device = createDay('10:15', ['Write', '09:00', '10:00']);
     setMeeting(device, '09:45', '11:00');

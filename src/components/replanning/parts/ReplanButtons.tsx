@@ -16,6 +16,7 @@ const ACTIONS: TReplanAction[] = [
 
 interface IReplanButtonsProps {
   target: IReplanTarget;
+  isDisabled?: boolean;
   onReplan: (action: TReplanAction) => void;
 }
 
@@ -27,7 +28,7 @@ function getHintKey(target: IReplanTarget): TTextKey {
   return entry.task.fixed ? 'replan.fixedHint' : 'replan.slideHint';
 }
 
-export function ReplanButtons({ target, onReplan }: IReplanButtonsProps): ReactElement {
+export function ReplanButtons({ target, isDisabled, onReplan }: IReplanButtonsProps): ReactElement {
   const { getText } = useLocalizer();
   return (
     <Section heading={getText('replan.runningLate')} caption={getText(getHintKey(target))}>
@@ -40,7 +41,7 @@ export function ReplanButtons({ target, onReplan }: IReplanButtonsProps): ReactE
               key={label}
               className="grow"
               label={label}
-              isDisabled={!canReplan(target, action)}
+              isDisabled={isDisabled || !canReplan(target, action)}
               onPress={() => onReplan(action)}
             />
           );
