@@ -1,8 +1,9 @@
 import { useAtomValue } from 'jotai';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
-import { clockAtom } from '@/atoms/clock';
+import { todayKeyAtom } from '@/atoms/clock';
+import { createNextInstanceDayAtom } from '@/atoms/nextInstance';
 import { Touchable } from '@/components/buttons/Touchable';
 import { AppText } from '@/components/text/AppText';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -20,9 +21,10 @@ interface IRoutineRowProps {
 
 export function RoutineRow({ routine, onPress }: IRoutineRowProps): ReactElement {
   const localizer = useLocalizer();
-  const clock = useAtomValue(clockAtom);
+  const todayKey = useAtomValue(todayKeyAtom);
+  const nextDayKey = useAtomValue(useMemo(() => createNextInstanceDayAtom(routine), [routine]));
   const { title, times, repeat, pendingChanges } = routine;
-  const isRunning = isRunningOn(routine, clock.todayKey);
+  const isRunning = isRunningOn(routine, todayKey);
   const color = isRunning ? routine.color : 'secondary';
 
   return (
@@ -38,14 +40,14 @@ export function RoutineRow({ routine, onPress }: IRoutineRowProps): ReactElement
         </View>
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
           {repeat.type === 'weekly' && <WeekdayBadges weekdays={repeat.weekdays} color={color} />}
-          {describeSchedule(routine, clock, localizer).map((phrase) => (
+          {describeSchedule({ ...routine, nextDayKey }, todayKey, localizer).map((phrase) => (
             <AppText key={phrase} variant="subtitle" color="secondary" className="shrink">
               {phrase}
             </AppText>
           ))}
         </View>
       </Touchable>
-      {pendingChanges.length > 0 && <PendingChanges routine={routine} todayKey={clock.todayKey} />}
+      {pendingChanges.length > 0 && <PendingChanges routine={routine} todayKey={todayKey} />}
     </View>
   );
 }

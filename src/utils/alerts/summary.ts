@@ -1,8 +1,9 @@
-import { MS_PER_DAY } from '@/lib/constants/time';
+import { DAWN_MIN, MS_PER_DAY } from '@/lib/constants/time';
 import type { TDayKey } from '@/lib/types/calendar';
 import type { IAlertContext, ICandidate } from '@/utils/alerts/candidates';
 import { addDays } from '@/utils/dayKeys';
 import { getEndMin, isFirstHalf, isSecondHalf, isTask } from '@/utils/items/itemTimes';
+import { foldTitle } from '@/utils/items/titleSuggestions';
 import { getClockReading, getInstantMs } from '@/utils/wallClock';
 
 // An alert's text is fixed when it is scheduled, so the counts are as of `summaryMin`.
@@ -25,7 +26,13 @@ function describeCounts(dayKey: TDayKey, { settings, localizer, readDay }: IAler
 function describeTomorrow(dayKey: TDayKey, { localizer, readDay }: IAlertContext): string {
   const { getText, formatTime } = localizer;
   const openItems = readDay(addDays(dayKey, 1)).filter((item) => !item.done);
-  const startingItems = openItems.filter((item) => !isSecondHalf(item));
+
+  // Sleep that starts after midnight ends today. Only its title tells it from an early shift.
+  const sleepTitle = foldTitle(getText('onboarding.sleepTitle'));
+  const startingItems = openItems.filter(
+    (item) =>
+      !isSecondHalf(item) && !(item.startMin < DAWN_MIN && foldTitle(item.title) === sleepTitle)
+  );
   const firstItem = startingItems.find((item) => !isFirstHalf(item)) ?? startingItems.at(0);
   if (!firstItem) return getText('summary.nothingTomorrow');
 

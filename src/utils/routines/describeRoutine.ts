@@ -1,11 +1,13 @@
 import type { ILocalizer } from '@/i18n/localizer';
-import type { IClockReading, TDayKey } from '@/lib/types/calendar';
+import type { TDayKey } from '@/lib/types/calendar';
 import type { IRoutineFields } from '@/lib/types/Routine';
-import { addDays } from '@/utils/dayKeys';
 import { describeDate } from '@/utils/month/describeDays';
 import { describeRepeat } from '@/utils/routines/describeRepeat';
 import type { IPendingChange } from '@/utils/routines/pendingChanges';
-import { listNextRanges } from '@/utils/routines/repeatValue';
+
+interface IScheduledRoutine extends IRoutineFields {
+  nextDayKey: TDayKey | undefined;
+}
 
 function describeEnd(
   untilDayKey: TDayKey | null,
@@ -20,32 +22,31 @@ function describeEnd(
 
 // The weekdays alone tell the next day of a plain weekly routine that has started.
 function describeNextDay(
-  routine: IRoutineFields,
-  { todayKey, minuteOfDay }: IClockReading,
+  { repeat, nextDayKey }: IScheduledRoutine,
+  todayKey: TDayKey,
   localizer: ILocalizer
 ): string | undefined {
-  const { repeat, times } = routine;
   if (repeat.type === 'weekly' && repeat.interval === 1 && repeat.anchorDayKey <= todayKey)
     return undefined;
-  const fromDayKey = addDays(todayKey, times.startMin > minuteOfDay ? 0 : 1);
-  const dayKey = listNextRanges(routine, fromDayKey, 1).at(0)?.firstDayKey;
   return (
-    dayKey &&
-    localizer.getText('routines.next', { date: describeDate(dayKey, todayKey, localizer, 'short') })
+    nextDayKey &&
+    localizer.getText('routines.next', {
+      date: describeDate(nextDayKey, todayKey, localizer, 'short')
+    })
   );
 }
 
 /** Returns phrases such as `4 on, 4 off`, `Next: Wed 3 Feb` and `Until 30 June`. */
 export function describeSchedule(
-  routine: IRoutineFields,
-  clock: IClockReading,
+  routine: IScheduledRoutine,
+  todayKey: TDayKey,
   localizer: ILocalizer
 ): string[] {
   const { repeat, active, untilDayKey } = routine;
   return [
     describeRepeat(repeat, localizer),
-    active && describeNextDay(routine, clock, localizer),
-    untilDayKey && describeEnd(untilDayKey, clock.todayKey, localizer),
+    active && describeNextDay(routine, todayKey, localizer),
+    untilDayKey && describeEnd(untilDayKey, todayKey, localizer),
     !active && localizer.getText('routines.paused')
   ].filter((phrase) => typeof phrase === 'string');
 }

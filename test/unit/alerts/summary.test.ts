@@ -66,6 +66,12 @@ describe("tomorrow's first item", () => {
     expect(await getSummary()).toContain('starts with Meds at 23:15');
   });
 
+  it('is not sleep that starts after midnight', async () => {
+    addTomorrow('Sleep', '01:30', '08:30');
+    addTomorrow('Lecture', '10:15', '11:45');
+    expect(await getSummary()).toContain('starts with Lecture at 10:15');
+  });
+
   it('is not the next night on a day that begins in the last one', async () => {
     addItem(device, 'Sleep', '23:00', '07:00');
     addTomorrow('Sleep', '23:00', '07:00');

@@ -1,4 +1,5 @@
 import { localizerAtom } from '@/atoms/locale';
+import { createNextInstanceDayAtom } from '@/atoms/nextInstance';
 import { routineOverviewsAtom } from '@/atoms/routines';
 import { undoLastEdit } from '@/services/edits/commitEdit';
 import { setItemDone } from '@/services/items/itemEdits';
@@ -10,6 +11,7 @@ import {
   addRoutine,
   advanceDays,
   createTestDevice,
+  deleteItem,
   getItem,
   listDay,
   setTime,
@@ -36,6 +38,12 @@ beforeEach(() => {
 
 const listTodayAndTomorrow = () => [listDay(device), listDay(device, TOMORROW)];
 const getPendingChanges = () => device.store.get(routineOverviewsAtom)[0].pendingChanges;
+
+it('does not give a skipped day as the next one', () => {
+  deleteItem(device, getItem(device, 'Gym'));
+  const [routine] = device.store.get(routineOverviewsAtom);
+  expect(device.store.get(createNextInstanceDayAtom(routine))).toBe(TOMORROW);
+});
 
 it('resumes from the next instance when today’s time has passed', () => {
   updateRoutine(device, routineId, { active: false });
