@@ -54,17 +54,17 @@ export function DaysOffSheet({ route }: IScreenProps<ERoute.DAYS_OFF>): ReactEle
       onChangeMonth={setMonthKey}
     >
       <DaysOffSummary range={daysOff?.range} />
-      <DaysOffRoutines
-        firstDayKey={original?.range.firstDayKey ?? todayKey}
-        isKeptByRoutineId={draft.isKeptByRoutineId}
-        onChange={draft.setRoutineKept}
-      />
       {isInProgress && (
         <PillButton
           label={getText('daysOff.endNow')}
           onPress={() => editAndClose(() => endDaysOff(runtime, original))}
         />
       )}
+      <DaysOffRoutines
+        firstDayKey={original?.range.firstDayKey ?? todayKey}
+        isKeptByRoutineId={draft.isKeptByRoutineId}
+        onChange={draft.setRoutineKept}
+      />
       {original && (
         <PillButton
           tone="destructive"

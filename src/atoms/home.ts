@@ -2,14 +2,23 @@ import { type Atom, atom } from 'jotai';
 import { selectAtom } from 'jotai/utils';
 import * as v from 'valibot';
 
-import { accessLabelAtom, entitlementAtom } from '@/atoms/access';
+import { accessLabelAtom, entitlementAtom, isReadOnlyAtom } from '@/atoms/access';
 import { clockAtom } from '@/atoms/clock';
-import { getDayAtom, getDoneUntimedItemsAtom, getOpenUntimedIdsAtom } from '@/atoms/days';
+import { createQueryAtom } from '@/atoms/database';
+import {
+  getDayAtom,
+  getDoneUntimedItemsAtom,
+  getNoteAtom,
+  getOpenUntimedIdsAtom
+} from '@/atoms/days';
+import { activeCardAtom } from '@/atoms/onboarding';
 import { createPreferenceAtom } from '@/atoms/preferences';
 import { selectedDayKeyAtom } from '@/atoms/selectedDay';
+import { storedNoteDrafts } from '@/storage/storedValues';
 import { listDayKeys } from '@/utils/dayKeys';
 import { type IAgendaRow, listAgendaRows } from '@/utils/home/agendaRows';
 import { buildListEntries } from '@/utils/home/listEntries';
+import { isDueReminder } from '@/utils/items/itemTimes';
 import { areValuesEqual } from '@/utils/json';
 
 export const isListOpenAtom = createPreferenceAtom('isListOpen', v.boolean(), false);
@@ -19,17 +28,35 @@ export const accessChipLabelAtom = atom((get) =>
   get(entitlementAtom).status === 'active' ? undefined : get(accessLabelAtom)
 );
 
-/** The rows below the dial. The value keeps its identity until a row changes. */
-export function createAgendaRowsAtom(rowCount: number): Atom<IAgendaRow[]> {
+const isExtraRoomFreeAtom = atom(
+  (get) => !get(activeCardAtom) && get(getOpenUntimedIdsAtom(get(selectedDayKeyAtom))).length === 0
+);
+
+/**
+ * The rows below the dial. With `hasExtraRoom`, due reminders can take the unused room of Anytime
+ * and the cards. The value keeps its identity until a row changes.
+ */
+export function createAgendaRowsAtom(rowCount: number, hasExtraRoom: boolean): Atom<IAgendaRow[]> {
   const rowsAtom = atom((get) => {
     const clock = get(clockAtom);
     const dayKey = get(selectedDayKeyAtom);
     const dayKeys = listDayKeys(dayKey, dayKey === clock.todayKey ? 2 : 1);
     const items = dayKeys.flatMap((listedDayKey) => get(getDayAtom(listedDayKey)));
-    return listAgendaRows(items, clock, rowCount);
+    const hasDueRow =
+      hasExtraRoom && get(isExtraRoomFreeAtom) && items.some((item) => isDueReminder(item, clock));
+    return listAgendaRows(items, clock, hasDueRow ? 2 : rowCount);
   });
   return selectAtom(rowsAtom, (rows) => rows, areValuesEqual);
 }
+
+const noteDraftsAtom = createQueryAtom(storedNoteDrafts.read);
+
+/** The selected day's note, or a draft of it that the end of access kept from being saved. */
+export const noteTextAtom = atom((get) => {
+  const dayKey = get(selectedDayKeyAtom);
+  const blockedDraft = get(isReadOnlyAtom) ? get(noteDraftsAtom)?.[dayKey] : undefined;
+  return (blockedDraft ?? get(getNoteAtom(dayKey))).text;
+});
 
 export const hasPreviewsAtom = atom((get) =>
   get(getDayAtom(get(selectedDayKeyAtom))).some((item) => item.isPreview)

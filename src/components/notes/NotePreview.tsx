@@ -1,7 +1,7 @@
 import { atom, useAtomValue, useStore } from 'jotai';
 import { type ReactElement, useMemo } from 'react';
 
-import { getNoteAtom } from '@/atoms/days';
+import { noteTextAtom } from '@/atoms/home';
 import { selectedDayKeyAtom } from '@/atoms/selectedDay';
 import { hasToastAtom } from '@/atoms/toasts';
 import { AppIcon } from '@/components/AppIcon';
@@ -10,8 +10,6 @@ import { AppText } from '@/components/text/AppText';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useScreens } from '@/hooks/useScreens';
 import { ERoute } from '@/lib/enums/ERoute';
-
-const noteTextAtom = atom((get) => get(getNoteAtom(get(selectedDayKeyAtom))).text);
 
 /** The start of the selected day's note. While a toast shares its row, it is the icon alone. */
 export function NotePreview({ isBesideToast }: { isBesideToast: boolean }): ReactElement {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
+import { getNoteAtom } from '@/atoms/days';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { TDayKey } from '@/lib/types/calendar';
 import {
@@ -19,11 +20,16 @@ interface INoteDraft {
   discardText(): void;
 }
 
-/** Edits the note of `dayKey`. The text is read once, so a pull never replaces what is being typed. */
+/** Edits the note of `dayKey`. Undo or a pull updates the text, but never while it has unsaved changes. */
 export function useNoteDraft(dayKey: TDayKey): INoteDraft {
   const navigation = useNavigation();
   const runtime = useRuntime();
   const [note, setNote] = useState(() => readEditableNote(runtime, dayKey));
+
+  useEffect(
+    () => runtime.store.sub(getNoteAtom(dayKey), () => setNote(readEditableNote(runtime, dayKey))),
+    [dayKey, runtime]
+  );
 
   // A field that is removed while it has focus reports no blur.
   useEffect(

@@ -2,6 +2,7 @@ import { useStore } from 'jotai';
 import { useState } from 'react';
 import uuid from 'react-native-uuid';
 
+import { todayKeyAtom } from '@/atoms/clock';
 import { daysOffAtom } from '@/atoms/routines';
 import type { TDayKey } from '@/lib/types/calendar';
 import type { IDaysOff } from '@/lib/types/Routine';
@@ -33,13 +34,25 @@ export function useDaysOffDraft(daysOffId: string | undefined): IDaysOffDraft {
       ? undefined
       : { id, range: buildDayRange(rangeEnds[0], rangeEnds[1]), isKeptByRoutineId };
 
+  // Once days off have begun, a tap changes their last day, so the days already taken stay off.
+  function pickDay(dayKey: TDayKey): void {
+    const [firstDayKey] = rangeEnds;
+    const hasBegun =
+      original &&
+      firstDayKey === original.range.firstDayKey &&
+      firstDayKey < store.get(todayKeyAtom);
+    setRangeEnds(
+      hasBegun && dayKey >= firstDayKey ? [firstDayKey, dayKey] : addRangeEnd(rangeEnds, dayKey)
+    );
+  }
+
   return {
     original,
     daysOff,
     rangeEnds,
     isKeptByRoutineId,
     isChanged: !areValuesEqual(daysOff, original),
-    pickDay: (dayKey) => setRangeEnds(addRangeEnd(rangeEnds, dayKey)),
+    pickDay,
     setRoutineKept: (routineId, isKept) =>
       setIsKeptByRoutineId({ ...isKeptByRoutineId, [routineId]: isKept })
   };

@@ -1,3 +1,4 @@
+import { DAWN_MIN } from '@/lib/constants/time';
 import type { IClockReading } from '@/lib/types/calendar';
 import type { IOccurrence } from '@/lib/types/occurrences';
 import { findNextItem } from '@/utils/items/dayFocus';
@@ -24,7 +25,7 @@ function listNextRows(items: IOccurrence[], clock: TWallClock, rowCount: number)
 
 /**
  * Returns at most `rowCount` rows: one for all due reminders, then what comes next. `items` are in
- * order, of one day or of today and tomorrow. A single row prefers what comes next today.
+ * order, of one day or of today and tomorrow. A single row prefers what comes next today or tonight.
  */
 export function listAgendaRows(
   items: IOccurrence[],
@@ -34,8 +35,10 @@ export function listAgendaRows(
   const nextRows = listNextRows(items, clock, rowCount);
   const dueItems = items.filter((item) => isDueReminder(item, clock));
   const latestDueItem = dueItems.at(-1);
-  const isNextToday = nextRows[0]?.item.dayKey === clock.todayKey;
-  if (!latestDueItem || (rowCount === 1 && isNextToday)) return nextRows;
+  const isNextSoon = nextRows.some(
+    ({ item }) => item.dayKey === clock.todayKey || item.startMin < DAWN_MIN
+  );
+  if (!latestDueItem || (rowCount === 1 && isNextSoon)) return nextRows;
 
   const dueRow = { item: latestDueItem, dueIds: dueItems.map(({ id }) => id) };
   return [dueRow, ...nextRows].slice(0, rowCount);

@@ -1,6 +1,8 @@
 import { createAgendaRowsAtom } from '@/atoms/home';
+import { dismissCardAtom } from '@/atoms/onboarding';
 import { selectDayAtom } from '@/atoms/selectedDay';
 import { listAgendaRows } from '@/utils/home/agendaRows';
+import { CARD_NAMES } from '@/utils/onboarding/cards';
 
 import { buildItem, parseTime } from '../../support/builders';
 import { addItem, createTestDevice, setTime, TODAY, TOMORROW } from '../../support/testDevice';
@@ -50,6 +52,11 @@ it("gives a single row to a due reminder before tomorrow's first item", () => {
   expect(getTitles(listRows([MEDS, GYM_TOMORROW], '10:00', 1))).toEqual(['Meds']);
 });
 
+it('gives a single row to what comes next in the night', () => {
+  const nightDose = buildItem('Dose', '01:30', undefined, { dayKey: TOMORROW });
+  expect(getTitles(listRows([MEDS, nightDose], '23:00', 1))).toEqual(['Dose']);
+});
+
 describe('on a device', () => {
   let device;
   let readRows;
@@ -63,6 +70,12 @@ describe('on a device', () => {
 
   it("includes tomorrow's first item, and not the second half of a split task", () => {
     expect(getTitles(readRows())).toEqual(['Break']);
+  });
+
+  it('shows a due reminder beside a single row while no card needs the room', () => {
+    addItem(device, 'Meds', '22:00');
+    for (const name of CARD_NAMES) device.store.set(dismissCardAtom, name);
+    expect(getTitles(device.store.get(createAgendaRowsAtom(1, true)))).toEqual(['Meds', 'Break']);
   });
 
   it('has no rows on a past day', () => {

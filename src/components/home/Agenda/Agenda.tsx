@@ -16,7 +16,9 @@ import { OverflowScrollView } from './parts/OverflowScrollView';
 export function Agenda({ rowCount }: { rowCount: number }): ReactElement {
   const dayKey = useAtomValue(selectedDayKeyAtom);
   const { isTablet, isShort } = useWindowLayout();
-  const rows = useAtomValue(useMemo(() => createAgendaRowsAtom(rowCount), [rowCount]));
+  const rows = useAtomValue(
+    useMemo(() => createAgendaRowsAtom(rowCount, !isShort), [isShort, rowCount])
+  );
 
   // A tablet has its rows side by side. In a short window, one row fills the height of a card.
   const rowClassName = `${isTablet ? 'flex-1 rounded-xl bg-card' : ''} ${isShort ? 'py-2' : ''}`;

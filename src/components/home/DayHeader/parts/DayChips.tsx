@@ -50,10 +50,10 @@ export function DayChips({ dayKey }: { dayKey: TDayKey }): ReactElement {
       />
       {isReadOnly && accessChip}
       <AlertPermissionChip />
+      <DaysOffChip dayKey={dayKey} />
       <LeftoversChip dayKey={dayKey} />
       <FreeUntilChip dayKey={dayKey} />
       <AllDayChips dayKey={dayKey} />
-      <DaysOffChip dayKey={dayKey} />
       {hasPreviews && <Chip label={localizer.getText('home.beyondHorizon')} />}
       {!isReadOnly && accessChip}
     </ScrollView>

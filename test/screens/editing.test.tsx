@@ -1,0 +1,58 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { daysOffAtom } from '@/atoms/routines';
+import { showDay } from '@/services/days';
+import { saveDaysOff } from '@/services/routines/daysOffEdits';
+
+import { finishAnimations, pressButton, renderApp } from '../support/renderApp';
+import { addItem, advanceDays, createTestDevice, TODAY } from '../support/testDevice';
+
+let device;
+beforeEach(() => {
+  jest.useFakeTimers();
+  device = createTestDevice({ isPaid: false });
+});
+afterEach(() => jest.useRealTimers());
+
+describe('a note that is being typed', () => {
+  let field;
+  beforeEach(async () => {
+    await renderApp(device);
+    await pressButton('Add a note');
+    field = screen.getByDisplayValue('');
+    fireEvent.changeText(field, 'Bring the folder');
+  });
+
+  it('reverts when its save on blur is undone', async () => {
+    fireEvent(field, 'blur');
+    await pressButton('Undo');
+    expect(field).toHaveDisplayValue('');
+  });
+
+  it('still shows on its day if the trial ends first', async () => {
+    act(() => advanceDays(device, 4));
+    await finishAnimations();
+    act(() => showDay(device, TODAY));
+    await finishAnimations();
+    expect(screen.getByRole('button', { name: 'Bring the folder' })).toBeOnTheScreen();
+  });
+});
+
+it('changes the last day of days off that have begun, with one tap', async () => {
+  const range = { firstDayKey: '2027-01-05', lastDayKey: '2027-01-10' };
+  saveDaysOff(device, { id: 'holiday', range, isKeptByRoutineId: {} });
+  await renderApp(device);
+  await pressButton(/^Days off/);
+  await pressButton(/ 8 January/);
+  await pressButton('Save');
+  expect(device.store.get(daysOffAtom)[0].range).toEqual({ ...range, lastDayKey: '2027-01-08' });
+});
+
+it("disables replanning while an item's sheet has changes", async () => {
+  addItem(device, 'Read', '20:00', '21:00');
+  await renderApp(device);
+  await pressButton(/^Read, /);
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Write');
+  await finishAnimations();
+  expect(screen.getByRole('button', { name: 'Start now' })).toBeDisabled();
+});
