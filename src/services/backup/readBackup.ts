@@ -32,6 +32,7 @@ export async function readBackup(
   if (typeof backup === 'string') return { error: backup };
 
   const recordsByKey = new Map<string, TRecord>();
+  const revisions: TRecord[] = [];
   let refusal: IRestoreRefusal | undefined;
   await processInSlices(backup.records, onProgress, (value, index) => {
     const record = parseBackupRecord(value);
@@ -40,11 +41,12 @@ export async function readBackup(
         ? { error: 'backup.newer' }
         : { error: 'backup.invalidRecord', position: index + 1 };
     else if (belongsInBackup(record)) addVersion(recordsByKey, record);
+    if (record?.type === 'routine') revisions.push(record);
     return !refusal;
   });
   if (refusal) return refusal;
 
-  const damagedRevision = findDamagedRevision([...recordsByKey.values()]);
+  const damagedRevision = findDamagedRevision(revisions);
   if (damagedRevision) {
     const index = (backup.records as TRecord[]).findIndex(({ id }) => id === damagedRevision.id);
     return { error: 'backup.invalidRecord', position: index + 1 };

@@ -8,6 +8,7 @@ import { processInSlices, type TProgressListener } from '@/services/backup/progr
 import { type IRestoreRefusal, readBackup } from '@/services/backup/readBackup';
 import { commitRecords, isEditAccepted } from '@/services/edits/commitEdit';
 import { findRecord, listRecords, mergeWithStored, readBucket } from '@/storage/buckets';
+import { waitForDelay } from '@/utils/async';
 import { countChangedRoutines, isVisibleChange } from '@/utils/backup/restoreCounts';
 import { hasBecomeRoutine, restoreRecord, restoreRevisions } from '@/utils/backup/restoreRules';
 import { splitIntoChunks } from '@/utils/collections';
@@ -34,14 +35,14 @@ export async function previewRestore(
   const backupRecords = await readBackup(runtime, file, (fraction) => onProgress?.(fraction / 2));
   if (!Array.isArray(backupRecords)) return backupRecords;
 
+  // With years of records, this pass fills a time slice.
+  const backupRevisions = backupRecords.filter(({ type }) => type === 'routine');
+  await waitForDelay(0);
+
   const { database, platform, store } = runtime;
   const clock = readClock(platform.clock);
   const localRevisions = listRecords(readBucket(database, EDatabaseKey.ROUTINES));
-  const revisions = restoreRevisions(
-    backupRecords.filter(({ type }) => type === 'routine'),
-    localRevisions,
-    clock
-  );
+  const revisions = restoreRevisions(backupRevisions, localRevisions, clock);
 
   const before = store.get(routineScheduleAtom);
   const after = {
