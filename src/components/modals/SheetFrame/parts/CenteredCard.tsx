@@ -33,13 +33,12 @@ export function CenteredCard({
         paddingBottom: CARD_MARGIN
       }}
     >
-      {/* A toast takes the free space above the card, and moves the card only if that is too little. */}
-      <View
-        pointerEvents="box-none"
-        className="flex-1 justify-end"
-        style={{ minHeight: toastHeight }}
-      >
-        <View onLayout={({ nativeEvent }) => setToastHeight(nativeEvent.layout.height)}>
+      {/* The toast's height is added above and below at once, so that the card does not move. */}
+      <View style={{ height: toastHeight }}>
+        <View
+          className="absolute inset-x-0 bottom-0"
+          onLayout={({ nativeEvent }) => setToastHeight(nativeEvent.layout.height)}
+        >
           <ToastSlot />
         </View>
       </View>
@@ -55,7 +54,7 @@ export function CenteredCard({
           {children}
         </ScrollView>
       </View>
-      <View pointerEvents="none" className="flex-1" />
+      <View pointerEvents="none" style={{ height: toastHeight }} />
       <KeyboardSpacer />
     </SheetTransition>
   );
