@@ -26,8 +26,11 @@ export interface INativeHost extends Pick<IViewTree, 'findViews' | 'waitForView'
 
 function createTimers(): { globals: TMembers; stopTimers(): void } {
   const timers: NodeJS.Timeout[] = [];
+  let isStopped = false;
 
+  // Work that was in progress can still set a timer after the stop.
   function trackTimer(timer: NodeJS.Timeout): NodeJS.Timeout {
+    if (isStopped) clearTimeout(timer);
     timers.push(timer);
     return timer;
   }
@@ -43,7 +46,10 @@ function createTimers(): { globals: TMembers; stopTimers(): void } {
       clearInterval,
       cancelAnimationFrame: clearTimeout
     },
-    stopTimers: () => timers.forEach((timer) => clearTimeout(timer))
+    stopTimers() {
+      isStopped = true;
+      for (const timer of timers) clearTimeout(timer);
+    }
   };
 }
 
