@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { getTextStyle, type TTextVariant } from '@/components/text/typography';
+import { getTextStyle, type TTypographyName } from '@/components/text/typography';
 import { useTheme } from '@/hooks/useTheme';
 import { MAX_FONT_SCALE } from '@/lib/constants/layout';
 import type { TColorToken } from '@/lib/constants/palettes';
 
 interface IAppTextProps extends TextProps {
-  variant: TTextVariant;
+  variant: TTypographyName;
   color?: TColorToken;
 }
 

@@ -23,9 +23,9 @@ export const TYPOGRAPHY = {
   caption: { ...plain, fontSize: 13, lineHeight: 18 }
 } satisfies Record<string, TextStyle>;
 
-export type TTextVariant = keyof typeof TYPOGRAPHY;
+export type TTypographyName = keyof typeof TYPOGRAPHY;
 
-const getStyleReader = memoizeByKey(Infinity, (variant: TTextVariant) =>
+const getStyleReader = memoizeByKey(Infinity, (variant: TTypographyName) =>
   memoizeByKey(
     Infinity,
     (color: string) => StyleSheet.create({ text: { ...TYPOGRAPHY[variant], color } }).text
@@ -33,6 +33,6 @@ const getStyleReader = memoizeByKey(Infinity, (variant: TTextVariant) =>
 );
 
 /** The result keeps its identity. For a new style object, NativeWind renders its element a second time. */
-export function getTextStyle(variant: TTextVariant, color: string): TextStyle {
+export function getTextStyle(variant: TTypographyName, color: string): TextStyle {
   return getStyleReader(variant)(color);
 }
