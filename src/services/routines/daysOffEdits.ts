@@ -1,4 +1,5 @@
 import { todayKeyAtom } from '@/atoms/clock';
+import { getItemAtom } from '@/atoms/days';
 import { localizerAtom } from '@/atoms/locale';
 import { routineScheduleAtom } from '@/atoms/routines';
 import type { EEditResult } from '@/lib/enums/EEditResult';
@@ -8,7 +9,10 @@ import type { IDaysOff, IDaysOffFields } from '@/lib/types/Routine';
 import { commitEdit } from '@/services/edits/commitEdit';
 import { buildChangeoverEdits } from '@/services/routines/changeoverEdits';
 import { addDays } from '@/utils/dayKeys';
+import { getEndMin, isTimed } from '@/utils/items/itemTimes';
+import { resolveItem } from '@/utils/items/resolveItem';
 import { pickChangedFields } from '@/utils/json';
+import { listInstanceIds } from '@/utils/routines/instances';
 import { readClock } from '@/utils/wallClock';
 
 /** A changeover item stands for an instance, so days off skip it too. Without `daysOff`, range `id` is removed. */
@@ -29,7 +33,8 @@ function buildDaysOffChangeoverEdits(
 export function saveDaysOff(
   runtime: IRuntime,
   { id, ...fields }: IDaysOff,
-  original?: IDaysOffFields
+  original?: IDaysOffFields,
+  relatedEdits: TRecordEdit[] = []
 ): EEditResult {
   const changedFields = original ? pickChangedFields(original, fields) : fields;
   const edit: TRecordEdit = {
@@ -39,14 +44,38 @@ export function saveDaysOff(
     lastKnown: { fields, stamps: {}, updatedAt: 0 }
   };
   const noticeText = runtime.store.get(localizerAtom).getText('daysOff.saved');
-  const edits = [edit, ...buildDaysOffChangeoverEdits(runtime, id, { ...fields, id })];
+  const edits = [
+    edit,
+    ...relatedEdits,
+    ...buildDaysOffChangeoverEdits(runtime, id, { ...fields, id })
+  ];
   return commitEdit(runtime, Object.keys(changedFields).length > 0 ? edits : [], noticeText);
 }
 
-/** Ends `daysOff`, which started before today, with yesterday. The days already taken stay empty. */
+/** Deletes the instances of today that `daysOff` skips and whose time has passed. */
+function buildPassedInstanceEdits({ platform, store }: IRuntime, daysOff: IDaysOff): TRecordEdit[] {
+  const clock = readClock(platform.clock);
+  const schedule = store.get(routineScheduleAtom);
+  const resumedSchedule = {
+    ...schedule,
+    daysOff: schedule.daysOff.filter(({ id }) => id !== daysOff.id)
+  };
+  return listInstanceIds(resumedSchedule, clock.todayKey)
+    .filter((id) => !store.get(getItemAtom(id)))
+    .flatMap((id) => resolveItem(id, undefined, resumedSchedule) ?? [])
+    .filter(({ when }) => isTimed(when) && getEndMin(when) <= clock.minuteOfDay)
+    .map(({ id }) => ({ type: 'item', id, fields: null }));
+}
+
+/** Ends `daysOff`, which started before today, with yesterday. The time already taken stays empty. */
 export function endDaysOff(runtime: IRuntime, daysOff: IDaysOff): EEditResult {
   const range = { ...daysOff.range, lastDayKey: addDays(runtime.store.get(todayKeyAtom), -1) };
-  return saveDaysOff(runtime, { ...daysOff, range }, daysOff);
+  return saveDaysOff(
+    runtime,
+    { ...daysOff, range },
+    daysOff,
+    buildPassedInstanceEdits(runtime, daysOff)
+  );
 }
 
 export function removeDaysOff(runtime: IRuntime, id: string): EEditResult {

@@ -61,6 +61,16 @@ it('leaves the days already taken empty when it is ended early', () => {
   expect([MONDAY, TUESDAY].map(listTitles)).toEqual([['Pills'], ['Pills', 'Work']]);
 });
 
+it.each([
+  ['12:00', ['Pills', 'Work']],
+  ['18:00', ['Pills']]
+])('adds no task that is over when it is ended at %s', (time, expected) => {
+  saveDaysOff(device, HOLIDAY);
+  setTime(device, `${TUESDAY}T${time}:00Z`);
+  endDaysOff(device, HOLIDAY);
+  expect(listTitles(TUESDAY)).toEqual(expected);
+});
+
 describe('after removal', () => {
   beforeEach(() => {
     saveDaysOff(device, HOLIDAY);
