@@ -7,6 +7,7 @@ import { CopyDayControls, type ICopyDraft } from '@/components/month/CopyDayCont
 import { MonthSheet } from '@/components/month/MonthSheet';
 import { DaysOffGroup } from '@/components/routines/DaysOffGroup';
 import { useDay } from '@/hooks/useDay';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useScreens } from '@/hooks/useScreens';
 import type { TDayKey } from '@/lib/types/calendar';
@@ -22,6 +23,9 @@ export function CalendarSheet(): ReactElement {
   const canCopy = listCopyableItems(useDay(selectedDayKey)).length > 0;
   const [monthKey, setMonthKey] = useState(getMonthStart(selectedDayKey));
   const [copyDraft, setCopyDraft] = useState<ICopyDraft | null>(null);
+  const discardGuard = useDiscardGuard({
+    isGuarding: () => Boolean(copyDraft?.targetDayKeys.length)
+  });
 
   function handleOpenDay(dayKey: TDayKey | null): void {
     selectDay(dayKey);
@@ -46,10 +50,15 @@ export function CalendarSheet(): ReactElement {
         isMultiSelect: copyDraft !== null,
         onPressDay: handlePressDay
       }}
+      discardGuard={discardGuard}
       onChangeMonth={setMonthKey}
     >
       {copyDraft ? (
-        <CopyDayControls {...copyDraft} onCancel={() => setCopyDraft(null)} />
+        <CopyDayControls
+          {...copyDraft}
+          onCopied={discardGuard.releaseGuard}
+          onCancel={() => setCopyDraft(null)}
+        />
       ) : (
         <DaysOffGroup monthKey={monthKey} />
       )}

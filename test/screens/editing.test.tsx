@@ -48,6 +48,16 @@ it('changes the last day of days off that have begun, with one tap', async () =>
   expect(device.store.get(daysOffAtom)[0].range).toEqual({ ...range, lastDayKey: '2027-01-08' });
 });
 
+it('asks before the calendar closes on days that were picked for a copy', async () => {
+  addItem(device, 'Read', '20:00', '21:00');
+  await renderApp(device);
+  await pressButton('Calendar');
+  await pressButton(/^Copy 7 January/);
+  fireEvent.press(screen.getByRole('checkbox', { name: / 8 January/ }));
+  await pressButton('Close');
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 it("disables replanning while an item's sheet has changes", async () => {
   addItem(device, 'Read', '20:00', '21:00');
   await renderApp(device);

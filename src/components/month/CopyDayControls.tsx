@@ -16,17 +16,19 @@ export interface ICopyDraft {
 }
 
 interface ICopyDayControlsProps extends ICopyDraft {
+  onCopied: () => void;
   onCancel: () => void;
 }
 
 export function CopyDayControls({
   sourceDayKey,
   targetDayKeys,
+  onCopied,
   onCancel
 }: ICopyDayControlsProps): ReactElement {
   const runtime = useRuntime();
   const { getText, formatDay } = useLocalizer();
-  const editAndClose = useEditAndClose();
+  const editAndClose = useEditAndClose(onCopied);
 
   return (
     <>
