@@ -7,5 +7,7 @@ export enum EDayPart {
   MIDDAY,
   AFTERNOON,
   EVENING,
+  /** A word for both, such as "tonight" or 晚上. */
+  EVENING_OR_NIGHT,
   NIGHT
 }

@@ -38,11 +38,69 @@ describe('the night', () => {
     ['Bed at midnight', { shownDayKey: '2027-01-13' }, 'Bed | 01-14 | 00:00'],
     ['Bed at midnight', { isRoutine: true }, 'Bed | 00:00'],
     ['Taxi Friday night at 1', {}, 'Taxi | 01-16 | 01:00'],
+    ['Taxi tonight 04:00', {}, 'Taxi | 01-12 | 04:00'],
     ['Taxi Friday 1am', {}, 'Taxi | 01-15 | 01:00'],
     ['Bed every day at midnight', {}, 'Bed | 00:00 | weekly/1 1234567 from 01-11'],
     ['Backup Fridays at midnight', {}, null]
   ])('resolves "%s" with %j as %s', (line, options, expected) => {
     expect(describeLine(line, options)).toBe(expected);
+  });
+});
+
+describe('the night that is running', () => {
+  const TONIGHT_AT_4 = [
+    ['en', 'Tea tonight at 4'],
+    ['en', 'Tea at 4 tonight'],
+    ['de', 'Tea heute Nacht um 4'],
+    ['de', 'Tea diese Nacht um 4'],
+    ['es', 'Tea esta noche a las 4'],
+    ['es', 'Tea esta madrugada a las 4'],
+    ['fr', 'Tea cette nuit à 4h'],
+    ['it', 'Tea stanotte alle 4'],
+    ['it', 'Tea sta notte alle 4'],
+    ['pt-BR', 'Tea hoje à noite às 4'],
+    ['pt-BR', 'Tea esta madrugada às 4'],
+    ['pt-BR', 'Tea hoje de madrugada às 4'],
+    ['ja', 'Tea 今夜4時'],
+    ['ja', 'Tea 今晩4時'],
+    ['ko', 'Tea 오늘 밤 4시'],
+    ['ko', 'Tea 오늘 새벽 4시'],
+    ['zh-Hans', 'Tea 今晚4点'],
+    ['zh-Hans', 'Tea 今天晚上4点']
+  ];
+
+  it.each(TONIGHT_AT_4)('ends today after midnight, in %s: "%s"', (language, line) => {
+    expect(describeLine(line, { language, time: '02:20' })).toBe('Tea | 01-11 | 04:00');
+  });
+
+  it.each(TONIGHT_AT_4)('ends tomorrow before midnight, in %s: "%s"', (language, line) => {
+    expect(describeLine(line, { language, time: '22:00' })).toBe('Tea | 01-12 | 04:00');
+  });
+
+  it.each([
+    ['Tea tonight 4-5', '02:20', 'Tea | 01-11 | 04:00-05:00'],
+    ['Tea tonight till 4', '02:20', 'Tea | 01-11 | -04:00'],
+    ['Tea tonight at 5', '22:00', 'Tea | 01-12 | 05:00'],
+    ['Tea tonight 05:00', '02:20', 'Tea | 01-11 | 05:00'],
+    ['Tea at 5 at night', '02:20', 'Tea | 05:00']
+  ])('includes "%s" at %s', (line, time, expected) => {
+    expect(describeLine(line, { time })).toBe(expected);
+  });
+
+  it.each([
+    ['Tea tonight at 8', '02:20', 'Tea | 01-11 | 20:00'],
+    ['Tea tonight at 4pm', '02:20', 'Tea | 01-11 | 16:00'],
+    ['Tea tonight 17:00', '02:20', 'Tea | 01-11 | 17:00'],
+    ['Tea tonight 5-7pm', '02:20', 'Tea | 01-11 | 17:00-19:00'],
+    ['Tea this evening at 4', '02:20', 'Tea | 01-11 | 16:00'],
+    ['Tea tonight at 5:30', '05:10', 'Tea | 01-11 | 17:30'],
+    ['Tea tonight at 4:30', '10:00', 'Tea | 01-11 | 16:30']
+  ])('excludes "%s" at %s', (line, time, expected) => {
+    expect(describeLine(line, { time })).toBe(expected);
+  });
+
+  it('leaves "tonight at 5" unread while 05:00 and 17:00 are both ahead', () => {
+    expect(describeLine('Tea tonight at 5', { time: '00:30' })).toBeNull();
   });
 });
 

@@ -12,10 +12,20 @@ const DAY_PART_HOURS: Record<EDayPart, [number, number]> = {
   [EDayPart.MIDDAY]: [10, 18],
   [EDayPart.AFTERNOON]: [12, 22],
   [EDayPart.EVENING]: [16, 28],
+  [EDayPart.EVENING_OR_NIGHT]: [16, 28],
 
-  // "5 at night" is 05:00 in some languages and 17:00 in others, so it is not read.
+  // "5 at night" is 05:00 in some languages and 17:00 in others, so by day it is not read.
   [EDayPart.NIGHT]: [18, 29]
 };
+
+export function includesNight(dayPart: EDayPart | undefined): boolean {
+  return dayPart === EDayPart.NIGHT || dayPart === EDayPart.EVENING_OR_NIGHT;
+}
+
+export function isNightTime(minuteOfDay: number): boolean {
+  const point: ITimePoint = { minute: minuteOfDay, notation: 'unambiguous' };
+  return findMinuteInDayPart(point, EDayPart.NIGHT) !== null;
+}
 
 /** Returns the minute that `point` means within `dayPart`, or null if they contradict each other. */
 export function findMinuteInDayPart(point: ITimePoint, dayPart: EDayPart): number | null {

@@ -1,7 +1,12 @@
 import { DAWN_MIN, HALF_DAY_MIN, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/lib/constants/time';
 import { EDayPart } from '@/lib/enums/EDayPart';
 import type { IPhraseFields, ITimePoint } from '@/utils/quickEntry/grammar/phrase';
-import { findMinuteInDayPart, getNextOccurrence } from '@/utils/quickEntry/resolution/dayParts';
+import {
+  findMinuteInDayPart,
+  getNextOccurrence,
+  includesNight,
+  isNightTime
+} from '@/utils/quickEntry/resolution/dayParts';
 import type { ITitleHints } from '@/utils/quickEntry/resolution/titleHints';
 
 interface ITimeContext {
@@ -56,6 +61,39 @@ function guessMinute(
   return isEvening ? findMinuteInDayPart(point, EDayPart.EVENING) : daytimeMin;
 }
 
+/** Tells whether `point`, stated with a word for the night, is in the hours before dawn. */
+function isBeforeDawn(
+  point: ITimePoint,
+  end: ITimePoint | undefined,
+  nowMin: number | null
+): boolean {
+  if (point.minute >= DAWN_MIN) return false;
+  // The end decides the start in "tonight 5-7pm".
+  const endMin = (end && resolveEnd(end, point, point.minute)) ?? point.minute;
+  if (endMin - point.minute > HALF_DAY_MIN) return false;
+  return point.notation === 'padded' || (nowMin !== null && isNightTime(nowMin));
+}
+
+/** A night that is running lasts until dawn, so "tonight at 4" is then 04:00. */
+function resolveInDayPart(
+  point: ITimePoint,
+  dayPart: EDayPart,
+  end: ITimePoint | undefined,
+  nowMin: number | null
+): number | null {
+  if (!includesNight(dayPart) || !isBeforeDawn(point, end, nowMin))
+    return findMinuteInDayPart(point, dayPart);
+
+  // After midnight, "tonight at 5" is as likely the coming 17:00 as 05:00.
+  const isAmbiguous =
+    dayPart === EDayPart.EVENING_OR_NIGHT &&
+    !isFixedNotation(point) &&
+    !isNightTime(point.minute) &&
+    nowMin !== null &&
+    nowMin < DAWN_MIN;
+  return isAmbiguous ? null : point.minute + MINUTES_PER_DAY;
+}
+
 /** Resolves the line's first time. `fields.end` is absent unless `point` starts a range. */
 function resolvePoint(
   point: ITimePoint,
@@ -64,7 +102,7 @@ function resolvePoint(
 ): number | null {
   const { end } = fields;
   const dayPart = point.dayPart ?? fields.dayPart;
-  if (dayPart) return findMinuteInDayPart(point, dayPart);
+  if (dayPart) return resolveInDayPart(point, dayPart, end, context.nowMin);
   if (isFixedNotation(point)) return point.minute;
 
   // The end decides the start in "11-1pm", "10-2am" and "10-midnight".

@@ -7,10 +7,11 @@ import {
 } from '@/lib/constants/time';
 import { EDayPart } from '@/lib/enums/EDayPart';
 import type { IPhraseFields } from '@/utils/quickEntry/grammar/phrase';
+import { includesNight } from '@/utils/quickEntry/resolution/dayParts';
 
 /** Tells whether `startMin` is in the night that follows the line's day: "Friday night at 1am". */
 export function isAfterMidnight(startMin: number, { dayPart }: IPhraseFields): boolean {
-  const isNight = dayPart === EDayPart.EVENING || dayPart === EDayPart.NIGHT;
+  const isNight = dayPart === EDayPart.EVENING || includesNight(dayPart);
   return startMin >= MINUTES_PER_DAY || (isNight && startMin < DAWN_MIN);
 }
 
@@ -38,6 +39,10 @@ export function countDaysToStart(
     const isNightStated = startMin === 0 || fields.start?.dayPart === EDayPart.SMALL_HOURS;
     return isNightStated || (nowMin >= DUSK_MIN && startMin < DAWN_MIN) ? 1 : 0;
   }
+
+  // "Esta madrugada", typed in the evening, is the end of the night that is running.
+  const isSmallHours = (fields.start?.dayPart ?? fields.dayPart) === EDayPart.SMALL_HOURS;
+  if (isSmallHours && fields.dayOffset === 0 && nowMin >= DUSK_MIN) return 1;
 
   // "Monday 9am", typed on a Monday afternoon, is next week.
   const { dayOffset, weekOffset, numericDate, dayOfMonth } = fields;

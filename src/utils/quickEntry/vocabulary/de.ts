@@ -48,6 +48,7 @@ export const DE: TVocabulary = {
     [EDayPart.EVENING]: 'abend',
     [EDayPart.NIGHT]: 'nacht'
   },
+  todayPart: { [EDayPart.NIGHT]: 'diese nacht|heut nacht' },
 
   at: {
     [EPlacement.NOWHERE]: 'für|fuer|nach',

@@ -43,7 +43,8 @@ export const EN: TVocabulary = {
   todayPart: {
     [EDayPart.AM]: 'this morning',
     [EDayPart.AFTERNOON]: 'this afternoon',
-    [EDayPart.EVENING]: 'this evening|tonight|tonite'
+    [EDayPart.EVENING]: 'this evening',
+    [EDayPart.EVENING_OR_NIGHT]: 'tonight|tonite'
   },
 
   at: {

@@ -36,6 +36,7 @@ export const ES: TVocabulary = {
     [EDayPart.NIGHT]: 'noche|noches'
   },
   todayPart: {
+    [EDayPart.SMALL_HOURS]: 'esta madrugada',
     [EDayPart.MORNING]: 'esta mañana|esta mñn',
     [EDayPart.AFTERNOON]: 'esta tarde',
     [EDayPart.NIGHT]: 'esta noche'

@@ -36,7 +36,7 @@ export const IT: TVocabulary = {
     [EDayPart.MORNING]: 'stamattina|stamani|questa mattina',
     [EDayPart.AFTERNOON]: 'questo pomeriggio',
     [EDayPart.EVENING]: 'stasera|sta sera|questa sera',
-    [EDayPart.NIGHT]: 'stanotte|questa notte'
+    [EDayPart.NIGHT]: 'stanotte|sta notte|questa notte'
   },
   tomorrowPart: { [EDayPart.MORNING]: 'domattina' },
 

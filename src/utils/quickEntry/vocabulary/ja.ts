@@ -27,11 +27,12 @@ export const JA: TVocabulary = {
     [EDayPart.PM]: '午後|pm',
     [EDayPart.MORNING]: '朝|午前中',
     [EDayPart.MIDDAY]: '昼|お昼|昼食時',
-    [EDayPart.EVENING]: '夕方|晩',
+    [EDayPart.EVENING]: '夕方',
+    [EDayPart.EVENING_OR_NIGHT]: '晩',
     [EDayPart.NIGHT]: '夜|深夜|夜中|真夜中'
   },
-  todayPart: { [EDayPart.AM]: '今朝', [EDayPart.EVENING]: '今夜|今晩' },
-  tomorrowPart: { [EDayPart.AM]: '明朝', [EDayPart.EVENING]: '明晩' },
+  todayPart: { [EDayPart.AM]: '今朝', [EDayPart.EVENING_OR_NIGHT]: '今夜|今晩' },
+  tomorrowPart: { [EDayPart.AM]: '明朝', [EDayPart.EVENING_OR_NIGHT]: '明晩' },
 
   approximately: '約|およそ|だいたい|大体|ちょうど|きっかり',
   to: 'から|より|ー|から翌|から翌日|〜翌',

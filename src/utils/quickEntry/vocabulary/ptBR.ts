@@ -30,6 +30,7 @@ export const PT_BR: TVocabulary = {
     [EDayPart.NIGHT]: 'noite|noites'
   },
   todayPart: {
+    [EDayPart.SMALL_HOURS]: 'esta madrugada|essa madrugada',
     [EDayPart.MORNING]: 'esta manhã|essa manhã',
     [EDayPart.AFTERNOON]: 'esta tarde|essa tarde',
     [EDayPart.NIGHT]: 'esta noite|essa noite'

@@ -45,11 +45,12 @@ export const ZH_HANS: TVocabulary = {
     [EDayPart.PM]: '下午|午后|晏晝',
     [EDayPart.MORNING]: '上午|早上|早晨|清晨|早|朝早',
     [EDayPart.MIDDAY]: '中午',
-    [EDayPart.EVENING]: '晚上|傍晚|晚|晚间|夜晚',
+    [EDayPart.EVENING]: '傍晚',
+    [EDayPart.EVENING_OR_NIGHT]: '晚上|晚|晚间|夜晚',
     [EDayPart.NIGHT]: '夜里|夜间|半夜|深夜|午夜'
   },
-  todayPart: { [EDayPart.MORNING]: '今早', [EDayPart.EVENING]: '今晚|今夜' },
-  tomorrowPart: { [EDayPart.MORNING]: '明早', [EDayPart.EVENING]: '明晚' },
+  todayPart: { [EDayPart.MORNING]: '今早', [EDayPart.EVENING_OR_NIGHT]: '今晚|今夜' },
+  tomorrowPart: { [EDayPart.MORNING]: '明早', [EDayPart.EVENING_OR_NIGHT]: '明晚' },
 
   at: { [EPlacement.NOWHERE]: '在' },
   approximately: '大约|大約|大概',
