@@ -42,7 +42,7 @@ export interface IItemProgress {
   done: boolean;
   /** The day on which an untimed item was ticked. */
   doneDayKey: TDayKey | null;
-  /** The item was missed, and the user chose not to carry it over. */
+  /** It is neither due nor a leftover: the user let it go, or its time preceded its routine. */
   dismissed: boolean;
 }
 

@@ -1,3 +1,5 @@
+import uuid from 'react-native-uuid';
+
 import { todayKeyAtom } from '@/atoms/clock';
 import { daysOffAtom } from '@/atoms/routines';
 import type { EEditResult } from '@/lib/enums/EEditResult';
@@ -20,13 +22,7 @@ import {
 import { pickItemDetails } from '@/utils/items/itemFields';
 import { buildInstanceId, getLocalId } from '@/utils/items/itemIds';
 import { isRoutineDay, isSkippedOnDay } from '@/utils/routines/instances';
-
-function buildCreateEdits(runtime: IRuntime, draft: IDraft): TRecordEdit[] {
-  const fields = convertToRoutineFields(draft);
-  return fields
-    ? buildRoutineEdits(runtime, [{ type: 'create', fields }])
-    : buildItemEdits(runtime, [{ type: 'create', fields: convertToItemFields(draft) }]);
-}
+import { readClock } from '@/utils/wallClock';
 
 /** Tells whether a routine that is created now has an instance on `dayKey`. */
 function willFillDay(
@@ -39,6 +35,28 @@ function willFillDay(
     .some((daysOff) => isSkippedOnDay(daysOff, routine, dayKey));
   const hasStarted = dayKey >= store.get(todayKeyAtom);
   return hasStarted && !isSkipped && isRoutineDay({ ...routine, deletion: null }, dayKey);
+}
+
+/** A new routine fills today, but a reminder whose time has already passed must not become due. */
+function buildNewRoutineEdits(
+  runtime: IRuntime,
+  fields: IRoutineFields,
+  routineId: string = uuid.v4()
+): TRecordEdit[] {
+  const { todayKey, minuteOfDay } = readClock(runtime.platform.clock);
+  const edits = buildRoutineEdits(runtime, [{ type: 'create', fields, routineId }]);
+  const isPassedReminder = fields.times.endMin === null && fields.times.startMin < minuteOfDay;
+  if (!isPassedReminder || !willFillDay(runtime, { ...fields, id: routineId }, todayKey))
+    return edits;
+  const id = buildInstanceId(routineId, todayKey);
+  return [...edits, { type: 'item', id, fields: { dismissed: true } }];
+}
+
+function buildCreateEdits(runtime: IRuntime, draft: IDraft): TRecordEdit[] {
+  const fields = convertToRoutineFields(draft);
+  return fields
+    ? buildNewRoutineEdits(runtime, fields)
+    : buildItemEdits(runtime, [{ type: 'create', fields: convertToItemFields(draft) }]);
 }
 
 /** The routine's instance replaces the item. On a day that the routine skips, the item stays. */
@@ -56,13 +74,14 @@ function buildItemSaveEdits(
   // Two devices that convert the same item derive the same routine.
   const routineId = getLocalId(item.id);
   if (!willFillDay(runtime, { ...fields, id: routineId }, draft.dayKey))
-    return [...updateEdits, ...buildRoutineEdits(runtime, [{ type: 'create', fields }])];
+    return [...updateEdits, ...buildNewRoutineEdits(runtime, fields)];
 
   const instanceId = buildInstanceId(routineId, draft.dayKey);
   const tickEdit: TRecordEdit = { type: 'item', id: instanceId, fields: { done: true } };
   return [
     ...buildItemEdits(runtime, [{ type: 'delete', itemId: item.id }]),
-    ...buildRoutineEdits(runtime, [{ type: 'create', fields, routineId }]),
+    // The instance that replaces a due item stays due.
+    ...buildNewRoutineEdits(runtime, fields, routineId).filter(({ id }) => id !== instanceId),
     ...(updatedItem.done ? [tickEdit] : [])
   ];
 }

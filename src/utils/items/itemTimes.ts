@@ -78,10 +78,11 @@ export function getItemState(
   return item.startMin <= minuteOfDay ? 'current' : 'upcoming';
 }
 
-/** A reminder is due from its time until it is ticked or its day ends. */
+/** A reminder that is not dismissed is due from its time until it is ticked or its day ends. */
 export function isDueReminder(
-  { dayKey, startMin, endMin, done, isEditable }: IOccurrence,
+  { dayKey, startMin, endMin, done, dismissed, isEditable }: IOccurrence,
   { todayKey, minuteOfDay }: Pick<IClockReading, 'todayKey' | 'minuteOfDay'>
 ): boolean {
-  return endMin === null && isEditable && !done && dayKey === todayKey && startMin <= minuteOfDay;
+  const isOpen = isEditable && !done && !dismissed;
+  return endMin === null && isOpen && dayKey === todayKey && startMin <= minuteOfDay;
 }
