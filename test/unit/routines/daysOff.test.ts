@@ -13,6 +13,7 @@ import {
   createTestDevice,
   getItem,
   getItems,
+  listDay,
   setTime,
   TODAY,
   updateItem
@@ -69,6 +70,53 @@ it.each([
   setTime(device, `${TUESDAY}T${time}:00Z`);
   endDaysOff(device, HOLIDAY);
   expect(listTitles(TUESDAY)).toEqual(expected);
+});
+
+describe.each([
+  ['removed', () => removeDaysOff(device, HOLIDAY.id)],
+  ['shortened', () => saveDaysOff(device, { ...HOLIDAY, range: buildDayRange(MONDAY) }, HOLIDAY)],
+  ['moved', () => saveDaysOff(device, { ...HOLIDAY, range: buildDayRange(THURSDAY) }, HOLIDAY)],
+  [
+    'switched to keep a routine',
+    () => saveDaysOff(device, { ...HOLIDAY, isKeptByRoutineId: { [workId]: true } }, HOLIDAY)
+  ]
+])('when it is %s on its second evening', (_, changeDaysOff) => {
+  beforeEach(() => {
+    saveDaysOff(device, HOLIDAY);
+    setTime(device, `${TUESDAY}T18:00:00Z`);
+    changeDaysOff();
+  });
+
+  it('refills no time that has passed', () => {
+    expect([MONDAY, TUESDAY].map(listTitles)).toEqual([['Pills'], ['Pills']]);
+  });
+
+  it('refills the day that is ahead', () => {
+    expect(listTitles(WEDNESDAY)).toEqual(['Pills', 'Work']);
+  });
+
+  it('is off again after Undo', () => {
+    undoLastEdit(device);
+    expect([MONDAY, TUESDAY, WEDNESDAY].flatMap(listTitles)).not.toContain('Work');
+  });
+});
+
+describe('when it is removed after it has begun', () => {
+  it('keeps a passed instance that was edited', () => {
+    updateItem(device, getItem(device, 'Work', MONDAY), { title: 'Workshop' });
+    saveDaysOff(device, HOLIDAY);
+    setTime(device, `${THURSDAY}T18:00:00Z`);
+    removeDaysOff(device, HOLIDAY.id);
+    expect(listTitles(MONDAY)).toEqual(['Pills', 'Workshop']);
+  });
+
+  it('refills only the night that is running', () => {
+    addRoutine(device, { title: 'Sleep', times: buildTimes('23:00', '07:00') });
+    saveDaysOff(device, HOLIDAY);
+    setTime(device, `${WEDNESDAY}T02:00:00Z`);
+    removeDaysOff(device, HOLIDAY.id);
+    expect(listDay(device, TUESDAY)).toEqual(['Pills 08:00', 'Sleep 23:00-24:00']);
+  });
 });
 
 describe('after removal', () => {
