@@ -1,21 +1,36 @@
 import { DAWN_MIN, MS_PER_DAY } from '@/lib/constants/time';
 import type { TDayKey } from '@/lib/types/calendar';
+import type { TTask } from '@/lib/types/occurrences';
 import type { IAlertContext, ICandidate } from '@/utils/alerts/candidates';
 import { addDays } from '@/utils/dayKeys';
 import { getEndMin, isFirstHalf, isSecondHalf, isTask } from '@/utils/items/itemTimes';
 import { foldTitle } from '@/utils/items/titleSuggestions';
 import { getClockReading, getInstantMs } from '@/utils/wallClock';
 
-// An alert's text is fixed when it is scheduled, so the counts are as of `summaryMin`.
-// A split task counts on the day that it starts.
-function describeCounts(dayKey: TDayKey, { settings, localizer, readDay }: IAlertContext): string {
+type TTaskStatus = 'done' | 'passed' | 'remaining';
+
+// An alert's text is fixed when it is scheduled, so the status is as of `summaryMin`.
+function getTaskStatus({ done, endMin }: TTask, summaryMin: number): TTaskStatus {
+  if (done) return 'done';
+  return endMin <= summaryMin ? 'passed' : 'remaining';
+}
+
+// A split task counts on the day that it starts. The next day counts it too if it was ticked after
+// that day's summary or still runs, but never as passed, since few people tick their sleep.
+function isCounted(task: TTask, { clock, settings: { summaryMin } }: IAlertContext): boolean {
+  if (task.source === 'calendar') return false;
+  if (!isSecondHalf(task)) return true;
+  return task.done
+    ? task.updatedAt >= getInstantMs(task.when.dayKey, summaryMin, clock.zone)
+    : getTaskStatus(task, summaryMin) === 'remaining';
+}
+
+function describeCounts(dayKey: TDayKey, context: IAlertContext): string {
+  const { settings, localizer, readDay } = context;
   const { getText } = localizer;
   const counts = { done: 0, passed: 0, remaining: 0 };
-  for (const item of readDay(dayKey)) {
-    if (!isTask(item) || item.source === 'calendar' || isSecondHalf(item)) continue;
-    const openState = item.endMin <= settings.summaryMin ? 'passed' : 'remaining';
-    counts[item.done ? 'done' : openState] += 1;
-  }
+  for (const task of readDay(dayKey).filter(isTask))
+    if (isCounted(task, context)) counts[getTaskStatus(task, settings.summaryMin)] += 1;
 
   return (['done', 'passed', 'remaining'] as const)
     .filter((state) => counts[state] > 0 || state === 'remaining')

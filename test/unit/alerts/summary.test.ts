@@ -3,7 +3,16 @@ import { updateSettings } from '@/services/edits/settingEdits';
 import { storedEntitlementCheck } from '@/storage/storedValues';
 
 import { getAlerts, setCalendarEvent } from '../../support/alertHelpers';
-import { addItem, createTestDevice, flushPromises, TOMORROW } from '../../support/testDevice';
+import {
+  addItem,
+  createTestDevice,
+  flushPromises,
+  getItem,
+  setTime,
+  TODAY,
+  TOMORROW,
+  updateItem
+} from '../../support/testDevice';
 
 let device;
 beforeEach(() => {
@@ -40,6 +49,31 @@ it('counts a night once', async () => {
   addItem(device, 'Sleep', '23:00', '07:00', { dayKey: '2027-01-06' });
   addItem(device, 'Sleep', '23:00', '07:00');
   expect(await getSummary()).toMatch(/^1 remaining\./);
+});
+
+describe('a night shift', () => {
+  beforeEach(() => addItem(device, 'Shift', '19:00', '07:00'));
+
+  function tickShift(isoInstant) {
+    setTime(device, isoInstant);
+    updateItem(device, getItem(device, 'Shift'), { done: true });
+  }
+
+  it('is done in the summary that follows its tick', async () => {
+    tickShift(`${TOMORROW}T07:05:00Z`);
+    expect(await getSummary()).toMatch(/^1 done, 0 remaining\./);
+  });
+
+  it('is not done again the day after a summary counted its tick', async () => {
+    tickShift(`${TODAY}T20:00:00Z`);
+    setTime(device, `${TOMORROW}T12:00:00Z`);
+    expect(await getSummary()).toMatch(/^0 remaining\./);
+  });
+
+  it('is remaining in a summary that comes before its end', async () => {
+    updateSettings(device, { summaryMin: 6 * 60 });
+    expect(await getSummary()).toMatch(/^1 remaining\./);
+  });
 });
 
 it('does not count a calendar event', async () => {
