@@ -43,7 +43,7 @@ async function extendItem(runtime: IRuntime, item: Item): Promise<void> {
   const { when } = findItem(runtime, item.id) ?? item;
   if (!isTimed(when)) return;
 
-  // A task that a fixed one or midnight stops from growing rings again, as a reminder does.
+  // A task that cannot be extended rings again, as a reminder does.
   const { nowMs, zone } = readClock(runtime.platform.clock);
   const isRunning =
     when.endMin !== null && getInstantMs(when.dayKey, when.endMin, zone, nowMs) > nowMs;

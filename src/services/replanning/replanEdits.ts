@@ -62,7 +62,8 @@ export function postponeUnfitTasks(
 
 /**
  * Lets a task that has started run `extraMin` past its end, or past now if it has ended. The
- * result is UNCHANGED when a fixed task or midnight leaves no room.
+ * result is UNCHANGED when a fixed task leaves no room, or a task that ended long ago would
+ * pass midnight.
  */
 export function extendTask(runtime: IRuntime, itemId: string, extraMin: number): EEditResult {
   return replanTask(runtime, itemId, { type: 'delay', delayMin: extraMin }).result;

@@ -1,6 +1,7 @@
 import type { TTask } from '@/lib/types/occurrences';
 import { isSplit } from '@/utils/items/itemTimes';
 import {
+  isOverrun,
   isValidMove,
   type ITaskMove,
   slideTask,
@@ -120,6 +121,7 @@ export function canReplan(target: IReplanTarget, action: TReplanAction): boolean
 export function replanDay(target: IReplanTarget, action: TReplanAction): IReplan {
   if (!canReplan(target, action)) return { moves: [], unfitTasks: [] };
   const targetMove = moveTarget(target, action);
-  if (!isValidMove(targetMove)) return { moves: [], unfitTasks: [target.entry.task] };
+  if (!isValidMove(targetMove) && !isOverrun(targetMove, target.timeline.nowMin))
+    return { moves: [], unfitTasks: [target.entry.task] };
   return moveFollowers(target.timeline, targetMove);
 }

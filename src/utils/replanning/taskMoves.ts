@@ -10,6 +10,9 @@ import {
   type ITimelineEntry
 } from '@/utils/replanning/timeline';
 
+// An alert that is answered later than this must not make a night of an evening's task.
+const MAX_OVERRUN_MIN = 60;
+
 /** The new times of `entry`, on its timeline. */
 export interface ITaskMove extends ITimeSlot {
   entry: ITimelineEntry;
@@ -89,7 +92,13 @@ export function stretchTask(
   return endAtObstacle({ entry, startMin, endMin }, obstacle);
 }
 
-/** Only a task that is already split may cross midnight or move to the next day. */
+/** Tells whether `move` keeps running a task that runs or has just ended. It may then cross midnight. */
+export function isOverrun({ entry, startMin }: ITaskMove, nowMin: number): boolean {
+  const isInProgress = entry.startMin <= nowMin && nowMin - entry.endMin <= MAX_OVERRUN_MIN;
+  return isInProgress && startMin <= nowMin;
+}
+
+/** Overruns aside, only a task that is already split may cross midnight or move to the next day. */
 export function isValidMove(move: ITaskMove): boolean {
   if (isSplit(move.entry.task.when)) return getDurationMin(move) >= MIN_TASK_DURATION_MIN;
   return move.endMin <= Math.min(getDayEndMin(move), getDayEndMin(move.entry));

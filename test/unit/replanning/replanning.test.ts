@@ -126,7 +126,7 @@ describe('a task that ended unticked', () => {
 
   it.each([
     ['a fixed task has started since', '11:30', [WRITE, DENTIST]],
-    ['it would pass midnight', '23:58', [['Write', '23:00', '23:55']]],
+    ['it ended hours ago and would pass midnight', '23:58', [WRITE]],
     ['it has been ticked meanwhile', '10:07', [[...WRITE, { done: true }]]]
   ])('is not extended when %s', (_, time, items) => {
     const device = createDay(time, ...items);
