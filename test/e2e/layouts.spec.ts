@@ -45,6 +45,21 @@ for (const [width, height, language] of CASES) {
   });
 }
 
+test('keeps full-size weekday targets within the margins at 320 points', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.openApp();
+  await app.tapControl('Routines');
+  await app.tapControl('Create');
+  await app.tapControl('Sunday', 'checkbox');
+  const card = await page
+    .getByRole('group')
+    .filter({ has: app.getControl('Sunday', 'checkbox') })
+    .boundingBox();
+  const target = await app.getControl('Sunday', 'checkbox').boundingBox();
+  expect(card).toMatchObject({ x: 16, width: 288 });
+  expect(target.width).toBeGreaterThanOrEqual(44);
+});
+
 test('scrolls the landscape list to now', async ({ app, page }) => {
   await page.setViewportSize({ width: 844, height: 390 });
   await app.openApp('', '2027-01-07T19:30:00Z');

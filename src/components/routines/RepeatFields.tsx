@@ -26,7 +26,6 @@ import { DateLimitsGroup } from './parts/DateLimitsGroup';
 import type { IPatternProps } from './parts/IPatternProps';
 import { MonthlyGroup } from './parts/MonthlyGroup';
 import { WeeklyGroup } from './parts/WeeklyGroup';
-import { WEEK_WIDTH_STYLE } from './parts/weekWidth';
 
 const COMPLETE_PRESETS: TRepeatPreset[] = ['never', 'daily', 'weekdays'];
 
@@ -88,7 +87,7 @@ export function RepeatFields({
         ))}
       </ChipRow>
       {repeat && (
-        <View className="gap-3" style={WEEK_WIDTH_STYLE}>
+        <View className="gap-3">
           <PatternGroup
             repeat={repeat}
             color={color}
