@@ -14,6 +14,7 @@ import {
 import { activeCardAtom } from '@/atoms/onboarding';
 import { createPreferenceAtom } from '@/atoms/preferences';
 import { selectedDayKeyAtom } from '@/atoms/selectedDay';
+import { hasToastAtom } from '@/atoms/toasts';
 import { storedNoteDrafts } from '@/storage/storedValues';
 import { listDayKeys } from '@/utils/dayKeys';
 import { type IAgendaRow, listAgendaRows } from '@/utils/home/agendaRows';
@@ -48,6 +49,19 @@ export function createAgendaRowsAtom(rowCount: number, hasExtraRoom: boolean): A
   });
   return selectAtom(rowsAtom, (rows) => rows, areValuesEqual);
 }
+
+/** The visible height below the dial, in points. A toast reduces it. */
+export const agendaHeightAtom = atom(Infinity);
+
+/** The distance from the top of that area to the bottom of the first-launch card. */
+export const cardBottomAtom = atom(0);
+
+export const isCardClippedByToastAtom = atom(
+  (get) =>
+    get(activeCardAtom) !== undefined &&
+    get(hasToastAtom) &&
+    Math.round(get(cardBottomAtom)) > Math.round(get(agendaHeightAtom))
+);
 
 const noteDraftsAtom = createQueryAtom(storedNoteDrafts.read);
 

@@ -47,3 +47,27 @@ test('shows a toast over no control, on any screen and at any size', async ({ ap
   await app.tapControl('Settings');
   await expectClearToast('settings');
 });
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 375, height: 667 } });
+
+  test('shows the whole calendars card above the toast that it follows', async ({ app, page }) => {
+    await app.openApp();
+    await app.tapControl('Every night');
+    await expect(app.getControl('Show my calendars')).toBeVisible();
+    await expect(page.getByTestId('onboarding-card')).toBeInViewport({ ratio: 1 });
+    await expect(app.getControl('Undo')).toBeVisible();
+  });
+
+  test('hides a hint for as long as a toast would cut it off', async ({ app, page }) => {
+    await app.openApp('?data=empty', '2027-01-07T10:10:00Z');
+    await app.tapControl('Every night');
+    await app.tapControl('Dismiss');
+    await app.addItems('Write 10:00-11:00');
+    await expect(app.getControl('Dismiss')).toBeHidden();
+    await expect(app.getControl('Undo')).toBeVisible();
+
+    await page.clock.fastForward('00:08');
+    await expect(app.getControl('Dismiss')).toBeInViewport({ ratio: 1 });
+  });
+});

@@ -15,7 +15,7 @@ export function CalendarsCard(): ReactElement {
   const detail = getText('onboarding.calendarsDetail');
 
   return (
-    <CardFrame name="calendars">
+    <CardFrame name="calendars" isCompact>
       <Touchable
         aria-label={label}
         accessibilityHint={detail}

@@ -1,8 +1,16 @@
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 
+interface IOverflowScrollViewProps {
+  children: ReactNode;
+  onHeightChange: (height: number) => void;
+}
+
 /** Fills the remaining height. It scrolls only while its content overflows, so swipes pass through. */
-export function OverflowScrollView({ children }: { children: ReactNode }): ReactElement {
+export function OverflowScrollView({
+  children,
+  onHeightChange
+}: IOverflowScrollViewProps): ReactElement {
   const heightsRef = useRef({ frame: Infinity, content: 0 });
   const [isOverflowing, setIsOverflowing] = useState(false);
 
@@ -10,6 +18,7 @@ export function OverflowScrollView({ children }: { children: ReactNode }): React
     const heights = heightsRef.current;
     heights[part] = Math.round(height);
     setIsOverflowing(heights.content > heights.frame);
+    if (part === 'frame') onHeightChange(height);
   }
 
   return (
