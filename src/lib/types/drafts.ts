@@ -26,6 +26,8 @@ export interface IDraft extends IItemDetails {
   recurrence: IRepeatValue;
   done: boolean;
   active: boolean;
+  /** Set in the initial draft of a saved routine. */
+  routineId?: string;
 }
 
 /** When the start moves, a length moves the end with it and a clock time (1–1440) stays. */

@@ -87,7 +87,8 @@ export function getRoutineSource(
   const defaults = {
     ...buildEmptyDraft(runtime, { dayKey, ...times }),
     ...fields,
-    recurrence: { repeat, untilDayKey }
+    recurrence: { repeat, untilDayKey },
+    routineId: routine?.id
   };
   return { defaults, isNew: !routine, isRoutine: true, hasAutomaticColor: !fields.color };
 }

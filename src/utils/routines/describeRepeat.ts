@@ -7,7 +7,7 @@ import { orderWeekdays } from '@/utils/dayKeys';
 import { describeDayRanges, formatList } from '@/utils/month/describeDays';
 import { MAX_DAY_OF_MONTH } from '@/utils/month/months';
 import { getRepeatPreset, type TMonthlyRepeat } from '@/utils/routines/repeatPresets';
-import { isDailyRepeat, listNextRanges } from '@/utils/routines/repeatValue';
+import { isDailyRepeat, listNextRanges, type TDayPredicate } from '@/utils/routines/repeatValue';
 
 const NEXT_RANGE_COUNT = 3;
 
@@ -96,11 +96,12 @@ export function describeRepeat(repeat: TRepeat | null, localizer: ILocalizer): s
 export function describeNextDates(
   value: IRepeatValue,
   todayKey: TDayKey,
-  localizer: ILocalizer
+  localizer: ILocalizer,
+  isDaySkipped?: TDayPredicate
 ): string {
   // An abbreviated weekday can end in a period, and the sentence adds its own.
   const repeat = describeRepeat(value.repeat, localizer).replace(/\.$/, '');
-  const ranges = listNextRanges(value, todayKey, NEXT_RANGE_COUNT);
+  const ranges = listNextRanges(value, todayKey, NEXT_RANGE_COUNT, isDaySkipped);
   if (ranges.length === 0) return localizer.getText('repeat.noNextDates', { repeat });
   const dates = describeDayRanges(ranges, todayKey, localizer);
   return localizer.getText('repeat.nextDates', { repeat, dates });

@@ -1,5 +1,5 @@
 import type { TDayKey } from '@/lib/types/calendar';
-import type { IItemContent, Item } from '@/lib/types/Item';
+import type { IItemContent, IItemTimes, Item } from '@/lib/types/Item';
 import type { IOccurrence } from '@/lib/types/occurrences';
 import type {
   IDaysOff,
@@ -27,16 +27,23 @@ export interface IRoutineSchedule {
   daysOff: IDaysOff[];
 }
 
+/** What days off need to know of a routine. One that is not saved yet has no `id`. */
+export interface IRoutineReference {
+  id?: string;
+  times: IItemTimes;
+}
+
 export function isKeptOnDaysOff(
   { isKeptByRoutineId }: Pick<IDaysOffFields, 'isKeptByRoutineId'>,
-  { id, times }: Pick<Routine, 'id' | 'times'>
+  { id, times }: IRoutineReference
 ): boolean {
-  return isKeptByRoutineId[id] ?? times.endMin === null;
+  const isKeptByChoice = id === undefined ? undefined : isKeptByRoutineId[id];
+  return isKeptByChoice ?? times.endMin === null;
 }
 
 export function isSkippedOnDay(
   daysOff: IDaysOffFields,
-  routine: Pick<Routine, 'id' | 'times'>,
+  routine: IRoutineReference,
   dayKey: TDayKey
 ): boolean {
   return isInRange(daysOff.range, dayKey) && !isKeptOnDaysOff(daysOff, routine);

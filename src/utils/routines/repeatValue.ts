@@ -7,6 +7,8 @@ import { buildDayRange, isInRange, type TDayRange } from '@/utils/month/dayRange
 import { getRepeatPreset } from '@/utils/routines/repeatPresets';
 import { isRepeatDay } from '@/utils/routines/repeats';
 
+export type TDayPredicate = (dayKey: TDayKey) => boolean;
+
 // Longer than any gap between two days of a repeat, which is at most 53 weeks.
 const MAX_SCANNED_DAYS = 380;
 
@@ -20,20 +22,29 @@ function hasChosenDays(repeat: TRepeat): boolean {
   return repeat.type !== 'cycle' || repeat.activeDayIndexes.length > 0;
 }
 
-/** Lists up to `maxCount` runs of consecutive days from `fromDayKey` on. A daily repeat gives single days. */
+/**
+ * Lists up to `maxCount` runs of consecutive days from `fromDayKey` on, without the skipped days.
+ * A daily repeat gives single days.
+ */
 export function listNextRanges(
   { repeat, untilDayKey }: IRepeatValue,
   fromDayKey: TDayKey,
-  maxCount: number
+  maxCount: number,
+  isDaySkipped?: TDayPredicate
 ): TDayRange[] {
   if (repeat === null) return [];
   const ranges: TDayRange[] = [];
   const firstDayKey = getLaterDayKey(fromDayKey, repeat.anchorDayKey);
 
-  for (let dayIndex = 0; dayIndex < MAX_SCANNED_DAYS; dayIndex++) {
+  let endIndex = MAX_SCANNED_DAYS;
+  for (let dayIndex = 0; dayIndex < endIndex; dayIndex++) {
     const dayKey = addDays(firstDayKey, dayIndex);
     if (untilDayKey !== null && dayKey > untilDayKey) break;
     if (!isRepeatDay(repeat, dayKey)) continue;
+    if (isDaySkipped?.(dayKey)) {
+      endIndex = dayIndex + MAX_SCANNED_DAYS;
+      continue;
+    }
 
     const lastRange = isDailyRepeat(repeat) ? undefined : ranges.at(-1);
     if (lastRange?.lastDayKey === addDays(dayKey, -1)) lastRange.lastDayKey = dayKey;
