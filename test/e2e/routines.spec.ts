@@ -168,6 +168,19 @@ test.describe('with Coffee at 08:00 on weekdays', () => {
     await app.expectItems(['Coffee, 08:00–08:30, upcoming']);
   });
 
+  test("leaves days off and skipped days out of the editor's next dates", async ({ app }) => {
+    await app.tapControl('Coffee, 08:00–08:30, upcoming');
+    await app.tapControl('Delete');
+    await app.submitSheet('Delete');
+    for (const name of ['Calendar', 'Days off', / 8 January/, / 11 January/, 'Save'])
+      await app.tapControl(name);
+    await expect(app.getControl('Calendar', 'dialog')).toBeVisible();
+    await app.submitSheet('Close');
+    await app.tapControl('Routines');
+    await app.tapControl(/^Coffee .* Weekdays$/);
+    await expect(app.getText('Weekdays. Next: 12–15, 18–22 and 25–29 January.')).toBeVisible();
+  });
+
   test('lists a paused routine as paused', async ({ app }) => {
     await app.tapControl('Routines');
     await app.tapControl(/^Coffee .* Weekdays$/);

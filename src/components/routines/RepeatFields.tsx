@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { todayKeyAtom } from '@/atoms/clock';
+import { isDaySkippedAtom } from '@/atoms/nextInstance';
 import { Chip } from '@/components/buttons/Chip';
 import { AppText } from '@/components/text/AppText';
 import { ChipRow } from '@/components/views/ChipRow';
@@ -13,6 +14,7 @@ import type { TDayKey } from '@/lib/types/calendar';
 import type { IRepeatValue } from '@/lib/types/drafts';
 import type { TRepeat } from '@/lib/types/repeats';
 import { describeNextDates } from '@/utils/routines/describeRepeat';
+import type { IRoutineReference } from '@/utils/routines/instances';
 import {
   applyRepeatPreset,
   getRepeatPreset,
@@ -31,6 +33,8 @@ const COMPLETE_PRESETS: TRepeatPreset[] = ['never', 'daily', 'weekdays'];
 
 interface IRepeatFieldsProps {
   value: IRepeatValue;
+  /** The days that it skips are left out of the next dates. */
+  routine: IRoutineReference;
   /** The day that a newly chosen repeat starts from. */
   startDayKey: TDayKey;
   color?: TColorToken;
@@ -50,6 +54,7 @@ function PatternGroup({ repeat, ...groupProps }: IPatternProps<TRepeat>): ReactE
 /** Edits a repeat: its type, its days, From and Until. A line below gives the next dates. */
 export function RepeatFields({
   value,
+  routine,
   startDayKey,
   color = 'accent',
   isOptional,
@@ -58,11 +63,14 @@ export function RepeatFields({
 }: IRepeatFieldsProps): ReactElement {
   const localizer = useLocalizer();
   const todayKey = useAtomValue(todayKeyAtom);
+  const isDaySkipped = useAtomValue(isDaySkippedAtom);
   const { getText, firstWeekday } = localizer;
   const { repeat, untilDayKey } = value;
   const selectedPreset = getRepeatPreset(repeat);
   const isValid = repeat !== null && getRepeatError(value) === null;
-  const nextDates = isValid ? describeNextDates(value, todayKey, localizer) : null;
+  const nextDates = isValid
+    ? describeNextDates(value, todayKey, localizer, (dayKey) => isDaySkipped(routine, dayKey))
+    : null;
   useAnnouncement(nextDates);
 
   function handlePickPreset(preset: TRepeatPreset): void {

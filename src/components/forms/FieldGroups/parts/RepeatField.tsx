@@ -7,6 +7,7 @@ import { RepeatFields } from '@/components/routines/RepeatFields';
 import type { IRepeatValue } from '@/lib/types/drafts';
 import type { IEditorForm } from '@/lib/types/forms';
 import { getLaterDayKey } from '@/utils/dayKeys';
+import { getDraftTimes } from '@/utils/forms/draftFields';
 
 interface IRepeatFieldProps {
   form: IEditorForm;
@@ -16,10 +17,14 @@ interface IRepeatFieldProps {
 
 export function RepeatField({ form, recurrence, onPresetPick }: IRepeatFieldProps): ReactElement {
   const todayKey = useAtomValue(todayKeyAtom);
-  const [dayKey, color] = useWatch({ control: form.control, name: ['dayKey', 'color'] });
+  const [dayKey, color, kind, times] = useWatch({
+    control: form.control,
+    name: ['dayKey', 'color', 'kind', 'times']
+  });
   return (
     <RepeatFields
       value={recurrence}
+      routine={{ id: form.initialDraft.routineId, times: getDraftTimes({ kind, times }) }}
       startDayKey={getLaterDayKey(dayKey, todayKey)}
       color={color}
       isOptional={!form.isRoutine}
