@@ -45,38 +45,43 @@ function addDraftToContext(context: IEditorContext, draft: IDraft): IEditorConte
   };
 }
 
-/** A line with no time takes the next gap that holds it. It is untimed if the day has none. */
-function resolveUnscheduledLine(
+/** A line with a length follows `previous`. If it must stay timed, it must start before midnight. */
+function canFollow(entry: IQuickEntry, draft: IDraft, previous: IDraft): boolean {
+  if (entry.durationMin === undefined || previous.dayKey !== draft.dayKey) return false;
+  return isEntryScheduled(entry)
+    ? previous.times.endMin < MINUTES_PER_DAY
+    : previous.kind === 'task';
+}
+
+/**
+ * A line that states no time takes the next gap that holds it. If the day has none it is untimed,
+ * unless it is chained to a timed line, which it then follows directly.
+ */
+function resolveLineInGap(
   context: IEditorContext,
   entry: IQuickEntry,
   manual: IManualValues,
   previous: IDraft | undefined
 ): IDraft {
-  const { kind, dayKey, times } = resolveDraft(context, entry, manual);
-  const followsPrevious =
-    entry.durationMin !== undefined && previous?.kind === 'task' && previous.dayKey === dayKey;
-  const startMin = findGapStartMin(
-    context.readDay(dayKey).filter(isBlockingTask),
-    followsPrevious ? previous.times.endMin : times.startMin,
+  const draft = resolveDraft(context, entry, manual);
+  const fromMin =
+    previous && canFollow(entry, draft, previous) ? previous.times.endMin : draft.times.startMin;
+  const gapStartMin = findGapStartMin(
+    context.readDay(draft.dayKey).filter(isBlockingTask),
+    fromMin,
     entry.durationMin ?? DEFAULT_TASK_DURATION_MIN
   );
+  const startMin = gapStartMin ?? (isEntryScheduled(entry) ? fromMin : undefined);
   const canStayTimed = startMin !== undefined || context.isRoutine || manual.recurrence?.repeat;
   return resolveDraft(
     context,
     { ...entry, startMin },
-    { ...manual, kind: canStayTimed ? kind : 'anytime' }
+    { ...manual, kind: canStayTimed ? draft.kind : 'anytime' }
   );
 }
 
-/** A chained line starts in the first gap after the previous one, or directly after it if there is none. */
-function findChainedStartMin(
-  { readDay, defaults }: IEditorContext,
-  { dayKey = defaults.dayKey, startMin = 0, durationMin = 0 }: IQuickEntry,
-  previous: IDraft | undefined
-): number {
-  const previousEndMin = previous?.dayKey === dayKey ? previous.times.endMin : startMin;
-  const fromMin = previousEndMin < MINUTES_PER_DAY ? previousEndMin : startMin;
-  return findGapStartMin(readDay(dayKey).filter(isBlockingTask), fromMin, durationMin) ?? fromMin;
+function hasOwnSchedule(entry: IQuickEntry): boolean {
+  return isEntryScheduled(entry) && !entry.isChained;
 }
 
 function resolveLine(
@@ -87,13 +92,10 @@ function resolveLine(
 ): IDraft {
   const times = buildDefaultTimes(getDefaultSlot(context, entry).startMin);
   const lineContext = { ...context, defaults: { ...context.defaults, times } };
-  if (!isEntryScheduled(entry)) return resolveUnscheduledLine(lineContext, entry, manual, previous);
-
-  const kind = manual.kind === 'anytime' ? undefined : manual.kind;
-  const startMin = entry.isChained
-    ? findChainedStartMin(context, { ...entry, dayKey: manual.dayKey ?? entry.dayKey }, previous)
-    : entry.startMin;
-  return resolveDraft(lineContext, { ...entry, startMin }, { ...manual, kind });
+  const kind = manual.kind === 'anytime' && isEntryScheduled(entry) ? undefined : manual.kind;
+  return hasOwnSchedule(entry)
+    ? resolveDraft(lineContext, entry, { ...manual, kind })
+    : resolveLineInGap(lineContext, entry, { ...manual, kind }, previous);
 }
 
 /** Resolves one draft for each line. What was set by hand applies to all, except for the times. */
@@ -107,8 +109,7 @@ export function resolveLines(
   let lineContext = context;
 
   // Lines that state their time go first, so that the others are placed around them.
-  const getRank = (entry: IQuickEntry): number =>
-    isEntryScheduled(entry) && !entry.isChained ? 0 : 1;
+  const getRank = (entry: IQuickEntry): number => (hasOwnSchedule(entry) ? 0 : 1);
   const orderedEntries = [...entries.entries()].sort(
     ([, first], [, second]) => getRank(first) - getRank(second)
   );
