@@ -1,24 +1,29 @@
 import { todayKeyAtom } from '@/atoms/clock';
 import { localizerAtom } from '@/atoms/locale';
-import { daysOffAtom } from '@/atoms/routines';
+import { isDaySkippedAtom } from '@/atoms/nextInstance';
 import { selectedDayKeyAtom } from '@/atoms/selectedDay';
 import type { IDraft } from '@/lib/types/drafts';
 import type { IRuntime } from '@/lib/types/IRuntime';
 import { addDays } from '@/utils/dayKeys';
 import { describeDay, joinSummary } from '@/utils/forms/describeDraft';
+import { getDraftTimes } from '@/utils/forms/draftFields';
 import { isSplit } from '@/utils/items/itemTimes';
-import { findStartAfterDaysOff } from '@/utils/routines/repeatValue';
+import { listNextRanges } from '@/utils/routines/repeatValue';
 
 // Without its next day, a routine that starts during days off would seem to have vanished.
 function describeSavedRoutine({ store }: IRuntime, draft: IDraft): string {
   const localizer = store.get(localizerAtom);
   const todayKey = store.get(todayKeyAtom);
-  const dayKey = findStartAfterDaysOff(draft.recurrence, store.get(daysOffAtom), todayKey);
-  const date = draft.kind === 'task' && dayKey && describeDay(dayKey, todayKey, localizer);
-  return joinSummary([
-    localizer.getText('notice.routineSaved'),
-    date ? localizer.getText('routines.next', { date }) : false
-  ]);
+  const isDaySkipped = store.get(isDaySkippedAtom);
+  const [firstRange] = listNextRanges(draft.recurrence, todayKey, 1);
+  const nextRange = listNextRanges(draft.recurrence, todayKey, 1, (dayKey) =>
+    isDaySkipped({ times: getDraftTimes(draft) }, dayKey)
+  ).at(0);
+
+  const savedText = localizer.getText('notice.routineSaved');
+  if (!nextRange || nextRange.firstDayKey === firstRange.firstDayKey) return savedText;
+  const date = describeDay(nextRange.firstDayKey, todayKey, localizer);
+  return joinSummary([savedText, localizer.getText('routines.next', { date })]);
 }
 
 export function buildNoticeText(runtime: IRuntime, drafts: IDraft[]): string {

@@ -3,7 +3,7 @@ import type { TDayKey } from '@/lib/types/calendar';
 import type { IRepeatValue } from '@/lib/types/drafts';
 import type { TRepeat } from '@/lib/types/repeats';
 import { addDays, getLaterDayKey } from '@/utils/dayKeys';
-import { buildDayRange, isInRange, type TDayRange } from '@/utils/month/dayRanges';
+import { buildDayRange, type TDayRange } from '@/utils/month/dayRanges';
 import { getRepeatPreset } from '@/utils/routines/repeatPresets';
 import { isRepeatDay } from '@/utils/routines/repeats';
 
@@ -52,23 +52,6 @@ export function listNextRanges(
     else break;
   }
   return ranges;
-}
-
-/** Returns the first day of `value` from `fromDayKey` that is not off, if days off cover an earlier one. */
-export function findStartAfterDaysOff(
-  value: IRepeatValue,
-  daysOff: { range: TDayRange }[],
-  fromDayKey: TDayKey
-): TDayKey | undefined {
-  const findNextDay = (dayKey: TDayKey): TDayKey | undefined =>
-    listNextRanges(value, dayKey, 1).at(0)?.firstDayKey;
-  const firstDayKey = findNextDay(fromDayKey);
-  const coveringRange = daysOff.find(
-    ({ range }) => firstDayKey && isInRange(range, firstDayKey)
-  )?.range;
-  if (!coveringRange) return undefined;
-  const returnDayKey = addDays(coveringRange.lastDayKey, 1);
-  return findStartAfterDaysOff(value, daysOff, returnDayKey) ?? findNextDay(returnDayKey);
 }
 
 /** Returns the key of the message that says why `value` falls on no day, or null if it is valid. */
