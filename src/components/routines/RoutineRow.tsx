@@ -1,4 +1,4 @@
-import { useAtomValue } from 'jotai';
+import { atom, useAtomValue } from 'jotai';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
@@ -7,7 +7,7 @@ import { createNextInstanceDayAtom } from '@/atoms/nextInstance';
 import { Touchable } from '@/components/buttons/Touchable';
 import { AppText } from '@/components/text/AppText';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { describeSchedule } from '@/utils/routines/describeRoutine';
+import { describeSchedule, isNextDayShown } from '@/utils/routines/describeRoutine';
 import { isRunningOn } from '@/utils/routines/instances';
 import type { IRoutineOverview } from '@/utils/routines/pendingChanges';
 
@@ -22,7 +22,12 @@ interface IRoutineRowProps {
 export function RoutineRow({ routine, onPress }: IRoutineRowProps): ReactElement {
   const localizer = useLocalizer();
   const todayKey = useAtomValue(todayKeyAtom);
-  const nextDayKey = useAtomValue(useMemo(() => createNextInstanceDayAtom(routine), [routine]));
+  const nextDayAtom = useMemo(
+    () =>
+      isNextDayShown(routine, todayKey) ? createNextInstanceDayAtom(routine) : atom(undefined),
+    [routine, todayKey]
+  );
+  const nextDayKey = useAtomValue(nextDayAtom);
   const { title, times, repeat, pendingChanges } = routine;
   const isRunning = isRunningOn(routine, todayKey);
   const color = isRunning ? routine.color : 'secondary';

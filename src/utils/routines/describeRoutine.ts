@@ -6,6 +6,7 @@ import { describeRepeat } from '@/utils/routines/describeRepeat';
 import type { IPendingChange } from '@/utils/routines/pendingChanges';
 
 interface IScheduledRoutine extends IRoutineFields {
+  /** Undefined if there is none, or it is not shown. */
   nextDayKey: TDayKey | undefined;
 }
 
@@ -20,20 +21,17 @@ function describeEnd(
   });
 }
 
-// The weekdays alone tell the next day of a plain weekly routine that has started.
-function describeNextDay(
-  { repeat, nextDayKey }: IScheduledRoutine,
-  todayKey: TDayKey,
-  localizer: ILocalizer
-): string | undefined {
-  if (repeat.type === 'weekly' && repeat.interval === 1 && repeat.anchorDayKey <= todayKey)
-    return undefined;
-  return (
-    nextDayKey &&
-    localizer.getText('routines.next', {
-      date: describeDate(nextDayKey, todayKey, localizer, 'short')
-    })
-  );
+/** A paused routine has no next day, and the weekdays alone tell that of a plain weekly one. */
+export function isNextDayShown({ active, repeat }: IRoutineFields, todayKey: TDayKey): boolean {
+  const isPlainWeekly =
+    repeat.type === 'weekly' && repeat.interval === 1 && repeat.anchorDayKey <= todayKey;
+  return active && !isPlainWeekly;
+}
+
+function describeNextDay(nextDayKey: TDayKey, todayKey: TDayKey, localizer: ILocalizer): string {
+  return localizer.getText('routines.next', {
+    date: describeDate(nextDayKey, todayKey, localizer, 'short')
+  });
 }
 
 /** Returns phrases such as `4 on, 4 off`, `Next: Wed 3 Feb` and `Until 30 June`. */
@@ -42,10 +40,10 @@ export function describeSchedule(
   todayKey: TDayKey,
   localizer: ILocalizer
 ): string[] {
-  const { repeat, active, untilDayKey } = routine;
+  const { repeat, active, untilDayKey, nextDayKey } = routine;
   return [
     describeRepeat(repeat, localizer),
-    active && describeNextDay(routine, todayKey, localizer),
+    nextDayKey && describeNextDay(nextDayKey, todayKey, localizer),
     untilDayKey && describeEnd(untilDayKey, todayKey, localizer),
     !active && localizer.getText('routines.paused')
   ].filter((phrase) => typeof phrase === 'string');
