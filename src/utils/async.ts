@@ -2,6 +2,15 @@ import { TimeoutError } from '@/lib/errors/TimeoutError';
 
 const TIME_SLICE_MS = 4;
 
+/** Receives the completed fraction, from 0 to 1. */
+export type TProgressListener = (fraction: number) => void;
+
+interface ISliceOptions {
+  onProgress?: TProgressListener;
+  /** The time slicer of an enclosing operation. */
+  yieldIfDue?: () => Promise<void>;
+}
+
 export function waitForDelay(delayMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, delayMs));
 }
@@ -19,17 +28,34 @@ export function createTimeSlicer(): () => Promise<void> {
   };
 }
 
-/** Like `values.map`, but it yields to rendering and input after each time slice. */
+/**
+ * Calls `processValue` for each value until it returns false, and yields to rendering and input
+ * after each time slice. Tells whether every value was processed.
+ */
+export async function processInSlices<TValue>(
+  values: readonly TValue[],
+  processValue: (value: TValue, index: number) => boolean | void,
+  { onProgress, yieldIfDue = createTimeSlicer() }: ISliceOptions = {}
+): Promise<boolean> {
+  for (let index = 0; index < values.length; index++) {
+    await yieldIfDue();
+    if (processValue(values[index], index) === false) return false;
+    onProgress?.((index + 1) / values.length);
+  }
+  return true;
+}
+
+/** Like `values.map`, in time slices. */
 export async function mapInSlices<TValue, TResult>(
   values: readonly TValue[],
   transform: (value: TValue, index: number) => TResult,
-  yieldIfDue = createTimeSlicer()
+  yieldIfDue?: () => Promise<void>
 ): Promise<TResult[]> {
   const results: TResult[] = [];
-  for (const value of values) {
-    await yieldIfDue();
-    results.push(transform(value, results.length));
+  function addResult(value: TValue, index: number): void {
+    results.push(transform(value, index));
   }
+  await processInSlices(values, addResult, { yieldIfDue });
   return results;
 }
 

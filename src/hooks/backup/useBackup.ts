@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import { useRuntime } from '@/hooks/useRuntime';
 import { exportBackup } from '@/services/backup/exportBackup';
-import type { TProgressListener } from '@/services/backup/progress';
 import type { IRestoreRefusal } from '@/services/backup/readBackup';
 import {
   applyRestore,
@@ -12,6 +11,7 @@ import {
 import { createErrorHandler } from '@/services/errorReports';
 import { showNotice } from '@/services/notices';
 import { hasEditAccess, requestPaywall } from '@/services/purchases/editAccess';
+import type { TProgressListener } from '@/utils/async';
 
 type TOperation = 'export' | 'restore';
 

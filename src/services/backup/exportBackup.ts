@@ -1,7 +1,7 @@
 import type { IRuntime } from '@/lib/types/IRuntime';
-import { processInSlices, type TProgressListener } from '@/services/backup/progress';
 import { showNotice } from '@/services/notices';
 import { listAllBucketKeys, listRecords, readBucket } from '@/storage/buckets';
+import { processInSlices, type TProgressListener } from '@/utils/async';
 import { formatBackup } from '@/utils/backup/backupFormat';
 import { belongsInBackup } from '@/utils/records/recordTypes';
 import { readClock } from '@/utils/wallClock';
@@ -17,11 +17,12 @@ export async function exportBackup(
   if (database.isFormatNewer) return showNotice(runtime, 'notice.updateNeeded');
 
   const recordTexts: string[] = [];
-  await processInSlices(listAllBucketKeys(database), onProgress, (bucketKey) => {
+  function addBucket(bucketKey: string): void {
     for (const record of listRecords(readBucket(database, bucketKey)).filter(belongsInBackup)) {
       recordTexts.push(JSON.stringify(record));
     }
-  });
+  }
+  await processInSlices(listAllBucketKeys(database), addBucket, { onProgress });
 
   const { nowMs, todayKey } = readClock(platform.clock);
   await platform.files.shareJson(

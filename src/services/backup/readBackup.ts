@@ -1,9 +1,9 @@
 import type { IPickedFile } from '@/lib/types/IFileExchange';
 import type { IRuntime } from '@/lib/types/IRuntime';
 import type { TRecord } from '@/lib/types/records';
-import { processInSlices, type TProgressListener } from '@/services/backup/progress';
 import { createErrorHandler } from '@/services/errorReports';
 import { upgradeVersion1Backup } from '@/services/migration/upgradeBackup';
+import { processInSlices, type TProgressListener } from '@/utils/async';
 import {
   MAX_BACKUP_BYTES,
   parseBackup,
@@ -34,7 +34,8 @@ export async function readBackup(
   const recordsByKey = new Map<string, TRecord>();
   const revisions: TRecord[] = [];
   let refusal: IRestoreRefusal | undefined;
-  await processInSlices(backup.records, onProgress, (value, index) => {
+
+  function addRecord(value: unknown, index: number): boolean {
     const record = parseBackupRecord(value);
     if (!record)
       refusal = isNewerRecord(value)
@@ -43,7 +44,9 @@ export async function readBackup(
     else if (belongsInBackup(record)) addVersion(recordsByKey, record);
     if (record?.type === 'routine') revisions.push(record);
     return !refusal;
-  });
+  }
+
+  await processInSlices(backup.records, addRecord, { onProgress });
   if (refusal) return refusal;
 
   const damagedRevision = findDamagedRevision(revisions);

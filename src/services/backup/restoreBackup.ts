@@ -4,11 +4,10 @@ import { EDatabaseKey } from '@/lib/enums/EDatabaseKey';
 import type { IPickedFile } from '@/lib/types/IFileExchange';
 import type { IRuntime } from '@/lib/types/IRuntime';
 import type { TRecord, TRecordType } from '@/lib/types/records';
-import { processInSlices, type TProgressListener } from '@/services/backup/progress';
 import { type IRestoreRefusal, readBackup } from '@/services/backup/readBackup';
 import { commitRecords, isEditAccepted } from '@/services/edits/commitEdit';
 import { findRecord, listRecords, mergeWithStored, readBucket } from '@/storage/buckets';
-import { waitForDelay } from '@/utils/async';
+import { processInSlices, type TProgressListener, waitForDelay } from '@/utils/async';
 import { countChangedRoutines, isVisibleChange } from '@/utils/backup/restoreCounts';
 import { hasBecomeRoutine, restoreRecord, restoreRevisions } from '@/utils/backup/restoreRules';
 import { splitIntoChunks } from '@/utils/collections';
@@ -74,11 +73,9 @@ export async function previewRestore(
       counts[record.type] += 1;
   }
 
-  await processInSlices(
-    backupRecords,
-    (fraction) => onProgress?.((1 + fraction) / 2),
-    previewRecord
-  );
+  await processInSlices(backupRecords, previewRecord, {
+    onProgress: (fraction) => onProgress?.((1 + fraction) / 2)
+  });
   // Revisions go last: once a routine is stored, a repeated restore would leave out its skipped days.
   return { records: [...records, ...revisions], counts };
 }
@@ -94,7 +91,7 @@ export function applyRestore(
   // A sync may have brought newer versions since the preview.
   return processInSlices(
     splitIntoChunks(preview.records, RECORDS_PER_WRITE),
-    onProgress,
-    (records) => isEditAccepted(commitRecords(runtime, mergeWithStored(runtime.database, records)))
+    (records) => isEditAccepted(commitRecords(runtime, mergeWithStored(runtime.database, records))),
+    { onProgress }
   );
 }

@@ -1,8 +1,7 @@
 import type { IRuntime } from '@/lib/types/IRuntime';
 import type { TRecord } from '@/lib/types/records';
-import { processInSlices } from '@/services/backup/progress';
 import { findRecord, listAllBucketKeys, readBucket } from '@/storage/buckets';
-import { createTimeSlicer } from '@/utils/async';
+import { createTimeSlicer, processInSlices } from '@/utils/async';
 import { groupValues } from '@/utils/collections';
 import { addDays } from '@/utils/dayKeys';
 import { getHomeDayKey, getLocalId } from '@/utils/items/itemIds';
@@ -35,11 +34,11 @@ async function removeMovedItems(
   recordsByKey: Map<string, TRecord>
 ): Promise<void> {
   const storedLocalIds = new Set<string>();
-  await processInSlices(listAllBucketKeys(database), undefined, (bucketKey) => {
+  await processInSlices(listAllBucketKeys(database), (bucketKey) => {
     for (const { record } of readBucket(database, bucketKey))
       if (isLiveRecord(record, 'item')) storedLocalIds.add(getLocalId(record.id));
   });
-  await processInSlices([...recordsByKey], undefined, ([recordKey, record]) => {
+  await processInSlices([...recordsByKey], ([recordKey, record]) => {
     const isStored = record.type === 'item' && storedLocalIds.has(getLocalId(record.id));
     if (isStored && !isLiveRecord(findRecord(database, record), 'item'))
       recordsByKey.delete(recordKey);
