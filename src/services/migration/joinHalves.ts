@@ -45,14 +45,17 @@ function joinStoredRoutines(database: IDatabase): void {
 }
 
 /** Joins the halves on the queued days, latest first. If it is interrupted, the next run repeats it. */
-export async function joinQueuedDays(runtime: IRuntime): Promise<void> {
+export async function joinQueuedDays(
+  runtime: IRuntime,
+  yieldIfDue = createTimeSlicer()
+): Promise<void> {
   const { database } = runtime;
   if (!storedUnjoinedDays.read(database)) return;
   joinStoredRoutines(database);
 
   const dayKeys = storedUnjoinedDays.read(database) ?? [];
+  if (dayKeys.length > 0) await yieldIfDue();
   const histories = readVersion1Histories(database);
-  const yieldIfDue = createTimeSlicer();
   for (const dayKey of iterateAdjacentNights(dayKeys)) {
     // A day's first read upgrades all its records, which is a step of its own.
     await mapInSlices(listNightBucketKeys(dayKey), (key) => readBucket(database, key), yieldIfDue);

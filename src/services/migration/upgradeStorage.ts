@@ -9,6 +9,7 @@ import {
   storedRejectedRecords,
   updateSyncCheckpoint
 } from '@/storage/storedValues';
+import { createTimeSlicer } from '@/utils/async';
 
 // An earlier release moved its cursor past the records that it could not read.
 function rereadSkippedRecords(runtime: IRuntime): void {
@@ -30,6 +31,8 @@ export function upgradeStorage(runtime: IRuntime): void {
   const { database, platform } = runtime;
   if (database.isFormatNewer) return;
 
+  // Listing years of days fills the first time slice.
+  const yieldIfDue = createTimeSlicer();
   if (storedFormatVersion.read(database) !== FORMAT_VERSION) {
     database.runTransaction(() => {
       storedFormatVersion.write(database, FORMAT_VERSION);
@@ -37,7 +40,7 @@ export function upgradeStorage(runtime: IRuntime): void {
       queueDaysToJoin(database, listStoredDayKeys(database));
     });
   }
-  joinQueuedDays(runtime).catch((error: unknown) =>
+  joinQueuedDays(runtime, yieldIfDue).catch((error: unknown) =>
     platform.logger.logError('joinQueuedDays', error)
   );
 }
