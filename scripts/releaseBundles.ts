@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
+import ANDROID_HERMES_FLAGS from '../plugins/hermesFlags.json';
 import { createTemporaryDirectory, runExpo } from './expoCli';
 
 export const PLATFORMS = ['android', 'ios'] as const;
@@ -14,6 +15,9 @@ const HERMES_COMPILERS: Record<string, string> = {
   win32: 'win64-bin/hermesc.exe'
 };
 
+// Xcode adds the second flag when SOURCEMAP_FILE is set, and takes no others.
+const HERMES_FLAGS = { android: ANDROID_HERMES_FLAGS, ios: ['-O', '-output-source-map'] };
+
 /** hermes-compiler has no binary for Linux on Arm. */
 export const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
 
@@ -24,10 +28,11 @@ export interface IReleaseBundles {
   deleteOutput(): void;
 }
 
-/** Exports the minified bundle of each platform to a temporary directory. */
-export function exportReleaseBundles(): IReleaseBundles {
+/** Exports each platform's bundle to a temporary directory. Gradle and Xcode do not minify it. */
+export function exportReleaseBundles({ shouldMinify = false } = {}): IReleaseBundles {
   const outputDirectory = createTemporaryDirectory();
-  runExpo(['export', '--no-bytecode', '--source-maps', '--output-dir', outputDirectory]);
+  const exportFlags = ['--no-bytecode', '--source-maps', ...(shouldMinify ? [] : ['--no-minify'])];
+  runExpo(['export', ...exportFlags, '--output-dir', outputDirectory]);
 
   function getOutputPath(platform: TPlatform, extension: string): string {
     const directory = path.join(outputDirectory, '_expo/static/js', platform);
@@ -39,7 +44,7 @@ export function exportReleaseBundles(): IReleaseBundles {
     readOutput: (platform, extension) => readFileSync(getOutputPath(platform, extension), 'utf8'),
     compileBytecode(platform) {
       const bytecodePath = path.join(outputDirectory, `${platform}.hbc`);
-      const flags = ['-emit-binary', '-O', '-w', '-output-source-map'];
+      const flags = ['-emit-binary', '-w', ...HERMES_FLAGS[platform]];
       execFileSync(
         path.join('node_modules/hermes-compiler/hermesc', HERMES_COMPILERS[process.platform]),
         [...flags, '-out', bytecodePath, getOutputPath(platform, '.js')]

@@ -11,6 +11,8 @@ import { buildWidgetFrames } from '@/utils/widgets/frames';
 import { runNodeScript } from '../../scripts/expoCli';
 import { exportReleaseBundles, HAS_HERMES_COMPILER, PLATFORMS } from '../../scripts/releaseBundles';
 import { buildActivityProps, buildRingProps } from '../../widgets/ios/widgetProps';
+import { createFailableKeyValueStore } from '../fakes/failableKeyValueStore';
+import { createMemoryKeyValueStore } from '../fakes/memoryKeyValueStore';
 import { createNativeHost } from '../fakes/nativeHost/nativeHost';
 import { addItem, createTestDevice } from '../support/testDevice';
 
@@ -22,7 +24,8 @@ let bundles;
 const readOutput = (platform, extension) => bundles.readOutput(platform, extension);
 
 beforeAll(() => {
-  bundles = exportReleaseBundles();
+  // Minified functions lose their names, as they do in Android's bytecode.
+  bundles = exportReleaseBundles({ shouldMinify: true });
   runNodeScript('node_modules/expo-widgets/scripts/build-bundle.mjs');
 }, EXPORT_TIMEOUT_MS);
 afterAll(() => bundles.deleteOutput());
@@ -42,6 +45,11 @@ it.each([
   ).toEqual([]);
 });
 
+it.each(['react-hook-form', 'make-plural'])('bundles one build of %s', (packageName) => {
+  const { sources } = JSON.parse(readOutput('android', '.map'));
+  expect(sources.filter((source) => source.includes(`/${packageName}/`))).toHaveLength(1);
+});
+
 const itWithHermes = HAS_HERMES_COMPILER ? it : it.skip;
 
 itWithHermes.each(PLATFORMS)('compiles the %s bundle to Hermes bytecode', (platform) => {
@@ -50,33 +58,49 @@ itWithHermes.each(PLATFORMS)('compiles the %s bundle to Hermes bytecode', (platf
 
 describe.each(PLATFORMS)('the %s bundle, on stand-ins for native code', (platform) => {
   let host;
+  let keyValueStore;
 
   const waitForLabel = (pattern) =>
     host.waitForView(({ accessibilityLabel }) => pattern.test(accessibilityLabel ?? ''));
 
-  beforeEach(async () => {
-    host = createNativeHost();
-    host.runBundle(new vm.Script(readOutput(platform, '.js')));
-    await waitForLabel(/^Add$/);
-  });
-  afterEach(() => {
-    host.stopTimers();
-    expect(host.listProblems()).toEqual([]);
-  });
-
-  it('resolves class names to styles', () => {
-    expect(host.getViewByLabel('Add').props).toMatchObject({ alignItems: 'center' });
-  });
-
-  it('saves a typed line and draws it on the dial', async () => {
+  async function saveLine(line) {
     await host.tapView(host.getViewByLabel('Add'));
-    host.changeText(await waitForLabel(/^Title$/), 'Run 7am 45m');
+    host.changeText(await waitForLabel(/^Title$/), line);
     await host.tapView(
       await host.waitForView(
         (props) => props.accessibilityLabel === 'Save' && !props.accessibilityState.disabled
       )
     );
+  }
+
+  beforeEach(async () => {
+    keyValueStore = createFailableKeyValueStore(createMemoryKeyValueStore());
+    host = createNativeHost(keyValueStore);
+    host.runBundle(new vm.Script(readOutput(platform, '.js')));
+    await waitForLabel(/^Add$/);
+  });
+  afterEach(() => {
+    host.stopTimers();
+    // A failed write is in the app's error log.
+    if (!keyValueStore.shouldFailWrites) expect(host.listProblems()).toEqual([]);
+  });
+
+  it('resolves class names to styles', () => {
+    expect(host.findViews(({ role }) => role === 'main')[0].props).toMatchObject({
+      overflow: 'hidden'
+    });
+  });
+
+  it('saves a typed line and draws it on the dial', async () => {
+    await saveLine('Run 7am 45m');
     expect((await waitForLabel(/^Run, 07:00–07:45/)).props.role).toBe('button');
+  });
+
+  it('shows the retry toast when a write fails', async () => {
+    keyValueStore.shouldFailWrites = true;
+    await saveLine('Run 7am 45m');
+    const toastText = await host.waitForView(({ text }) => /tap to retry/.test(text));
+    expect(toastText.props.text).toBe("Couldn't save – tap to retry");
   });
 
   it.each(['Calendar', 'Routines', 'Settings'])('opens %s', async (name) => {

@@ -138,6 +138,12 @@ describe('Android', () => {
   const readWidgetLibrary = (filePath) =>
     readFileSync(`node_modules/react-native-android-widget/android/src/main/${filePath}`, 'utf8');
 
+  it('compiles release bytecode without function names', () => {
+    expect(readGenerated('android/app/build.gradle')).toMatch(
+      /^ +hermesFlags = \["-O","-output-source-map","-fstrip-function-names"\]$/m
+    );
+  });
+
   it('requests only the permissions in use', () => {
     const manifests = readGenerated('android/app/src/main/AndroidManifest.xml') + alertsManifest;
     const permissions = [
