@@ -40,7 +40,7 @@ export const AnytimeChips = memo(function AnytimeChips({
 
   return (
     <View
-      className="h-11 flex-row items-center gap-1.5"
+      className="mx-[22px] h-11 flex-row items-center gap-1.5"
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       <AppText variant="chip" color="secondary" style={FONTS.roundedHeavy}>

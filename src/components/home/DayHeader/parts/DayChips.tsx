@@ -1,11 +1,10 @@
 import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 
 import { isReadOnlyAtom } from '@/atoms/access';
 import { todayKeyAtom } from '@/atoms/clock';
 import { accessChipLabelAtom, hasPreviewsAtom } from '@/atoms/home';
-import { selectDayAtom } from '@/atoms/selectedDay';
+import { selectDayAtom, selectedDayKeyAtom } from '@/atoms/selectedDay';
 import { AlertPermissionChip } from '@/components/alerts/AlertPermissionChip';
 import { Chip } from '@/components/buttons/Chip';
 import { AllDayChips } from '@/components/deviceCalendar/AllDayChips';
@@ -15,13 +14,12 @@ import { DaysOffChip } from '@/components/routines/DaysOffChip';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useScreens } from '@/hooks/useScreens';
 import { ERoute } from '@/lib/enums/ERoute';
-import type { TDayKey } from '@/lib/types/calendar';
 import { describeRelativeDay } from '@/utils/descriptions';
 
-/** One line that scrolls sideways, so chips never move the dial. */
-export function DayChips({ dayKey }: { dayKey: TDayKey }): ReactElement {
+export function DayChips(): ReactElement {
   const localizer = useLocalizer();
   const { openScreen } = useScreens();
+  const dayKey = useAtomValue(selectedDayKeyAtom);
   const todayKey = useAtomValue(todayKeyAtom);
   const hasPreviews = useAtomValue(hasPreviewsAtom);
   const accessLabel = useAtomValue(accessChipLabelAtom);
@@ -34,14 +32,7 @@ export function DayChips({ dayKey }: { dayKey: TDayKey }): ReactElement {
   );
 
   return (
-    <ScrollView
-      horizontal
-      testID="day-chips"
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      className="-mt-1 grow-0"
-      contentContainerClassName="min-h-11 items-center gap-1.5 px-4"
-    >
+    <>
       <Chip
         label={describeRelativeDay(dayKey, todayKey, localizer)}
         color="accent"
@@ -56,6 +47,6 @@ export function DayChips({ dayKey }: { dayKey: TDayKey }): ReactElement {
       <AllDayChips dayKey={dayKey} />
       {hasPreviews && <Chip label={localizer.getText('home.beyondHorizon')} />}
       {!isReadOnly && accessChip}
-    </ScrollView>
+    </>
   );
 }
