@@ -28,15 +28,20 @@ export interface IDragListeners {
   onEnd(times: IItemTimes | null): void;
 }
 
+interface ISharedTargets extends Pick<IDragTargets, 'handleOwners'> {
+  /** Copying objects to the UI thread takes a native call for each value. A string takes one. */
+  itemsJson: string;
+}
+
 interface IPanContext extends IDragListeners {
   scale: number;
-  targets: SharedValue<IDragTargets>;
+  sharedTargets: SharedValue<ISharedTargets>;
   draggedTimes: SharedValue<IItemTimes | null>;
 }
 
 // A pan that finds nothing under the touch fails at once, which leaves the touch to swipes and taps.
 function createPan(
-  { scale, targets, draggedTimes, onStart, onStep, onEnd }: IPanContext,
+  { scale, sharedTargets, draggedTimes, onStart, onStep, onEnd }: IPanContext,
   sharedDrag: SharedValue<IDrag | null>,
   { isLongPress }: { isLongPress: boolean }
 ): PanGesture {
@@ -46,11 +51,13 @@ function createPan(
     .onTouchesDown(({ allTouches: [touch], numberOfTouches }, stateManager) => {
       const point = convertToDialPoint(touch.x, touch.y, scale);
       const targetSize = TOUCH_TARGET_SIZE / scale;
-      const drag = findDrag(targets.get(), point, targetSize);
+      const { itemsJson, handleOwners } = sharedTargets.get();
+      const targets: IDragTargets = { items: JSON.parse(itemsJson), handleOwners };
+      const drag = findDrag(targets, point, targetSize);
       sharedDrag.set(numberOfTouches === 1 ? drag : null);
 
       // A held calendar event stays where it is, and the finger's movement must not change the day.
-      const isOnItem = isLongPress && findTarget(targets.get().items, point, targetSize);
+      const isOnItem = isLongPress && findTarget(targets.items, point, targetSize);
       if (!sharedDrag.get() && (numberOfTouches > 1 || !isOnItem)) stateManager.fail();
     })
     .onStart(() => {
@@ -80,23 +87,26 @@ function createPan(
 
 /** Tracks a drag on the UI thread: of an item after a long press, or of a handle at once. */
 export function useDragGesture(
-  dragTargets: IDragTargets,
+  { items, handleOwners }: IDragTargets,
   scale: number,
   draggedTimes: SharedValue<IItemTimes | null>,
   { onStart, onStep, onEnd }: IDragListeners
 ): ComposedGesture {
-  const targets = useSharedValue(dragTargets);
+  const sharedTargets = useSharedValue<ISharedTargets>({ itemsJson: '[]', handleOwners: [] });
   const itemDrag = useSharedValue<IDrag | null>(null);
   const handleDrag = useSharedValue<IDrag | null>(null);
 
-  useEffect(() => targets.set(dragTargets), [targets, dragTargets]);
+  useEffect(
+    () => sharedTargets.set({ itemsJson: JSON.stringify(items), handleOwners }),
+    [sharedTargets, items, handleOwners]
+  );
   useDragCancellation(() => {
     itemDrag.set(null);
     handleDrag.set(null);
   });
 
   return useMemo(() => {
-    const context = { scale, targets, draggedTimes, onStart, onStep, onEnd };
+    const context = { scale, sharedTargets, draggedTimes, onStart, onStep, onEnd };
     const itemPan = createPan(context, itemDrag, { isLongPress: true })
       .withTestId('item-drag')
       .activateAfterLongPress(LONG_PRESS_MS);
@@ -111,5 +121,5 @@ export function useDragGesture(
           stateManager.activate();
       });
     return Gesture.Race(handlePan, itemPan);
-  }, [scale, targets, draggedTimes, itemDrag, handleDrag, onStart, onStep, onEnd]);
+  }, [scale, sharedTargets, draggedTimes, itemDrag, handleDrag, onStart, onStep, onEnd]);
 }
