@@ -1,6 +1,5 @@
 import { useWatch } from 'react-hook-form';
 
-import type { IEditorValues } from '@/lib/types/drafts';
 import type { IEditorForm } from '@/lib/types/forms';
 
 /** What decides which fields apply. */
@@ -14,18 +13,21 @@ export interface IFormLayout {
   hasAlerts: boolean;
 }
 
-function getFormLayout({ kind, reading, recurrence, alerts }: IEditorValues): IFormLayout {
-  const isList = reading.type === 'lines' || reading.type === 'tooManyLines';
-  return {
-    isList,
-    isTask: kind === 'task',
-    isUntimed: kind === 'anytime',
-    hasLength: kind !== 'reminder' && !isList,
-    hasRepeat: recurrence.repeat !== null,
-    hasAlerts: alerts
-  };
-}
-
 export function useFormLayout({ control }: IEditorForm): IFormLayout {
-  return useWatch({ control, compute: getFormLayout });
+  return useWatch({
+    control,
+    name: ['kind', 'reading', 'recurrence', 'alerts'],
+    exact: true,
+    compute([kind, reading, recurrence, alerts]) {
+      const isList = reading.type === 'lines' || reading.type === 'tooManyLines';
+      return {
+        isList,
+        isTask: kind === 'task',
+        isUntimed: kind === 'anytime',
+        hasLength: kind !== 'reminder' && !isList,
+        hasRepeat: recurrence.repeat !== null,
+        hasAlerts: alerts
+      };
+    }
+  });
 }

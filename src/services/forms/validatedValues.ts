@@ -3,6 +3,7 @@ import { createFormControl } from 'react-hook-form';
 
 import type { IEditorValues } from '@/lib/types/drafts';
 import type { IValidatedValues, TFieldName } from '@/lib/types/forms';
+import { createEmitter } from '@/utils/emitter';
 import type { TEditorSchema } from '@/utils/forms/editorSchemas';
 import { pickChangedFields } from '@/utils/json';
 
@@ -16,14 +17,26 @@ export function createValidatedValues(
       defaultValues,
       resolver: standardSchemaResolver(schema)
     });
-  const fieldNames = Object.keys(defaultValues) as TFieldName[];
+  const validations = createEmitter();
+  let hasErrors = false;
+
+  // react-hook-form filters each of its events for each subscriber, so the listeners share one.
+  subscribe({
+    formState: { errors: true },
+    callback({ errors = {} }) {
+      hasErrors = Object.keys(errors).length > 0;
+      validations.emit();
+    }
+  });
 
   return {
     control,
     getValues,
-    subscribe: (callback) => subscribe({ formState: { errors: true }, callback }),
-    hasErrors: () => fieldNames.some((name) => getFieldState(name).invalid),
+    subscribe: validations.subscribe,
+    hasErrors: () => hasErrors,
     getErrorKey(name) {
+      if (!hasErrors) return undefined;
+
       // A new form is not in error merely for being empty.
       const { error, isTouched } = getFieldState(name);
       return isTouched || getFieldState('text').isTouched ? error?.message : undefined;

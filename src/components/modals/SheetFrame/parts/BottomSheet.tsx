@@ -1,19 +1,18 @@
 import { useAtomValue } from 'jotai';
-import { type ReactElement, type ReactNode, type RefObject, useLayoutEffect, useRef } from 'react';
+import type { ReactElement, ReactNode, RefObject } from 'react';
 import { type ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { Modalize } from 'react-native-modalize';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { isMotionReducedAtom } from '@/atoms/motion';
 import { SheetTransition } from '@/components/modals/SheetTransition';
 import { ToastSlot } from '@/components/Toasts/ToastSlot';
-import { type IDiscardGuard, useIsGuarding } from '@/hooks/useDiscardGuard';
-import { useSwipeToClose } from '@/hooks/useSwipeToClose';
+import type { IDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useTheme } from '@/hooks/useTheme';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { FADE_DURATION_MS } from '@/lib/constants/layout';
 
 import { KeyboardSpacer } from './KeyboardSpacer';
+import { SwipeablePanel } from './SwipeablePanel';
 
 const LANDSCAPE_WIDTH = 440;
 const MARGIN = 16;
@@ -56,10 +55,6 @@ export function BottomSheet({
   const { palette } = useTheme();
   const { width, isLandscape } = useWindowLayout();
   const isMotionReduced = useAtomValue(isMotionReducedAtom);
-  const swipeProps = useSwipeToClose(useIsGuarding(discardGuard), onClose);
-  const modalizeRef = useRef<Modalize>(null);
-
-  useLayoutEffect(() => modalizeRef.current?.open(), []);
 
   // In landscape, a toast above the sheet would leave no room for a field above the keyboard.
   const sideWidth = width - insets.left - insets.right - LANDSCAPE_WIDTH - MARGIN;
@@ -81,8 +76,8 @@ export function BottomSheet({
           {toastSlot}
         </View>
       )}
-      <Modalize
-        ref={modalizeRef}
+      <SwipeablePanel
+        discardGuard={discardGuard}
         contentRef={scrollRef as RefObject<ScrollView>}
         adjustToContentHeight
         panGestureComponentEnabled
@@ -109,13 +104,13 @@ export function BottomSheet({
             {header}
           </>
         }
+        onClose={onClose}
         onLayout={onResize}
         // Android's Back goes to the navigator, where the discard guard sees it.
         onBackButtonPress={() => false}
-        {...swipeProps}
       >
         {children}
-      </Modalize>
+      </SwipeablePanel>
       {/* As Modalize's footer, it would render Modalize on each frame of the keyboard's animation. */}
       <KeyboardSpacer style={[columnStyle, { backgroundColor: palette.sheet }]} />
     </SheetTransition>
