@@ -1,4 +1,4 @@
-import { MINUTES_PER_HOUR } from '@/lib/constants/time';
+import { DAWN_MIN, HALF_DAY_MIN, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/lib/constants/time';
 import { EPlacement } from '@/lib/enums/EPlacement';
 import type { ITimeMatch } from '@/utils/quickEntry/grammar/clockTimes';
 import { readLength } from '@/utils/quickEntry/grammar/lengths';
@@ -24,6 +24,13 @@ function isShift(start: ITimeMatch, end: ITimeMatch): boolean {
   return (
     startHour >= 6 && startHour <= 12 && (endHour < startHour || (endHour > 12 && endHour <= 19))
   );
+}
+
+/** Tells whether an hour fits before a 24-hour `end` in both halves of the day: "2 - 14:15". */
+function isStartAmbiguous(start: ITimeMatch, end: ITimeMatch): boolean {
+  const isEnd24Hour = end.notation === 'unambiguous' && end.minute < MINUTES_PER_DAY;
+  const isSmallHour = start.notation === 'spoken' && start.minute < DAWN_MIN;
+  return isEnd24Hour && isSmallHour && start.minute + HALF_DAY_MIN < end.minute;
 }
 
 function getPlacement(prefix: TRoleValues, start: ITimeMatch, end: ITimeMatch): EPlacement {
@@ -55,6 +62,11 @@ export function readRange(
   const isBareStart = start.placement === EPlacement.NOWHERE && !prefix.from && !prefix.between;
   if (isBareStart && hasRole(tokens[start.endIndex], 'at')) return null;
   if (isBareStart && !end.dayPart && readLength(tokens, separator.endIndex)) return null;
+
+  // The dash of "Analysis 2 - 14:15" may only end the title.
+  const { text, isAttached } = tokens[start.endIndex];
+  const isSpacedDash = !isAttached && /^[-–—]$/.test(text);
+  if (isBareStart && isSpacedDash && isStartAmbiguous(start, end)) return null;
 
   return {
     startIndex,

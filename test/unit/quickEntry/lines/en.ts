@@ -90,6 +90,8 @@ export const EN = [
   ['Analysis 2 at 14:15', 'Analysis 2 | 14:15'],
   ['Analysis 2, 14:15', 'Analysis 2 | 14:15'],
   ['Analysis 2 14:15', null],
+  ['Analysis 2 - 14:15', null],
+  ['Bakery 3 - 13:00', 'Bakery | 03:00-13:00'],
   ['Work 9 17:00', null],
   ['Lunch May 12-1pm', null],
   ['Dentist a week from Friday 3pm', null],
