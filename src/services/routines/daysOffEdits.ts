@@ -8,10 +8,17 @@ import type { IDaysOff, IDaysOffFields } from '@/lib/types/Routine';
 import { findItem } from '@/services/days';
 import { commitEdit } from '@/services/edits/commitEdit';
 import { buildChangeoverEdits } from '@/services/routines/changeoverEdits';
+import { findRecord } from '@/storage/buckets';
 import { addDays } from '@/utils/dayKeys';
 import { pickChangedFields } from '@/utils/json';
 import { listRefilledPastIds } from '@/utils/routines/refilledInstances';
-import { readClock } from '@/utils/wallClock';
+import { getClockReading, readClock } from '@/utils/wallClock';
+
+/** Returns the oldest stamp of range `id`, or undefined if it is not stored. */
+function findSavedAtMs({ database }: IRuntime, id: string): number | undefined {
+  const record = findRecord(database, { type: 'daysOff', id });
+  return record && Math.min(record.updatedAt, ...Object.values(record.stamps));
+}
 
 /** Returns the item edits that go with saving `daysOff` as range `id`, or without it, removing that range. */
 function buildRelatedEdits(runtime: IRuntime, id: string, daysOff?: IDaysOff): TRecordEdit[] {
@@ -19,8 +26,10 @@ function buildRelatedEdits(runtime: IRuntime, id: string, daysOff?: IDaysOff): T
   const clock = readClock(runtime.platform.clock);
   const newDaysOff = schedule.daysOff.filter((other) => other.id !== id).concat(daysOff ?? []);
 
-  // The time already taken off stays empty. A ticked or edited instance was never skipped.
-  const skipEdits = listRefilledPastIds(schedule, newDaysOff, clock)
+  // The time already taken off stays empty, but days that were marked afterwards can be unmarked.
+  // A ticked or edited instance was never skipped.
+  const savedClock = getClockReading(findSavedAtMs(runtime, id) ?? clock.nowMs, clock.zone);
+  const skipEdits = listRefilledPastIds(schedule, newDaysOff, savedClock, clock)
     .filter((itemId) => !findItem(runtime, itemId))
     .map((itemId): TRecordEdit => ({ type: 'item', id: itemId, fields: null }));
 

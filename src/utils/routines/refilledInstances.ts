@@ -18,10 +18,14 @@ function listBegunDayKeys({ firstDayKey, lastDayKey }: TDayRange, todayKey: TDay
   return listDayKeys(firstDayKey, dayCount).filter((dayKey) => dayKey <= todayKey);
 }
 
-/** Lists the ended instances that the days off of `schedule` skip and `newDaysOff` would not. */
+/**
+ * Lists the instances that the days off of `schedule` skip and `newDaysOff` would not, and that
+ * ended between `savedClock` and `clock`.
+ */
 export function listRefilledPastIds(
   schedule: IRoutineSchedule,
   newDaysOff: IDaysOff[],
+  savedClock: IClockReading,
   clock: IClockReading
 ): string[] {
   const newSchedule = { ...schedule, daysOff: newDaysOff };
@@ -36,6 +40,6 @@ export function listRefilledPastIds(
     .flatMap(({ range }) => listBegunDayKeys(range, clock.todayKey))
     .flatMap(listRefilledIds)
     .flatMap((id) => resolveItem(id, undefined, newSchedule) ?? [])
-    .filter(({ when }) => hasEnded(when, clock))
+    .filter(({ when }) => hasEnded(when, clock) && !hasEnded(when, savedClock))
     .map(({ id }) => id);
 }

@@ -82,7 +82,7 @@ describe('moving a nightly task back across midnight', () => {
     moveBack();
     saveDaysOff(device, DAY_OFF);
     removeDaysOff(device, DAY_OFF.id);
-    expect(listTwoDays()).toEqual([['Sleep 23:00-24:00'], NEW_DAY]);
+    expect(listTwoDays()).toEqual([CHANGEOVER_DAY, NEW_DAY]);
   });
 
   it('applies a later change to tonight too', () => {

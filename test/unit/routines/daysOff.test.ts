@@ -110,6 +110,13 @@ describe('when it is removed after it has begun', () => {
     expect(listTitles(MONDAY)).toEqual(['Pills', 'Workshop']);
   });
 
+  it('brings back the days that had passed before it was saved', () => {
+    setTime(device, `${THURSDAY}T18:00:00Z`);
+    saveDaysOff(device, HOLIDAY);
+    removeDaysOff(device, HOLIDAY.id);
+    expect(listTitles(MONDAY)).toEqual(['Pills', 'Work']);
+  });
+
   it('refills only the night that is running', () => {
     addRoutine(device, { title: 'Sleep', times: buildTimes('23:00', '07:00') });
     saveDaysOff(device, HOLIDAY);
