@@ -12,6 +12,7 @@ import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { FADE_DURATION_MS } from '@/lib/constants/layout';
 
 import { KeyboardSpacer } from './KeyboardSpacer';
+import { SheetScrollView } from './SheetScrollView';
 import { SwipeablePanel } from './SwipeablePanel';
 
 const LANDSCAPE_WIDTH = 440;
@@ -93,11 +94,11 @@ export function BottomSheet({
         rootStyle={[styles.root, { marginTop: insets.top + TOP_MARGIN }]}
         modalStyle={[styles.modal, columnStyle]}
         childrenStyle={[styles.body, { backgroundColor: palette.sheet }]}
-        scrollViewProps={{
-          tabIndex: 0,
-          keyboardShouldPersistTaps: 'handled',
-          contentContainerStyle: styles.content
-        }}
+        customRenderer={
+          <SheetScrollView contentContainerStyle={styles.content} onResize={onResize}>
+            {children}
+          </SheetScrollView>
+        }
         HeaderComponent={
           <>
             {!isToastBeside && toastSlot}
@@ -105,12 +106,9 @@ export function BottomSheet({
           </>
         }
         onClose={onClose}
-        onLayout={onResize}
         // Android's Back goes to the navigator, where the discard guard sees it.
         onBackButtonPress={() => false}
-      >
-        {children}
-      </SwipeablePanel>
+      />
       {/* As Modalize's footer, it would render Modalize on each frame of the keyboard's animation. */}
       <KeyboardSpacer style={[columnStyle, { backgroundColor: palette.sheet }]} />
     </SheetTransition>
