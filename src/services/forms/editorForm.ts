@@ -11,11 +11,11 @@ import { createValidatedValues } from '@/services/forms/validatedValues';
 import { areDraftsEqual } from '@/utils/forms/draftFields';
 import { buildEndRule, isRunningOvernight } from '@/utils/forms/draftTimes';
 import { itemFormSchema, routineFormSchema } from '@/utils/forms/editorSchemas';
-import { resolveEditorValues, resolveWhileTyping } from '@/utils/forms/resolveEditorValues';
+import { resolveEditorValues } from '@/utils/forms/resolveEditorValues';
 import { matchTitles } from '@/utils/items/titleSuggestions';
 
-// The automatic color and a half-typed expression wait for this pause, or they would flicker.
-const TYPING_PAUSE_MS = 600;
+// The automatic color depends on the title, and would flicker if it followed each keystroke.
+const COLOR_DELAY_MS = 600;
 
 /** `readSource` is called again when the day changes or the app resumes. */
 export function createEditorForm(runtime: IRuntime, readSource: () => IEditorSource): IEditorForm {
@@ -37,7 +37,7 @@ export function createEditorForm(runtime: IRuntime, readSource: () => IEditorSou
     resolveEditorValues(context, input)
   );
   const updateValues = (): void => setValues(resolveEditorValues(context, input));
-  const updateAfterPause = debounce(updateValues, TYPING_PAUSE_MS);
+  const updateColorLater = debounce(updateValues, COLOR_DELAY_MS);
 
   function updateInput(update: Partial<IEditorInput>): void {
     if (!store.get(isReadOnlyAtom)) input = { ...input, ...update };
@@ -54,8 +54,8 @@ export function createEditorForm(runtime: IRuntime, readSource: () => IEditorSou
       ? parseEditorText(runtime, context, { ...input, text })
       : null;
     input = { ...input, text, parsedText };
-    setValues(resolveWhileTyping(context, input, values.getValues()));
-    updateAfterPause();
+    setValues(resolveEditorValues(context, input, values.getValues().color));
+    updateColorLater();
   }
 
   return {
@@ -78,7 +78,7 @@ export function createEditorForm(runtime: IRuntime, readSource: () => IEditorSou
       });
       return () => {
         unsubscribe();
-        updateAfterPause.cancel();
+        updateColorLater.cancel();
       };
     },
     hasChanges() {
@@ -108,7 +108,7 @@ export function createEditorForm(runtime: IRuntime, readSource: () => IEditorSou
       return () => updateInput(savedInput);
     },
     submitValues(onValid) {
-      updateAfterPause.flush();
+      updateColorLater.flush();
       return values.submitValues(onValid);
     }
   };

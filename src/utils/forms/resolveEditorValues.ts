@@ -5,9 +5,6 @@ import { isEntryScheduled, resolveDraft } from '@/utils/forms/resolveDraft';
 import { getDefaultSlot, resolveLines } from '@/utils/forms/resolveLines';
 import { normalizeTitle } from '@/utils/validation';
 
-// A digit among the last eight characters, as in "7:", "8a" or "9am to ".
-const UNFINISHED_END_PATTERN = /[\d０-９].{0,7}$/;
-
 /** An untimed item has no place for a time, so such a line stays whole in its title. */
 function isEntryApplied(entry: IQuickEntry, { manual }: IEditorInput): boolean {
   const hasOnlyTitle = Object.keys(entry).length === 1;
@@ -61,21 +58,4 @@ export function resolveEditorValues(
   if (entries.length <= 1) return { ...values, reading: { type: 'plainText' } };
   const drafts = resolveLines(context, entries, manual);
   return { ...values, reading: { type: 'lines', drafts } };
-}
-
-/**
- * Resolves `input` after a keystroke. The color stays, and so does the reading of a line that is
- * being extended with another number, as on the way from "at 7" to "at 7:30".
- */
-export function resolveWhileTyping(
-  context: IEditorContext,
-  input: IEditorInput,
-  previousValues: IEditorValues
-): IEditorValues {
-  const { text } = input;
-  const values = resolveEditorValues(context, input, previousValues.color);
-  const isReadingLost =
-    previousValues.reading.type === 'line' && values.reading.type === 'plainText';
-  const isUnfinished = text.startsWith(previousValues.text) && UNFINISHED_END_PATTERN.test(text);
-  return isReadingLost && isUnfinished ? { ...previousValues, text } : values;
 }
