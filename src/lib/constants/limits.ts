@@ -10,5 +10,8 @@ export const MIN_CYCLE_DAYS = 2;
 export const MAX_CYCLE_DAYS = 56;
 export const MAX_ENTRY_LINES = 50;
 
+/** For this long after its end, a task is assumed to be running over. */
+export const MAX_OVERRUN_MIN = 60;
+
 /** The choices for an early alert. 0 is none. */
 export const EARLY_ALERT_OPTIONS_MIN = [0, 5, 10, 15, 30, 60];

@@ -1,9 +1,10 @@
 import { appliedResponseKeysAtom, snoozesAtom } from '@/atoms/alerts';
 import { localizerAtom } from '@/atoms/locale';
 import { ALERT_EXTENSION_MIN } from '@/lib/constants/alerts';
+import { MAX_OVERRUN_MIN } from '@/lib/constants/limits';
 import { MS_PER_MINUTE } from '@/lib/constants/time';
 import type { IRuntime } from '@/lib/types/IRuntime';
-import type { Item, ITimedWhen } from '@/lib/types/Item';
+import type { Item, ITimedWhen, TWhen } from '@/lib/types/Item';
 import type { IAlertPayload, IAlertResponse } from '@/lib/types/Notifier';
 import { findItem, showDay } from '@/services/days';
 import { loadCalendarEvents } from '@/services/deviceCalendar/loadEvents';
@@ -11,7 +12,7 @@ import { setItemDone } from '@/services/items/itemEdits';
 import { showNotice } from '@/services/notices';
 import { extendTask } from '@/services/replanning/replanEdits';
 import { getActionItemId, getResponseKey, listAlertItemIds } from '@/utils/alerts/payloads';
-import { getEndMin, getItemKind, isTimed } from '@/utils/items/itemTimes';
+import { getEndMin, isTimed } from '@/utils/items/itemTimes';
 import { getClockReading, getInstantMs, readClock } from '@/utils/wallClock';
 
 const MAX_APPLIED_RESPONSE_KEYS = 50;
@@ -34,8 +35,16 @@ function snoozeAlert(runtime: IRuntime, itemId: string, when: ITimedWhen): void 
   showNotice(runtime, 'alerts.snoozed', { time });
 }
 
+/** The result is negative before the end, and Infinity if `when` is not a task's. */
+function countMinutesSinceEnd({ platform }: IRuntime, when: TWhen): number {
+  if (!isTimed(when) || when.endMin === null) return Infinity;
+  const { nowMs, zone } = readClock(platform.clock);
+  return Math.floor((nowMs - getInstantMs(when.dayKey, when.endMin, zone, nowMs)) / MS_PER_MINUTE);
+}
+
 async function extendItem(runtime: IRuntime, item: Item): Promise<void> {
-  if (getItemKind(item.when) === 'task') {
+  // An alert that is answered hours later would stretch its task over all that came after it.
+  if (countMinutesSinceEnd(runtime, item.when) <= MAX_OVERRUN_MIN) {
     // The action may have started the process, and tasks must move around events.
     await loadCalendarEvents(runtime);
     extendTask(runtime, item.id, ALERT_EXTENSION_MIN);
@@ -44,10 +53,7 @@ async function extendItem(runtime: IRuntime, item: Item): Promise<void> {
   if (!isTimed(when)) return;
 
   // A task that cannot be extended rings again, as a reminder does.
-  const { nowMs, zone } = readClock(runtime.platform.clock);
-  const isRunning =
-    when.endMin !== null && getInstantMs(when.dayKey, when.endMin, zone, nowMs) > nowMs;
-  if (!isRunning) snoozeAlert(runtime, item.id, when);
+  if (countMinutesSinceEnd(runtime, when) >= 0) snoozeAlert(runtime, item.id, when);
 }
 
 /** Opens the alert's day and applies its action. An action that was applied before is ignored. */

@@ -1,4 +1,4 @@
-import { MIN_TASK_DURATION_MIN } from '@/lib/constants/limits';
+import { MAX_OVERRUN_MIN, MIN_TASK_DURATION_MIN } from '@/lib/constants/limits';
 import { MINUTES_PER_DAY } from '@/lib/constants/time';
 import type { TTask } from '@/lib/types/occurrences';
 import { getDurationMin, isSplit } from '@/utils/items/itemTimes';
@@ -9,9 +9,6 @@ import {
   type ITimeline,
   type ITimelineEntry
 } from '@/utils/replanning/timeline';
-
-// An alert that is answered later than this must not make a night of an evening's task.
-const MAX_OVERRUN_MIN = 60;
 
 /** The new times of `entry`, on its timeline. */
 export interface ITaskMove extends ITimeSlot {

@@ -88,6 +88,18 @@ describe("a task's end alert", () => {
     expect(listDay(device)[0]).toBe('Run 10:00-11:05');
   });
 
+  it('moves nothing and rings again when it is answered hours later', async () => {
+    addItem(device, 'Shift', '19:00', '07:00');
+    addItem(device, 'Sleep', '08:30', '15:00', { dayKey: TOMORROW, alerts: false });
+    const pressAction = await deliverAlert('Shift ended');
+    setTime(device, `${TOMORROW}T14:00:00Z`);
+    await pressAction('extend');
+    expect([listDay(device, TOMORROW), await listAlerts(device)]).toEqual([
+      ['Shift 00:00-07:00', 'Sleep 08:30-15:00'],
+      ['01-08T14:10 Shift ended']
+    ]);
+  });
+
   it('extends a split task from its morning', async () => {
     addItem(device, 'Sleep', '23:00', '07:00');
     await (
