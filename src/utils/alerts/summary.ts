@@ -1,6 +1,6 @@
 import { DAWN_MIN, MS_PER_DAY } from '@/lib/constants/time';
 import type { TDayKey } from '@/lib/types/calendar';
-import type { TTask } from '@/lib/types/occurrences';
+import type { IOccurrence, TTask } from '@/lib/types/occurrences';
 import type { IAlertContext, ICandidate } from '@/utils/alerts/candidates';
 import { addDays } from '@/utils/dayKeys';
 import { getEndMin, isFirstHalf, isSecondHalf, isTask } from '@/utils/items/itemTimes';
@@ -44,10 +44,9 @@ function describeTomorrow(dayKey: TDayKey, { localizer, readDay }: IAlertContext
 
   // Sleep that starts after midnight ends today. Only its title tells it from an early shift.
   const sleepTitle = foldTitle(getText('onboarding.sleepTitle'));
-  const startingItems = openItems.filter(
-    (item) =>
-      !isSecondHalf(item) && !(item.startMin < DAWN_MIN && foldTitle(item.title) === sleepTitle)
-  );
+  const isTonight = (item: IOccurrence): boolean =>
+    isSecondHalf(item) || (item.startMin < DAWN_MIN && foldTitle(item.title) === sleepTitle);
+  const startingItems = openItems.filter((item) => !isTonight(item));
   const firstItem = startingItems.find((item) => !isFirstHalf(item)) ?? startingItems.at(0);
   if (!firstItem) return getText('summary.nothingTomorrow');
 
@@ -56,10 +55,10 @@ function describeTomorrow(dayKey: TDayKey, { localizer, readDay }: IAlertContext
   if (firstItem.source === 'calendar') return getText('summary.firstEvent', { time });
 
   // A day that holds only the end of one night and the start of the next does not start with the latter.
-  const morningHalf = isFirstHalf(firstItem) && openItems.findLast(isSecondHalf);
-  if (morningHalf && getEndMin(morningHalf) < firstItem.startMin)
+  const endingNight = isFirstHalf(firstItem) && openItems.findLast(isTonight);
+  if (endingNight && getEndMin(endingNight) < firstItem.startMin)
     return getText('summary.freeTomorrow', {
-      start: formatTime(getEndMin(morningHalf)),
+      start: formatTime(getEndMin(endingNight)),
       end: time
     });
   return getText('summary.firstItem', { title: firstItem.title, time });

@@ -112,6 +112,12 @@ describe("tomorrow's first item", () => {
     expect(await getSummary()).toContain('Tomorrow is free from 07:00 to 23:00.');
   });
 
+  it('is not the next night after sleep that starts after midnight', async () => {
+    addTomorrow('Sleep', '00:30', '08:00');
+    addTomorrow('Sleep', '23:00', '07:00');
+    expect(await getSummary()).toContain('Tomorrow is free from 08:00 to 23:00.');
+  });
+
   it('is a night shift when the day holds nothing else', async () => {
     addTomorrow('Shift', '22:00', '06:00');
     expect(await getSummary()).toContain('starts with Shift at 22:00');
