@@ -23,7 +23,8 @@ export const DayFooter = memo(function DayFooter(): ReactElement {
   const shiftDay = useSetAtom(shiftSelectedDayAtom);
 
   // A short window has no height to spare for a toast, and a tablet has the width for one.
-  const isToastInline = isShort || (isTablet && !isLandscape);
+  // In landscape the footer is too narrow, and the list above it can give up the height.
+  const isToastInline = (isShort || isTablet) && !isLandscape;
 
   return (
     <>

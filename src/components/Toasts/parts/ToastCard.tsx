@@ -37,7 +37,7 @@ export function ToastCard({
     <AppText
       variant="subtitle"
       maxFontSizeMultiplier={MAX_TOAST_FONT_SCALE}
-      className="shrink px-2 py-1.5"
+      className="min-w-0 shrink px-2 py-1.5"
     >
       {text}
     </AppText>
