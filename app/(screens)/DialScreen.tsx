@@ -17,8 +17,15 @@ import { useWindowLayout } from '@/hooks/useWindowLayout';
 export function DialScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const { isLandscape, isShort } = useWindowLayout();
-  const { dialSize, dialColumnWidth, panelWidth, headerMargin, hasWeekStrip, rowCount } =
-    useHomeLayout();
+  const {
+    dialSize,
+    dialColumnWidth,
+    panelWidth,
+    headerMargin,
+    hasWeekStrip,
+    rowCount,
+    hasRoomForAll
+  } = useHomeLayout();
   const shiftDay = useSetAtom(shiftSelectedDayAtom);
 
   useKeyCommands({ left: () => shiftDay(-1), right: () => shiftDay(1) });
@@ -41,7 +48,7 @@ export function DialScreen(): ReactElement {
   );
   const dial = (
     <DayPager dialSize={dialSize} width={dialColumnWidth} isBesideList={isBesideList}>
-      {!hasList && <Agenda rowCount={rowCount} />}
+      {!hasList && <Agenda rowCount={rowCount} hasRoomForAll={hasRoomForAll} />}
     </DayPager>
   );
   const list = hasList && <DayList />;

@@ -11,12 +11,12 @@ import {
   getNoteAtom,
   getOpenUntimedIdsAtom
 } from '@/atoms/days';
-import { activeCardAtom } from '@/atoms/onboarding';
+import { activeCardAtom, isSleepArcShownAtom } from '@/atoms/onboarding';
 import { createPreferenceAtom } from '@/atoms/preferences';
 import { selectedDayKeyAtom } from '@/atoms/selectedDay';
 import { hasToastAtom } from '@/atoms/toasts';
 import { storedNoteDrafts } from '@/storage/storedValues';
-import { listDayKeys } from '@/utils/dayKeys';
+import { addDays, listDayKeys } from '@/utils/dayKeys';
 import { type IAgendaRow, listAgendaRows } from '@/utils/home/agendaRows';
 import { buildListEntries } from '@/utils/home/listEntries';
 import { isDueReminder } from '@/utils/items/itemTimes';
@@ -29,8 +29,16 @@ export const accessChipLabelAtom = atom((get) =>
   get(entitlementAtom).status === 'active' ? undefined : get(accessLabelAtom)
 );
 
-const isExtraRoomFreeAtom = atom(
-  (get) => !get(activeCardAtom) && get(getOpenUntimedIdsAtom(get(selectedDayKeyAtom))).length === 0
+const hasAnytimeChipsAtom = atom(
+  (get) => get(getOpenUntimedIdsAtom(get(selectedDayKeyAtom))).length > 0
+);
+
+const isExtraRoomFreeAtom = atom((get) => !get(activeCardAtom) && !get(hasAnytimeChipsAtom));
+
+/** Where both do not fit, a card waits for the Anytime chips, unless its arc is on the dial. */
+export const shouldDeferCardAtom = atom(
+  (get) =>
+    get(activeCardAtom) !== undefined && get(hasAnytimeChipsAtom) && !get(isSleepArcShownAtom)
 );
 
 /**
@@ -41,7 +49,7 @@ export function createAgendaRowsAtom(rowCount: number, hasExtraRoom: boolean): A
   const rowsAtom = atom((get) => {
     const clock = get(clockAtom);
     const dayKey = get(selectedDayKeyAtom);
-    const dayKeys = listDayKeys(dayKey, dayKey === clock.todayKey ? 2 : 1);
+    const dayKeys = dayKey === clock.todayKey ? listDayKeys(addDays(dayKey, -1), 3) : [dayKey];
     const items = dayKeys.flatMap((listedDayKey) => get(getDayAtom(listedDayKey)));
     const hasDueRow =
       hasExtraRoom && get(isExtraRoomFreeAtom) && items.some((item) => isDueReminder(item, clock));

@@ -70,4 +70,24 @@ test.describe('on a small phone', () => {
     await page.clock.fastForward('00:08');
     await expect(app.getControl('Dismiss')).toBeInViewport({ ratio: 1 });
   });
+
+  test('holds a card back while Anytime chips take its room', async ({ app, page }) => {
+    await app.openApp();
+    await app.tapControl('Every night');
+    await app.addItems('Stamps today');
+    await expect(app.getControl('Stamps, anytime')).toBeVisible();
+    await expect(page.getByTestId('onboarding-card')).toHaveCount(0);
+  });
+});
+
+test.describe('in German, on a small phone held sideways', () => {
+  test.use({ viewport: { width: 568, height: 320 }, locale: 'de-DE' });
+
+  test('keeps Undo inside its toast', async ({ app, page }) => {
+    await app.openApp();
+    await app.tapControl('Jede Nacht');
+    const undoBox = await app.getControl('Rückgängig').boundingBox();
+    const toastBox = await page.getByRole('status').boundingBox();
+    expect(undoBox.x + undoBox.width).toBeLessThan(toastBox.x + toastBox.width);
+  });
 });

@@ -20,6 +20,7 @@ function arePropsEqual(previous: IItemRowProps, next: IItemRowProps): boolean {
     previous.onPress === next.onPress &&
     previous.clock.todayKey === next.clock.todayKey &&
     getItemState(previous.item, previous.clock) === getItemState(next.item, next.clock) &&
+    isDueReminder(previous.item, previous.clock) === isDueReminder(next.item, next.clock) &&
     areValuesEqual(previous.item, next.item)
   );
 }

@@ -25,7 +25,7 @@ function listNextRows(items: IOccurrence[], clock: TWallClock, rowCount: number)
 
 /**
  * Returns at most `rowCount` rows: one for all due reminders, then what comes next. `items` are in
- * order, of one day or of today and tomorrow. A single row prefers what comes next today or tonight.
+ * order, of one day or several. A single row prefers what comes next today or tonight.
  */
 export function listAgendaRows(
   items: IOccurrence[],

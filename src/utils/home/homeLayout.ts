@@ -47,6 +47,8 @@ export interface IHomeLayout {
   hasWeekStrip: boolean;
   /** The most rows below the dial. It is 0 while the list shows. */
   rowCount: number;
+  /** The rows, the Anytime chips and a first-launch card all fit below the dial. */
+  hasRoomForAll: boolean;
 }
 
 function computeLandscapeLayout({ width, height, isShort }: IHomeWindow): IHomeLayout {
@@ -60,7 +62,8 @@ function computeLandscapeLayout({ width, height, isShort }: IHomeWindow): IHomeL
     panelWidth,
     headerMargin: 0,
     hasWeekStrip: !isShort,
-    rowCount: 0
+    rowCount: 0,
+    hasRoomForAll: false
   };
 }
 
@@ -92,14 +95,19 @@ function computePortraitLayout(homeWindow: IHomeWindow): IHomeLayout {
   const dialHeight = isListOpen
     ? getBodyHeight(homeWindow, variant) * (isShort ? 1 : stacked)
     : getDialHeight(homeWindow, variant);
+  const dialSize = Math.floor(clampNumber(dialHeight, MIN_DIAL_SIZE, dialColumnWidth));
+  const headerMargin = clampNumber(Math.floor((dialHeight - width) / 3), 0, MAX_HEADER_MARGIN);
+  const extraHeight = variant.extraHeight + dialHeight - dialSize - headerMargin;
 
   return {
-    dialSize: Math.floor(clampNumber(dialHeight, MIN_DIAL_SIZE, dialColumnWidth)),
+    dialSize,
     dialColumnWidth,
     panelWidth: width,
-    headerMargin: clampNumber(Math.floor((dialHeight - width) / 3), 0, MAX_HEADER_MARGIN),
+    headerMargin,
     hasWeekStrip: variant.hasWeekStrip,
-    rowCount: isListOpen ? 0 : variant.rowCount
+    rowCount: isListOpen ? 0 : variant.rowCount,
+    // A tablet's two rows lie side by side.
+    hasRoomForAll: variant === VARIANTS.tablet || extraHeight >= TOUCH_TARGET_SIZE + CARD_HEIGHT
   };
 }
 

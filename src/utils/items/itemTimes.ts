@@ -4,6 +4,9 @@ import type { IItemTimes, ITimedWhen, TItemKind, TItemState, TWhen } from '@/lib
 import type { IOccurrence, TTask } from '@/lib/types/occurrences';
 import { addDays } from '@/utils/dayKeys';
 
+// Midnight does not end a reminder that has been due for less than this.
+const MIN_DUE_DURATION_MIN = 180;
+
 export function isTimed(when: TWhen): when is ITimedWhen {
   return when.startMin !== null;
 }
@@ -84,5 +87,8 @@ export function isDueReminder(
   { todayKey, minuteOfDay }: Pick<IClockReading, 'todayKey' | 'minuteOfDay'>
 ): boolean {
   const isOpen = isEditable && !done && !dismissed;
-  return endMin === null && isOpen && dayKey === todayKey && startMin <= minuteOfDay;
+  if (endMin !== null || !isOpen) return false;
+  if (dayKey === todayKey) return startMin <= minuteOfDay;
+  const isYesterday = dayKey === addDays(todayKey, -1);
+  return isYesterday && MINUTES_PER_DAY + minuteOfDay - startMin < MIN_DUE_DURATION_MIN;
 }

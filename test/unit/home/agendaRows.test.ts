@@ -78,6 +78,16 @@ describe('on a device', () => {
     expect(getTitles(device.store.get(createAgendaRowsAtom(1, true)))).toEqual(['Meds', 'Break']);
   });
 
+  it.each([
+    ['00:00', ['Insulin', 'Break']],
+    ['02:44', ['Insulin']],
+    ['02:45', []]
+  ])('keeps a reminder of 23:45 due for three hours: at %s, %j', (time, expected) => {
+    addItem(device, 'Insulin', '23:45');
+    setTime(device, `${TOMORROW}T${time}:00Z`);
+    expect(getTitles(readRows())).toEqual(expected);
+  });
+
   it('has no rows on a past day', () => {
     device.store.set(selectDayAtom, '2027-01-06');
     expect(readRows()).toEqual([]);

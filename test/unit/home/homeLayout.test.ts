@@ -30,6 +30,15 @@ it.each([
   expect(computeLayout(width, height).rowCount).toBe(1);
 });
 
+it.each([
+  [320, 568, false],
+  [375, 667, false],
+  [390, 844, true],
+  [820, 1180, true]
+])('has room for both Anytime and a card at %i×%i: %s', (width, height, expected) => {
+  expect(computeLayout(width, height).hasRoomForAll).toBe(expected);
+});
+
 it('fills a tablet with the dial', () => {
   expect(computeLayout(820, 1180).dialSize).toBeGreaterThan(0.9 * 820);
 });
