@@ -1,9 +1,10 @@
-import { useAtom, useSetAtom } from 'jotai';
-import { memo, type ReactElement } from 'react';
+import { atom, useAtom, useAtomValue, useSetAtom } from 'jotai';
+import { memo, type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { isListOpenAtom } from '@/atoms/home';
 import { shiftSelectedDayAtom } from '@/atoms/selectedDay';
+import { visibleNoticeAtom } from '@/atoms/toasts';
 import { RoundButton } from '@/components/buttons/RoundButton';
 import { NotePreview } from '@/components/notes/NotePreview';
 import { ToastSlot } from '@/components/Toasts/ToastSlot';
@@ -26,6 +27,14 @@ export const DayFooter = memo(function DayFooter(): ReactElement {
   // In landscape the footer is too narrow, and the list above it can give up the height.
   const isToastInline = (isShort || isTablet) && !isLandscape;
 
+  // A notice can be long, so in a short window it briefly takes the room of all but Add.
+  const isNoticeWide = useAtomValue(
+    useMemo(
+      () => atom((get) => isShort && isToastInline && get(visibleNoticeAtom) !== null),
+      [isShort, isToastInline]
+    )
+  );
+
   return (
     <>
       {!isToastInline && <ToastSlot className="px-3" />}
@@ -36,10 +45,10 @@ export const DayFooter = memo(function DayFooter(): ReactElement {
         onSwipeUp={openNewItem}
       >
         <View className="flex-1 flex-row items-center">
-          <NotePreview isBesideToast={isToastInline} />
+          {!isNoticeWide && <NotePreview isBesideToast={isToastInline} />}
           {isToastInline && <ToastSlot className="flex-1" />}
         </View>
-        {!isLandscape && (
+        {!isLandscape && !isNoticeWide && (
           <RoundButton
             icon="list"
             tone={isListOpen ? 'filled' : 'quiet'}
