@@ -10,8 +10,9 @@ import { commitEdit } from '@/services/edits/commitEdit';
 import { buildChangeoverEdits } from '@/services/routines/changeoverEdits';
 import { findRecord } from '@/storage/buckets';
 import { addDays } from '@/utils/dayKeys';
+import { buildDetachEdit } from '@/utils/items/itemChanges';
 import { pickChangedFields } from '@/utils/json';
-import { listRefilledPastIds } from '@/utils/routines/refilledInstances';
+import { computeDaysOffChange, type IDaysOffChange } from '@/utils/routines/daysOffChange';
 import { getClockReading, readClock } from '@/utils/wallClock';
 
 /** Returns the oldest stamp of range `id`, or undefined if it is not stored. */
@@ -20,24 +21,39 @@ function findSavedAtMs({ database }: IRuntime, id: string): number | undefined {
   return record && Math.min(record.updatedAt, ...Object.values(record.stamps));
 }
 
-/** Returns the item edits that go with saving `daysOff` as range `id`, or without it, removing that range. */
-function buildRelatedEdits(runtime: IRuntime, id: string, daysOff?: IDaysOff): TRecordEdit[] {
+/** Computes the effect of saving `daysOff` as range `id`, or without it, of removing that range. */
+export function readDaysOffChange(
+  runtime: IRuntime,
+  id: string,
+  daysOff?: IDaysOff
+): IDaysOffChange {
   const schedule = runtime.store.get(routineScheduleAtom);
   const clock = readClock(runtime.platform.clock);
-  const newDaysOff = schedule.daysOff.filter((other) => other.id !== id).concat(daysOff ?? []);
-
-  // The time already taken off stays empty, but days that were marked afterwards can be unmarked.
-  // A ticked or edited instance was never skipped.
   const savedClock = getClockReading(findSavedAtMs(runtime, id) ?? clock.nowMs, clock.zone);
-  const skipEdits = listRefilledPastIds(schedule, newDaysOff, savedClock, clock)
-    .filter((itemId) => !findItem(runtime, itemId))
-    .map((itemId): TRecordEdit => ({ type: 'item', id: itemId, fields: null }));
+  return computeDaysOffChange(schedule, { id, daysOff, savedClock }, clock);
+}
+
+/** Returns the item edits that go with saving `daysOff` as range `id`, or without it, removing that range. */
+function buildRelatedEdits(runtime: IRuntime, id: string, daysOff?: IDaysOff): TRecordEdit[] {
+  const clock = readClock(runtime.platform.clock);
+  const { newSchedule, skippedPastIds, keptPastIds } = readDaysOffChange(runtime, id, daysOff);
+
+  // A ticked or edited instance was never skipped.
+  const skipEdits = skippedPastIds
+    .map((itemId): TRecordEdit => ({ type: 'item', id: itemId, fields: null }))
+    .filter((edit) => !findItem(runtime, edit.id) && !findRecord(runtime.database, edit)?.deleted);
+
+  // Days off skip no detached instance.
+  const keepEdits = keptPastIds
+    .flatMap((itemId) => findItem(runtime, itemId) ?? [])
+    .filter(({ detached }) => !detached)
+    .map(buildDetachEdit);
 
   // A changeover item stands for an instance, so days off skip it too.
-  const changeoverEdits = [...schedule.histories.keys()].flatMap((routineId) =>
-    buildChangeoverEdits(runtime, routineId, { daysOff: newDaysOff }, clock)
+  const changeoverEdits = [...newSchedule.histories.keys()].flatMap((routineId) =>
+    buildChangeoverEdits(runtime, routineId, newSchedule, clock)
   );
-  return [...skipEdits, ...changeoverEdits];
+  return [...skipEdits, ...keepEdits, ...changeoverEdits];
 }
 
 /** Writes the fields of `daysOff` that differ from `original`, which is absent for a new range. */

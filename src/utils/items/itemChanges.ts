@@ -23,6 +23,15 @@ export function buildUpdateEdit(item: Item, fields: Partial<IItemFields>): TReco
   };
 }
 
+/**
+ * Detaches a past instance without changing it. Any content field detaches, and `earlyAlertMin` no
+ * longer has an effect, so the edit overwrites nothing of use from another device.
+ */
+export function buildDetachEdit(item: Item): TRecordEdit {
+  const fields = { earlyAlertMin: item.earlyAlertMin, detachedFrom: pickItemContent(item) };
+  return { type: 'item', id: item.id, fields };
+}
+
 /** Brings back a one-off `item` that was deleted after it was read. Its other fields keep their age. */
 export function buildRevivalEdit(item: Item, fields: Partial<IItemFields>): TRecordEdit {
   const lastKnown = {

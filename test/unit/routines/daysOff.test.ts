@@ -117,13 +117,62 @@ describe('when it is removed after it has begun', () => {
     expect(listTitles(MONDAY)).toEqual(['Pills', 'Work']);
   });
 
-  it('refills only the night that is running', () => {
+  it('leaves off a running night that started on a day off', () => {
     addRoutine(device, { title: 'Sleep', times: buildTimes('23:00', '07:00') });
     saveDaysOff(device, HOLIDAY);
     setTime(device, `${WEDNESDAY}T02:00:00Z`);
     removeDaysOff(device, HOLIDAY.id);
-    expect(listDay(device, TUESDAY)).toEqual(['Pills 08:00', 'Sleep 23:00-24:00']);
+    expect([TUESDAY, WEDNESDAY].map((dayKey) => listDay(device, dayKey))).toEqual([
+      ['Pills 08:00'],
+      ['Pills 08:00', 'Work 09:00-17:00', 'Sleep 23:00-24:00']
+    ]);
   });
+
+  it('refills no day taken before both its range and its choices changed', () => {
+    saveDaysOff(device, HOLIDAY);
+    setTime(device, `${TUESDAY}T18:00:00Z`);
+    const range = buildDayRange(MONDAY, THURSDAY);
+    saveDaysOff(device, { ...HOLIDAY, range, isKeptByRoutineId: { [pillsId]: true } }, HOLIDAY);
+    removeDaysOff(device, HOLIDAY.id);
+    expect(listTitles(MONDAY)).toEqual(['Pills']);
+  });
+});
+
+describe('when a kept routine is switched to skipped on the second day', () => {
+  function skipPillsAt(time) {
+    const changedHoliday = { ...HOLIDAY, isKeptByRoutineId: { [pillsId]: false } };
+    saveDaysOff(device, HOLIDAY);
+    setTime(device, `${TUESDAY}T${time}:00Z`);
+    saveDaysOff(device, changedHoliday, HOLIDAY);
+    return changedHoliday;
+  }
+
+  it.each([
+    ['07:00', [['Pills'], [], []]],
+    ['18:00', [['Pills'], ['Pills'], []]]
+  ])('removes only the instances after %s', (time, expected) => {
+    skipPillsAt(time);
+    expect([MONDAY, TUESDAY, WEDNESDAY].map(listTitles)).toEqual(expected);
+  });
+
+  it('has every instance after it is switched back', () => {
+    saveDaysOff(device, HOLIDAY, skipPillsAt('18:00'));
+    expect([MONDAY, TUESDAY, WEDNESDAY].flatMap(listTitles)).toEqual(['Pills', 'Pills', 'Pills']);
+  });
+
+  it('leaves the passed instances attached after Undo', () => {
+    skipPillsAt('18:00');
+    undoLastEdit(device);
+    expect(getItem(device, 'Pills', MONDAY).detached).toBe(false);
+  });
+});
+
+it('empties the past days that it is extended over', () => {
+  const dayOff = { ...HOLIDAY, range: buildDayRange(WEDNESDAY) };
+  saveDaysOff(device, dayOff);
+  setTime(device, `${WEDNESDAY}T18:00:00Z`);
+  saveDaysOff(device, HOLIDAY, dayOff);
+  expect(listTitles(MONDAY)).toEqual(['Pills']);
 });
 
 describe('after removal', () => {
