@@ -62,6 +62,11 @@ export const dismissCardAtom = atom(null, (get, set, name: TCardName) => {
   if (!names.includes(name)) set(dismissedCardsAtom, [...names, name]);
 });
 
+export const restoreCardAtom = atom(null, (get, set, name: TCardName) => {
+  const otherNames = get(dismissedCardsAtom).filter((dismissedName) => dismissedName !== name);
+  set(dismissedCardsAtom, otherNames);
+});
+
 /** Ties a hint to its current subject, so that it does not return for another. */
 export const markHintShownAtom = atom(null, (get, set, name: TCardName) => {
   const subjects = get(shownHintSubjectsAtom);

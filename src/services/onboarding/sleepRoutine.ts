@@ -1,7 +1,8 @@
 import uuid from 'react-native-uuid';
 
 import { localizerAtom } from '@/atoms/locale';
-import { dismissCardAtom, sleepTimesAtom } from '@/atoms/onboarding';
+import { noticeAtom } from '@/atoms/notice';
+import { dismissCardAtom, restoreCardAtom, sleepTimesAtom } from '@/atoms/onboarding';
 import { WEEKDAYS } from '@/lib/constants/time';
 import type { IRuntime } from '@/lib/types/IRuntime';
 import type { IRoutineState } from '@/lib/types/Routine';
@@ -42,5 +43,9 @@ export function createSleepRoutine(runtime: IRuntime): void {
     [{ type: 'routine', id: uuid.v4(), fields }],
     getText('notice.routineSaved')
   );
-  if (isEditAccepted(result)) store.set(dismissCardAtom, 'sleep');
+  if (!isEditAccepted(result)) return;
+
+  store.set(dismissCardAtom, 'sleep');
+  const onUndo = (): void => store.set(restoreCardAtom, 'sleep');
+  store.set(noticeAtom, (notice) => notice && { ...notice, onUndo });
 }

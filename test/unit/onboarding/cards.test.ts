@@ -9,6 +9,7 @@ import { selectDayAtom } from '@/atoms/selectedDay';
 import { hideCalendars, showCalendars } from '@/services/deviceCalendar/calendarService';
 import { undoLastEdit } from '@/services/edits/commitEdit';
 import { createSleepRoutine } from '@/services/onboarding/sleepRoutine';
+import { deleteRoutine } from '@/services/routines/routineEdits';
 
 import { createMemoryCloud } from '../../fakes/memoryCloud';
 import { buildTimes } from '../../support/builders';
@@ -17,6 +18,7 @@ import {
   addRoutine,
   advanceDays,
   createTestDevice,
+  getItem,
   listDay,
   restartDevice,
   setTime,
@@ -55,6 +57,19 @@ describe('the sleep card', () => {
     createSleepRoutine(device);
     undoLastEdit(device);
     expect(listDay(device)).toEqual([]);
+  });
+
+  it('returns on Undo', () => {
+    createSleepRoutine(device);
+    undoLastEdit(device);
+    expect(getActiveCard()).toBe('sleep');
+  });
+
+  it('does not return when its routine is deleted', () => {
+    createSleepRoutine(device);
+    deleteRoutine(device, getItem(device, 'Sleep').routineId);
+    advanceDays(device, 1);
+    expect(getActiveCard()).toBe('calendars');
   });
 
   it("stays without its arc once the user's own item is on the dial", async () => {
