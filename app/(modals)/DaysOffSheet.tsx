@@ -30,6 +30,7 @@ export function DaysOffSheet({ route }: IScreenProps<ERoute.DAYS_OFF>): ReactEle
   const [monthKey, setMonthKey] = useState(
     getMonthStart(original?.range.firstDayKey ?? route.params.monthKey ?? todayKey)
   );
+  const hasBegun = original && original.range.firstDayKey <= todayKey;
   const isInProgress =
     original && original.range.firstDayKey < todayKey && todayKey <= original.range.lastDayKey;
 
@@ -59,6 +60,9 @@ export function DaysOffSheet({ route }: IScreenProps<ERoute.DAYS_OFF>): ReactEle
           label={getText('daysOff.endNow')}
           onPress={() => editAndClose(() => endDaysOff(runtime, original))}
         />
+      )}
+      {hasBegun && (
+        <PillButton label={getText('daysOff.chooseOtherDays')} onPress={draft.clearRange} />
       )}
       <DaysOffRoutines
         firstDayKey={original?.range.firstDayKey ?? todayKey}

@@ -38,14 +38,26 @@ describe('a note that is being typed', () => {
   });
 });
 
-it('changes the last day of days off that have begun, with one tap', async () => {
-  const range = { firstDayKey: '2027-01-05', lastDayKey: '2027-01-10' };
-  saveDaysOff(device, { id: 'holiday', range, isKeptByRoutineId: {} });
-  await renderApp(device);
-  await pressButton(/^Days off/);
-  await pressButton(/ 8 January/);
-  await pressButton('Save');
-  expect(device.store.get(daysOffAtom)[0].range).toEqual({ ...range, lastDayKey: '2027-01-08' });
+describe.each(['2027-01-05', TODAY])('days off that began on %s', (firstDayKey) => {
+  const listRanges = () => device.store.get(daysOffAtom).map(({ range }) => range);
+
+  beforeEach(async () => {
+    const range = { firstDayKey, lastDayKey: '2027-01-10' };
+    saveDaysOff(device, { id: 'holiday', range, isKeptByRoutineId: {} });
+    await renderApp(device);
+    await pressButton(/^Days off/);
+  });
+
+  it('take a new last day from one tap', async () => {
+    for (const name of [/ 8 January/, 'Save']) await pressButton(name);
+    expect(listRanges()).toEqual([{ firstDayKey, lastDayKey: '2027-01-08' }]);
+  });
+
+  it('take a later first day after "Choose other days"', async () => {
+    for (const name of ['Choose other days', / 9 January/, / 12 January/, 'Save'])
+      await pressButton(name);
+    expect(listRanges()).toEqual([{ firstDayKey: '2027-01-09', lastDayKey: '2027-01-12' }]);
+  });
 });
 
 it('asks before the calendar closes on days that were picked for a copy', async () => {

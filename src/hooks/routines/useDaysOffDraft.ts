@@ -17,6 +17,8 @@ interface IDaysOffDraft extends Pick<IDaysOff, 'isKeptByRoutineId'> {
   rangeEnds: TRangeEnds;
   isChanged: boolean;
   pickDay(dayKey: TDayKey): void;
+  /** The next two taps then pick both ends, as they do for new days off. */
+  clearRange(): void;
   setRoutineKept(routineId: string, isKept: boolean): void;
 }
 
@@ -40,7 +42,7 @@ export function useDaysOffDraft(daysOffId: string | undefined): IDaysOffDraft {
     const hasBegun =
       original &&
       firstDayKey === original.range.firstDayKey &&
-      firstDayKey < store.get(todayKeyAtom);
+      firstDayKey <= store.get(todayKeyAtom);
     setRangeEnds(
       hasBegun && dayKey >= firstDayKey ? [firstDayKey, dayKey] : addRangeEnd(rangeEnds, dayKey)
     );
@@ -53,6 +55,7 @@ export function useDaysOffDraft(daysOffId: string | undefined): IDaysOffDraft {
     isKeptByRoutineId,
     isChanged: !areValuesEqual(daysOff, original),
     pickDay,
+    clearRange: () => setRangeEnds([]),
     setRoutineKept: (routineId, isKept) =>
       setIsKeptByRoutineId({ ...isKeptByRoutineId, [routineId]: isKept })
   };
