@@ -5,7 +5,7 @@ import { showDay } from '@/services/days';
 import { saveDaysOff } from '@/services/routines/daysOffEdits';
 
 import { finishAnimations, pressButton, renderApp } from '../support/renderApp';
-import { addItem, advanceDays, createTestDevice, TODAY } from '../support/testDevice';
+import { addItem, addRoutine, advanceDays, createTestDevice, TODAY } from '../support/testDevice';
 
 let device;
 beforeEach(() => {
@@ -42,6 +42,7 @@ describe.each(['2027-01-05', TODAY])('days off that began on %s', (firstDayKey) 
   const listRanges = () => device.store.get(daysOffAtom).map(({ range }) => range);
 
   beforeEach(async () => {
+    addRoutine(device);
     const range = { firstDayKey, lastDayKey: '2027-01-10' };
     saveDaysOff(device, { id: 'holiday', range, isKeptByRoutineId: {} });
     await renderApp(device);
@@ -51,6 +52,11 @@ describe.each(['2027-01-05', TODAY])('days off that began on %s', (firstDayKey) 
   it('take a new last day from one tap', async () => {
     for (const name of [/ 8 January/, 'Save']) await pressButton(name);
     expect(listRanges()).toEqual([{ firstDayKey, lastDayKey: '2027-01-08' }]);
+  });
+
+  it('preview the routines of a day that a tap frees', async () => {
+    await pressButton(/ 7 January 2027/);
+    expect(screen.getByRole('button', { name: / 8 January 2027, 1 item$/ })).toBeOnTheScreen();
   });
 
   it('take a later first day after "Choose other days"', async () => {

@@ -10,11 +10,13 @@ import { DayCell } from '@/components/month/DayCell';
 import { StrokeCanvas } from '@/components/month/StrokeCanvas';
 import { WeekdayLabels } from '@/components/month/WeekdayLabels';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { useRuntime } from '@/hooks/useRuntime';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { TOUCH_TARGET_SIZE } from '@/lib/constants/layout';
 import { DAYS_PER_WEEK } from '@/lib/constants/time';
 import type { TDayKey } from '@/lib/types/calendar';
 import type { IDaysOff } from '@/lib/types/Routine';
+import { createDaysOffPreview } from '@/services/routines/daysOffPreview';
 import { buildMonthCells } from '@/utils/month/monthCells';
 import { listGridDayKeys, MAX_WEEKS_PER_MONTH } from '@/utils/month/months';
 import { buildMonthStrokes } from '@/utils/month/monthStrokes';
@@ -43,6 +45,7 @@ export function MonthGrid({
   onPressDay,
   ...selection
 }: IMonthGridProps): ReactElement {
+  const runtime = useRuntime();
   const localizer = useLocalizer();
   const { firstWeekday } = localizer;
   const todayKey = useAtomValue(todayKeyAtom);
@@ -66,6 +69,7 @@ export function MonthGrid({
     monthKey,
     todayKey,
     savedDaysOff,
+    readDraftDay: selection.draftDaysOff && createDaysOffPreview(runtime, selection.draftDaysOff),
     columnWidth,
     height
   });

@@ -1,11 +1,10 @@
 import { DAYS_PER_WEEK } from '@/lib/constants/time';
 import type { TDayKey } from '@/lib/types/calendar';
-import type { IOccurrence } from '@/lib/types/occurrences';
+import type { IOccurrence, TReadDay } from '@/lib/types/occurrences';
 import type { IDaysOff } from '@/lib/types/Routine';
 import type { IPoint } from '@/utils/dial/polar';
 import { isInRange } from '@/utils/month/dayRanges';
 import { getMonthStart } from '@/utils/month/months';
-import { omitSkipped } from '@/utils/routines/instances';
 
 export interface IDaySummary {
   dayKey: TDayKey;
@@ -33,6 +32,8 @@ interface IMonthContext {
   savedDaysOff: IDaysOff[];
   /** Replaces the saved days off that have its id. */
   draftDaysOff?: IDaysOff;
+  /** Replaces the summaries' occurrences. */
+  readDraftDay?: TReadDay;
   columnWidth: number;
   height: number;
 }
@@ -50,9 +51,7 @@ export function buildMonthCells(
   return summaries.flatMap((summary, cellIndex) => {
     if (!summary) return [];
     const { dayKey, untimedCount, hasNote } = summary;
-    const occurrences = draftDaysOff
-      ? omitSkipped(summary.occurrences, draftDaysOff)
-      : summary.occurrences;
+    const occurrences = context.readDraftDay?.(dayKey) ?? summary.occurrences;
     return {
       dayKey,
       occurrences,

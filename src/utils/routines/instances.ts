@@ -1,6 +1,5 @@
 import type { TDayKey } from '@/lib/types/calendar';
 import type { IItemContent, IItemTimes, Item } from '@/lib/types/Item';
-import type { IOccurrence } from '@/lib/types/occurrences';
 import type {
   IDaysOff,
   IDaysOffFields,
@@ -47,17 +46,6 @@ export function isSkippedOnDay(
   dayKey: TDayKey
 ): boolean {
   return isInRange(daysOff.range, dayKey) && !isKeptOnDaysOff(daysOff, routine);
-}
-
-/** Returns `occurrences` as they will be once `daysOff` is saved. */
-export function omitSkipped(occurrences: IOccurrence[], daysOff: IDaysOffFields): IOccurrence[] {
-  return occurrences.filter(
-    ({ routineId, detached, done, when }) =>
-      routineId === null ||
-      detached ||
-      done ||
-      !isSkippedOnDay(daysOff, { id: routineId, times: when }, when.dayKey)
-  );
 }
 
 /** Tells whether a routine is neither paused nor ended on `dayKey`. */

@@ -1,10 +1,8 @@
 import { daysOffAtom } from '@/atoms/routines';
-import { readDay } from '@/services/days';
 import { undoLastEdit } from '@/services/edits/commitEdit';
 import { endDaysOff, removeDaysOff, saveDaysOff } from '@/services/routines/daysOffEdits';
 import { listDayKeys } from '@/utils/dayKeys';
 import { addRangeEnd, buildDayRange } from '@/utils/month/dayRanges';
-import { omitSkipped } from '@/utils/routines/instances';
 
 import { buildTimes } from '../../support/builders';
 import {
@@ -15,7 +13,6 @@ import {
   getItems,
   listDay,
   setTime,
-  TODAY,
   updateItem
 } from '../../support/testDevice';
 
@@ -195,15 +192,6 @@ describe('after removal', () => {
     saveDaysOff(device, changedHoliday, HOLIDAY);
     expect(device.store.get(daysOffAtom)).toEqual([changedHoliday]);
   });
-});
-
-it('previews exactly what saving does', () => {
-  addRoutine(device, { title: 'Night shift', times: buildTimes('22:00', '06:00') });
-  updateItem(device, getItem(device, 'Work', TUESDAY), { title: 'Workshop' });
-  const readDays = () => listDayKeys(TODAY, 10).map((dayKey) => readDay(device, dayKey));
-  const preview = readDays().map((occurrences) => omitSkipped(occurrences, HOLIDAY));
-  saveDaysOff(device, HOLIDAY);
-  expect(preview).toEqual(readDays());
 });
 
 it.each([
