@@ -2,12 +2,23 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Touchable } from '@/components/buttons/Touchable';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { TOUCH_TARGET_SIZE } from '@/lib/constants/layout';
 import type { TColorToken } from '@/lib/constants/palettes';
-import { DAYS_PER_WEEK } from '@/lib/constants/time';
+import { splitIntoChunks } from '@/utils/collections';
+import { countCircleColumns } from '@/utils/routines/circleColumns';
 
 import { CircleBadge } from './CircleBadge';
 
 const CIRCLE_SIZE = 35;
+const SHEET_PADDING = 16;
+const CARD_PADDING = 16;
+
+// Aligns the outer circles with the card's text. It shrinks where the touch targets need the width.
+const SIDE_MARGIN_STYLE = {
+  width: CARD_PADDING - (TOUCH_TARGET_SIZE - CIRCLE_SIZE) / 2,
+  flexShrink: 1
+};
 
 export interface ICircleGridProps<TValue extends number> {
   label: string;
@@ -15,7 +26,7 @@ export interface ICircleGridProps<TValue extends number> {
   values: TValue[];
   selectedValues: TValue[];
   color: TColorToken;
-  /** Fewer columns are used where these would be narrower than a touch target. */
+  /** The default balances the rows in a card as wide as a sheet's content. */
   columnCount?: number;
   formatText?: (value: TValue) => string;
   /** Returns a circle's screen reader name. */
@@ -29,36 +40,50 @@ export function CircleGrid<TValue extends number>({
   values,
   selectedValues,
   color,
-  columnCount = DAYS_PER_WEEK,
+  columnCount: fixedColumnCount,
   formatText = String,
   formatLabel = String,
   onPress
 }: ICircleGridProps<TValue>): ReactElement {
-  // Rounded down, so that a full row never sums to more than 100% and wraps.
-  const widthPercent = Math.floor(10_000 / columnCount) / 100;
+  const { width } = useWindowLayout();
+  const columnCount =
+    fixedColumnCount ?? countCircleColumns(values.length, width - 2 * SHEET_PADDING);
+
+  function renderCell(value: TValue | undefined, columnIndex: number): ReactElement {
+    if (value === undefined) return <View key={columnIndex} className="w-11" />;
+    return (
+      <Touchable
+        key={columnIndex}
+        role={role}
+        aria-label={formatLabel(value)}
+        aria-checked={selectedValues.includes(value)}
+        className="h-11 w-11 items-center justify-center"
+        onPress={() => onPress(value)}
+      >
+        <CircleBadge
+          text={formatText(value)}
+          size={CIRCLE_SIZE}
+          fillColor={selectedValues.includes(value) ? color : null}
+        />
+      </Touchable>
+    );
+  }
+
   return (
     <View
       role={role === 'radio' ? 'radiogroup' : 'group'}
       aria-label={label}
-      className="flex-row flex-wrap py-1.5"
+      className="flex-row py-1.5"
     >
-      {values.map((value) => (
-        <Touchable
-          key={value}
-          role={role}
-          aria-label={formatLabel(value)}
-          aria-checked={selectedValues.includes(value)}
-          className="h-11 min-w-11 items-center justify-center"
-          style={{ width: `${widthPercent}%` }}
-          onPress={() => onPress(value)}
-        >
-          <CircleBadge
-            text={formatText(value)}
-            size={CIRCLE_SIZE}
-            fillColor={selectedValues.includes(value) ? color : null}
-          />
-        </Touchable>
-      ))}
+      <View style={SIDE_MARGIN_STYLE} />
+      <View className="grow" style={{ width: columnCount * TOUCH_TARGET_SIZE }}>
+        {splitIntoChunks(values, columnCount).map((rowValues) => (
+          <View key={rowValues[0]} className="flex-row justify-between">
+            {Array.from({ length: columnCount }, (_, index) => renderCell(rowValues[index], index))}
+          </View>
+        ))}
+      </View>
+      <View style={SIDE_MARGIN_STYLE} />
     </View>
   );
 }

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { MAX_CYCLE_DAYS, MIN_CYCLE_DAYS } from '@/lib/constants/limits';
-import { DAYS_PER_WEEK } from '@/lib/constants/time';
 import type { ICycleRepeat } from '@/lib/types/repeats';
 import { toggleValue } from '@/utils/collections';
 import { describeRepeat } from '@/utils/routines/describeRepeat';
@@ -12,8 +11,6 @@ import { COMMON_CYCLES, resizeCycle } from '@/utils/routines/repeatPresets';
 import { CircleGrid } from './CircleGrid';
 import type { IPatternProps } from './IPatternProps';
 import { NumberRow } from './NumberRow';
-
-const MAX_COLUMN_COUNT = 8;
 
 export function CycleGroup({ repeat, color, onChange }: IPatternProps<ICycleRepeat>): ReactElement {
   const localizer = useLocalizer();
@@ -41,7 +38,6 @@ export function CycleGroup({ repeat, color, onChange }: IPatternProps<ICycleRepe
         values={Array.from({ length: dayCount }, (_, dayIndex) => dayIndex)}
         selectedValues={activeDayIndexes}
         color={color}
-        columnCount={dayCount % DAYS_PER_WEEK === 0 ? DAYS_PER_WEEK : MAX_COLUMN_COUNT}
         formatText={(dayIndex) => String(dayIndex + 1)}
         formatLabel={(dayIndex) => getText('repeat.cycleDay', { day: dayIndex + 1 })}
         onPress={(dayIndex) =>

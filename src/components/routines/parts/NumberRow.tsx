@@ -5,6 +5,7 @@ import { Chip } from '@/components/buttons/Chip';
 import { Dialog } from '@/components/modals/Dialog';
 import { Row } from '@/components/rows/Row';
 import { ChipRow } from '@/components/views/ChipRow';
+import { DAYS_PER_WEEK } from '@/lib/constants/time';
 
 import { CircleGrid } from './CircleGrid';
 import { WEEK_WIDTH_STYLE } from './weekWidth';
@@ -29,7 +30,7 @@ export function NumberRow({
   value,
   min = 1,
   max,
-  columnCount,
+  columnCount = DAYS_PER_WEEK,
   hint,
   shortcuts,
   formatValue,
