@@ -28,6 +28,17 @@ test('turns a new night shift into a rota of 4 on and 4 off', async ({ app }) =>
   await expectFilledDays(app, [7, 8, 9, 10, 11, 15, 16, 17, 18, 19, 23, 24, 25, 26, 27, 31]);
 });
 
+test('lays an 8-day cycle out as two rows of four on a narrow phone', async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 740 });
+  for (const name of ['Routines', 'Create']) await app.tapControl(name);
+  await app.tapControl('Shift cycle', 'radio');
+  const leftEdges = await page
+    .getByRole('checkbox', { name: /^Day \d$/ })
+    .evaluateAll((circles) => circles.map((circle) => circle.getBoundingClientRect().left));
+  expect(leftEdges).toHaveLength(8);
+  expect(leftEdges.slice(4)).toEqual(leftEdges.slice(0, 4));
+});
+
 test('repeats in alternate weeks between From and Until', async ({ app }) => {
   await app.tapControl('Routines');
   await app.tapControl('Create');
@@ -179,6 +190,13 @@ test.describe('with Coffee at 08:00 on weekdays', () => {
     await app.tapControl('Routines');
     await app.tapControl(/^Coffee .* Weekdays$/);
     await expect(app.getText('Weekdays. Next: 12–15, 18–22 and 25–29 January.')).toBeVisible();
+  });
+
+  test("leaves today out of the editor's next dates once it has started", async ({ app, page }) => {
+    await page.clock.fastForward('03:00:00');
+    for (const name of ['Routines', /^Coffee .* Weekdays$/]) await app.tapControl(name);
+    await app.fillFields({ Start: '20:00' });
+    await expect(app.getText('Weekdays. Next: 8, 11–15 and 18–22 January.')).toBeVisible();
   });
 
   test('lists a paused routine as paused', async ({ app }) => {

@@ -1,9 +1,9 @@
 import { useAtomValue } from 'jotai';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { todayKeyAtom } from '@/atoms/clock';
-import { isDaySkippedAtom } from '@/atoms/nextInstance';
+import { createRepeatExceptionsAtom } from '@/atoms/repeatExceptions';
 import { Chip } from '@/components/buttons/Chip';
 import { AppText } from '@/components/text/AppText';
 import { ChipRow } from '@/components/views/ChipRow';
@@ -33,7 +33,7 @@ const COMPLETE_PRESETS: TRepeatPreset[] = ['never', 'daily', 'weekdays'];
 
 interface IRepeatFieldsProps {
   value: IRepeatValue;
-  /** The days that it skips are left out of the next dates. */
+  /** The next dates follow its skipped, moved and started instances. */
   routine: IRoutineReference;
   /** The day that a newly chosen repeat starts from. */
   startDayKey: TDayKey;
@@ -63,13 +63,14 @@ export function RepeatFields({
 }: IRepeatFieldsProps): ReactElement {
   const localizer = useLocalizer();
   const todayKey = useAtomValue(todayKeyAtom);
-  const isDaySkipped = useAtomValue(isDaySkippedAtom);
+  const { id, times } = routine;
+  const getExceptions = useAtomValue(useMemo(() => createRepeatExceptionsAtom(id), [id]));
   const { getText, firstWeekday } = localizer;
   const { repeat, untilDayKey } = value;
   const selectedPreset = getRepeatPreset(repeat);
   const isValid = repeat !== null && getRepeatError(value) === null;
   const nextDates = isValid
-    ? describeNextDates(value, todayKey, localizer, (dayKey) => isDaySkipped(routine, dayKey))
+    ? describeNextDates(value, todayKey, localizer, getExceptions({ times, repeat, untilDayKey }))
     : null;
   useAnnouncement(nextDates);
 

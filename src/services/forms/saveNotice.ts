@@ -16,9 +16,9 @@ function describeSavedRoutine({ store }: IRuntime, draft: IDraft): string {
   const todayKey = store.get(todayKeyAtom);
   const isDaySkipped = store.get(isDaySkippedAtom);
   const [firstRange] = listNextRanges(draft.recurrence, todayKey, 1);
-  const nextRange = listNextRanges(draft.recurrence, todayKey, 1, (dayKey) =>
-    isDaySkipped({ times: getDraftTimes(draft) }, dayKey)
-  ).at(0);
+  const nextRange = listNextRanges(draft.recurrence, todayKey, 1, {
+    isDaySkipped: (dayKey) => isDaySkipped({ times: getDraftTimes(draft) }, dayKey)
+  }).at(0);
 
   const savedText = localizer.getText('notice.routineSaved');
   if (!nextRange || nextRange.firstDayKey === firstRange.firstDayKey) return savedText;

@@ -6,17 +6,32 @@ import type { TTextKey } from '@/i18n/translator';
 import type { EEditResult } from '@/lib/enums/EEditResult';
 import type { IClockReading } from '@/lib/types/calendar';
 import type { IRuntime } from '@/lib/types/IRuntime';
+import type { Item } from '@/lib/types/Item';
 import type { TRecordEdit } from '@/lib/types/records';
 import type { TRoutineChange, TRoutineDeletion } from '@/lib/types/Routine';
+import { findItem } from '@/services/days';
 import { commitEdit } from '@/services/edits/commitEdit';
 import { buildChangeoverEdits } from '@/services/routines/changeoverEdits';
 import { listDayInstances } from '@/services/routines/upcomingInstances';
+import { buildInstanceId } from '@/utils/items/itemIds';
 import { appendRevisions, type TRevision } from '@/utils/routines/histories';
 import type { IPendingChange } from '@/utils/routines/pendingChanges';
-import { buildRevisionFields } from '@/utils/routines/revisions';
+import { buildRevisionFields, wasNeverDue } from '@/utils/routines/revisions';
 import { scheduleDeletion } from '@/utils/routines/scheduleDeletion';
 import { type IScheduledChanges, scheduleUpdate } from '@/utils/routines/scheduleUpdate';
 import { readClock } from '@/utils/wallClock';
+
+/** A dismissed `instance` that takes a new time from `updates` becomes due at that time. */
+function buildUndismissEdits(
+  instance: Item | undefined,
+  updates: IScheduledChanges[]
+): TRecordEdit[] {
+  if (!instance || !wasNeverDue(instance)) return [];
+  const isMoved = updates.some(
+    ({ changes, fromDayKey }) => changes.times && fromDayKey === instance.when.dayKey
+  );
+  return isMoved ? [{ type: 'item', id: instance.id, fields: { dismissed: false } }] : [];
+}
 
 function buildChangeEdits(
   runtime: IRuntime,
@@ -45,8 +60,14 @@ function buildChangeEdits(
       clock
     )
   ];
-  if (change.type === 'update')
-    return addChangeoverEdits(scheduleUpdate(history, change, clock).map(buildRevisionEdit));
+  if (change.type === 'update') {
+    const instanceToday = findItem(runtime, buildInstanceId(routineId, clock.todayKey));
+    const updates = scheduleUpdate(history, { ...change, instanceToday }, clock);
+    return [
+      ...addChangeoverEdits(updates.map(buildRevisionEdit)),
+      ...buildUndismissEdits(instanceToday, updates)
+    ];
+  }
 
   const instancesToday = listDayInstances(runtime, routineId, clock.todayKey);
   const deletion = scheduleDeletion(history, { deletion: change.deletion, instancesToday }, clock);

@@ -1,10 +1,9 @@
-import { EDatabaseKey } from '@/lib/enums/EDatabaseKey';
+import { createEditedDayKeysAtom } from '@/atoms/nextInstance';
 import type { TDayKey } from '@/lib/types/calendar';
 import type { IRuntime } from '@/lib/types/IRuntime';
 import type { IOccurrence } from '@/lib/types/occurrences';
 import { readDay } from '@/services/days';
-import { getItemState, isSecondHalf } from '@/utils/items/itemTimes';
-import { readClock } from '@/utils/wallClock';
+import { isSecondHalf } from '@/utils/items/itemTimes';
 
 /** Lists the instances of a routine that start on `dayKey`, those moved there included. */
 export function listDayInstances(
@@ -17,17 +16,7 @@ export function listDayInstances(
   );
 }
 
-/** Counts the days that hold an upcoming, detached instance of a routine. It scans every stored key. */
-export function countEditedDays(runtime: IRuntime, routineId: string): number {
-  const clock = readClock(runtime.platform.clock);
-  const storedDayKeys = [EDatabaseKey.DAY_PREFIX, EDatabaseKey.MOVED_PREFIX].flatMap((prefix) =>
-    runtime.database.listKeys(prefix).map((key) => key.slice(prefix.length))
-  );
-  return [...new Set(storedDayKeys)].filter(
-    (dayKey) =>
-      dayKey >= clock.todayKey &&
-      listDayInstances(runtime, routineId, dayKey).some(
-        (item) => item.detached && getItemState(item, clock) === 'upcoming'
-      )
-  ).length;
+/** Counts the days that hold an upcoming, detached instance of a routine. */
+export function countEditedDays({ store }: IRuntime, routineId: string): number {
+  return store.get(createEditedDayKeysAtom(routineId)).length;
 }

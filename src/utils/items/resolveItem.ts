@@ -26,6 +26,11 @@ function pickSetFields(storedFields: TStoredItemFields): Partial<IItemFields> {
   return fields;
 }
 
+/** Tells whether `fields` detach an instance. Undo leaves a field null. */
+export function hasOwnContent(fields: TStoredItemFields): boolean {
+  return CONTENT_FIELD_NAMES.some((name) => fields[name] !== null && fields[name] !== undefined);
+}
+
 function isComplete(item: Partial<Item>): item is Item {
   return CONTENT_FIELD_NAMES.every((name) => name in item);
 }
@@ -45,7 +50,7 @@ export function resolveItem(
 
   const routineId = getRoutineId(id);
   const ownFields = record ? pickSetFields(record.fields) : {};
-  const detached = routineId !== null && CONTENT_FIELD_NAMES.some((name) => name in ownFields);
+  const detached = routineId !== null && hasOwnContent(ownFields);
 
   const item: Partial<Item> = {
     id,

@@ -7,7 +7,11 @@ import { orderWeekdays } from '@/utils/dayKeys';
 import { describeDayRanges, formatList } from '@/utils/month/describeDays';
 import { MAX_DAY_OF_MONTH } from '@/utils/month/months';
 import { getRepeatPreset, type TMonthlyRepeat } from '@/utils/routines/repeatPresets';
-import { isDailyRepeat, listNextRanges, type TDayPredicate } from '@/utils/routines/repeatValue';
+import {
+  type IRepeatExceptions,
+  isDailyRepeat,
+  listNextRanges
+} from '@/utils/routines/repeatValue';
 
 const NEXT_RANGE_COUNT = 3;
 
@@ -97,11 +101,11 @@ export function describeNextDates(
   value: IRepeatValue,
   todayKey: TDayKey,
   localizer: ILocalizer,
-  isDaySkipped?: TDayPredicate
+  exceptions?: IRepeatExceptions
 ): string {
   // An abbreviated weekday can end in a period, and the sentence adds its own.
   const repeat = describeRepeat(value.repeat, localizer).replace(/\.$/, '');
-  const ranges = listNextRanges(value, todayKey, NEXT_RANGE_COUNT, isDaySkipped);
+  const ranges = listNextRanges(value, todayKey, NEXT_RANGE_COUNT, exceptions);
   if (ranges.length === 0) return localizer.getText('repeat.noNextDates', { repeat });
   const dates = describeDayRanges(ranges, todayKey, localizer);
   return localizer.getText('repeat.nextDates', { repeat, dates });

@@ -7,7 +7,12 @@ import { buildDayRange, type TDayRange } from '@/utils/month/dayRanges';
 import { getRepeatPreset } from '@/utils/routines/repeatPresets';
 import { isRepeatDay } from '@/utils/routines/repeats';
 
-export type TDayPredicate = (dayKey: TDayKey) => boolean;
+/** How a routine's days differ from those of its repeat. */
+export interface IRepeatExceptions {
+  isDaySkipped?: (dayKey: TDayKey) => boolean;
+  /** Upcoming days that have an instance whatever the repeat and `isDaySkipped` say. */
+  addedDayKeys?: TDayKey[];
+}
 
 // Longer than any gap between two days of a repeat, which is at most 53 weeks.
 const MAX_SCANNED_DAYS = 380;
@@ -23,27 +28,29 @@ function hasChosenDays(repeat: TRepeat): boolean {
 }
 
 /**
- * Lists up to `maxCount` runs of consecutive days from `fromDayKey` on, without the skipped days.
- * A daily repeat gives single days.
+ * Lists up to `maxCount` runs of consecutive days from `fromDayKey` on. A daily repeat gives single
+ * days.
  */
 export function listNextRanges(
   { repeat, untilDayKey }: IRepeatValue,
   fromDayKey: TDayKey,
   maxCount: number,
-  isDaySkipped?: TDayPredicate
+  { isDaySkipped, addedDayKeys = [] }: IRepeatExceptions = {}
 ): TDayRange[] {
   if (repeat === null) return [];
   const ranges: TDayRange[] = [];
-  const firstDayKey = getLaterDayKey(fromDayKey, repeat.anchorDayKey);
+  const startDayKeys = [getLaterDayKey(fromDayKey, repeat.anchorDayKey), ...addedDayKeys].sort();
 
-  let endIndex = MAX_SCANNED_DAYS;
-  for (let dayIndex = 0; dayIndex < endIndex; dayIndex++) {
-    const dayKey = addDays(firstDayKey, dayIndex);
-    if (untilDayKey !== null && dayKey > untilDayKey) break;
-    if (!isRepeatDay(repeat, dayKey)) continue;
-    if (isDaySkipped?.(dayKey)) {
-      endIndex = dayIndex + MAX_SCANNED_DAYS;
-      continue;
+  let endDayKey = addDays(startDayKeys[startDayKeys.length - 1], MAX_SCANNED_DAYS);
+  for (let [dayKey] = startDayKeys; dayKey < endDayKey; dayKey = addDays(dayKey, 1)) {
+    if (!addedDayKeys.includes(dayKey)) {
+      const hasEnded = untilDayKey !== null && dayKey > untilDayKey;
+      if (hasEnded && addedDayKeys.every((addedDayKey) => addedDayKey < dayKey)) break;
+      if (hasEnded || !isRepeatDay(repeat, dayKey)) continue;
+      if (isDaySkipped?.(dayKey)) {
+        endDayKey = getLaterDayKey(endDayKey, addDays(dayKey, MAX_SCANNED_DAYS));
+        continue;
+      }
     }
 
     const lastRange = isDailyRepeat(repeat) ? undefined : ranges.at(-1);

@@ -1,4 +1,5 @@
 import type { IClockReading, TDayKey } from '@/lib/types/calendar';
+import type { Item } from '@/lib/types/Item';
 import type { IRevisionFields } from '@/lib/types/records';
 import type { IRoutineFields, IRoutineState } from '@/lib/types/Routine';
 import { addDays } from '@/utils/dayKeys';
@@ -9,16 +10,41 @@ function hasStartedToday(state: IRoutineState, { todayKey, minuteOfDay }: IClock
   return isRoutineDay(state, todayKey) && state.times.startMin <= minuteOfDay;
 }
 
-/** Returns today, or tomorrow if `changes` would add, move or remove an instance at a time that has passed. */
+/** Tells whether an untouched instance is a reminder whose routine was created after its time. */
+export function wasNeverDue({ dismissed, done, detached }: Item): boolean {
+  return dismissed && !done && !detached;
+}
+
+/**
+ * Returns today, or tomorrow if `changes` would add, move or remove an instance at a time that has
+ * passed. An `instanceToday` that was never due can still move to a time that is ahead.
+ */
 export function getFirstUpcomingDayKey(
   history: IRoutineHistory,
   changes: Partial<IRoutineState>,
-  clock: IClockReading
+  clock: IClockReading,
+  instanceToday?: Item
 ): TDayKey {
   const state = findStateOnDay(history, clock.todayKey) ?? history.periods[0].state;
+  const newState = { ...state, ...changes };
+  const canMove =
+    instanceToday && wasNeverDue(instanceToday) && isRoutineDay(newState, clock.todayKey);
   const altersPast =
-    hasStartedToday(state, clock) || hasStartedToday({ ...state, ...changes }, clock);
+    (hasStartedToday(state, clock) && !canMove) || hasStartedToday(newState, clock);
   return addDays(clock.todayKey, altersPast ? 1 : 0);
+}
+
+/** Tells whether today has an instance that has yet to start, once `changes` apply to upcoming days. */
+export function willStartLaterToday(
+  history: IRoutineHistory,
+  changes: Partial<IRoutineState>,
+  clock: IClockReading,
+  instanceToday?: Item
+): boolean {
+  const state = findStateOnDay(history, clock.todayKey) ?? history.periods[0].state;
+  const fromDayKey = getFirstUpcomingDayKey(history, changes, clock, instanceToday);
+  const newState = fromDayKey === clock.todayKey ? { ...state, ...changes } : state;
+  return isRoutineDay(newState, clock.todayKey) && !hasStartedToday(newState, clock);
 }
 
 interface IRevisionInput {

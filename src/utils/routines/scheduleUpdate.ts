@@ -1,5 +1,6 @@
 import { ROUTINE_HORIZON_DAYS } from '@/lib/constants/limits';
 import type { IClockReading, TDayKey } from '@/lib/types/calendar';
+import type { Item } from '@/lib/types/Item';
 import type { IRoutineFields, IRoutineState } from '@/lib/types/Routine';
 import { addDays } from '@/utils/dayKeys';
 import { pickChangedFields } from '@/utils/json';
@@ -17,23 +18,25 @@ export interface IScheduledChanges {
 interface IRoutineUpdate {
   fields: Partial<IRoutineFields>;
   applyToUpcoming: boolean;
+  instanceToday?: Item;
 }
 
 function scheduleForUpcoming(
   history: IRoutineHistory,
   fields: Partial<IRoutineFields>,
-  clock: IClockReading
+  clock: IClockReading,
+  instanceToday?: Item
 ): IScheduledChanges[] {
   // Every edit also clears `deletion`, so that it wins over an older one from another device.
   const changes = { ...fields, deletion: null };
-  const fromDayKey = getFirstUpcomingDayKey(history, changes, clock);
+  const fromDayKey = getFirstUpcomingDayKey(history, changes, clock, instanceToday);
 
   // If only `times` would alter the past, today's instance still takes the other fields.
   const { times, ...otherChanges } = changes;
   const otherFromDayKey = getFirstUpcomingDayKey(history, otherChanges, clock);
   const stateToday = findStateOnDay(history, clock.todayKey);
   const hasInstanceToday = stateToday && isRoutineDay(stateToday, clock.todayKey);
-  if (!hasInstanceToday || otherFromDayKey === fromDayKey) return [{ changes, fromDayKey }];
+  if (!hasInstanceToday || otherFromDayKey >= fromDayKey) return [{ changes, fromDayKey }];
   return [
     { changes: otherChanges, fromDayKey: otherFromDayKey },
     { changes: { times }, fromDayKey }
@@ -56,7 +59,7 @@ function scheduleAfterHorizon(
 /** Decides from which day each field of an update applies. Returns nothing if no day would change. */
 export function scheduleUpdate(
   history: IRoutineHistory,
-  { fields, applyToUpcoming }: IRoutineUpdate,
+  { fields, applyToUpcoming, instanceToday }: IRoutineUpdate,
   clock: IClockReading
 ): IScheduledChanges[] {
   const newFields = pickChangedFields(getFinalState(history), fields);
@@ -67,6 +70,6 @@ export function scheduleUpdate(
   for (const { state } of listUpcomingPeriods(history, clock.todayKey))
     Object.assign(changedFields, pickChangedFields(state, fields));
   return Object.keys(changedFields).length > 0
-    ? scheduleForUpcoming(history, changedFields, clock)
+    ? scheduleForUpcoming(history, changedFields, clock, instanceToday)
     : [];
 }

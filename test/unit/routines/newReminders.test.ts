@@ -18,7 +18,8 @@ import {
   syncDevices,
   TODAY,
   TOMORROW,
-  updateItem
+  updateItem,
+  updateRoutine
 } from '../../support/testDevice';
 
 const NOW = `${TODAY}T15:00:00Z`;
@@ -37,6 +38,11 @@ function addDailyReminder(time) {
 
 function isDue(dayKey = TODAY, readingDevice = device) {
   return isDueReminder(getItem(readingDevice, 'Meds', dayKey), readingDevice.store.get(clockAtom));
+}
+
+function moveRoutine(time, otherFields = {}, applyToUpcoming = true) {
+  const fields = { ...otherFields, times: buildTimes(time) };
+  updateRoutine(device, getItem(device, 'Meds').routineId, fields, applyToUpcoming);
 }
 
 describe('a daily reminder that is created after its time', () => {
@@ -80,6 +86,45 @@ describe('a daily reminder that is created after its time', () => {
     undoLastEdit(device);
     expect(listDay(device)).toEqual([]);
   });
+
+  it("takes its routine's later time and title today", () => {
+    moveRoutine('20:00', { title: 'Pills' });
+    expect(listDay(device)).toEqual(['Pills 20:00']);
+  });
+
+  it("is due at its routine's later time", () => {
+    moveRoutine('20:00');
+    setTime(device, `${TODAY}T20:00:00Z`);
+    expect(isDue()).toBe(true);
+  });
+
+  it('is not due after that change is undone', () => {
+    moveRoutine('20:00');
+    undoLastEdit(device);
+    expect([listDay(device), isDue()]).toEqual([['Meds 08:00'], false]);
+  });
+
+  it.each([
+    ['has passed too', () => moveRoutine('09:00')],
+    ['is held back', () => moveRoutine('20:00', {}, false)],
+    ['is on other weekdays', () => moveRoutine('20:00', { repeat: buildRepeat([1]) })]
+  ])("stays as it is when its routine's new time %s", (_, changeRoutine) => {
+    changeRoutine();
+    expect([listDay(device), isDue()]).toEqual([['Meds 08:00'], false]);
+  });
+
+  it('keeps its time once it is ticked', () => {
+    updateItem(device, getItem(device, 'Meds'), { done: true });
+    moveRoutine('20:00');
+    expect(getItem(device, 'Meds')).toMatchObject(buildTimes('08:00'));
+  });
+});
+
+it('keeps the time of a reminder that has been due', () => {
+  addDailyReminder('16:00');
+  setTime(device, `${TODAY}T17:00:00Z`);
+  moveRoutine('20:00');
+  expect(listDay(device)).toEqual(['Meds 16:00']);
 });
 
 it.each(['15:00', '16:00'])('makes a new daily reminder for %s due at its time', (time) => {
