@@ -101,6 +101,12 @@ it.each([
   expect(listDay(device)).toContain(expected);
 });
 
+it('runs "till 2" from the evening into the next morning', async () => {
+  setTime(device, '2027-01-07T21:30:00Z');
+  await openNewItem(device).fillFields({ Title: 'Audit till 2' }).saveForm();
+  expect(listBothDays()).toEqual([['Audit 21:30-24:00'], ['Audit 00:00-02:00']]);
+});
+
 it('carries over to the routine only the edge of an instance that was changed', () => {
   addItem(device, 'Shift', '18:00', '07:00');
   const editor = openItem(device, getItem(device, 'Shift'));

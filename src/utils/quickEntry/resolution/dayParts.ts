@@ -1,4 +1,10 @@
-import { HALF_DAY_MIN, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/lib/constants/time';
+import {
+  DAWN_MIN,
+  DUSK_MIN,
+  HALF_DAY_MIN,
+  MINUTES_PER_DAY,
+  MINUTES_PER_HOUR
+} from '@/lib/constants/time';
 import { EDayPart } from '@/lib/enums/EDayPart';
 import { roundUpToStep } from '@/utils/numbers';
 import type { ITimePoint } from '@/utils/quickEntry/grammar/phrase';
@@ -25,6 +31,13 @@ export function includesNight(dayPart: EDayPart | undefined): boolean {
 export function isNightTime(minuteOfDay: number): boolean {
   const point: ITimePoint = { minute: minuteOfDay, notation: 'unambiguous' };
   return findMinuteInDayPart(point, EDayPart.NIGHT) !== null;
+}
+
+/** Tells whether it is night at `nowMin`, and the hour of `point` next occurs in its small hours. */
+export function isNextInSmallHours(point: ITimePoint, nowMin: number | null): boolean {
+  if (nowMin === null || (nowMin >= DAWN_MIN && nowMin < DUSK_MIN)) return false;
+  const nextMin = getNextOccurrence(point.minute, HALF_DAY_MIN, nowMin);
+  return nextMin % MINUTES_PER_DAY === findMinuteInDayPart(point, EDayPart.SMALL_HOURS);
 }
 
 /** Returns the minute that `point` means within `dayPart`, or null if they contradict each other. */

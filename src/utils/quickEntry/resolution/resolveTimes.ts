@@ -5,6 +5,7 @@ import {
   findMinuteInDayPart,
   getNextOccurrence,
   includesNight,
+  isNextInSmallHours,
   isNightTime
 } from '@/utils/quickEntry/resolution/dayParts';
 import type { ITitleHints } from '@/utils/quickEntry/resolution/titleHints';
@@ -30,6 +31,10 @@ const EARLIEST_HINTED_MIN = 4 * MINUTES_PER_HOUR;
 
 function isFixedNotation({ notation }: ITimePoint): boolean {
   return notation === 'unambiguous' || notation === 'padded';
+}
+
+function isLiteralTime({ notation }: ITimePoint, { uses24HourClock }: ITimeContext): boolean {
+  return notation === 'digital' && uses24HourClock;
 }
 
 function resolveEnd(end: ITimePoint, start: ITimePoint, startMin: number): number | null {
@@ -61,36 +66,41 @@ function guessMinute(
   return isEvening ? findMinuteInDayPart(point, EDayPart.EVENING) : daytimeMin;
 }
 
-/** Tells whether `point`, stated with a word for the night, is in the hours before dawn. */
-function isBeforeDawn(
+/** Tells whether `point`, stated with a word for the night, is in the morning that ends it. */
+function isInSmallHours(
   point: ITimePoint,
-  end: ITimePoint | undefined,
+  { end, dayOffset }: IPhraseFields,
   nowMin: number | null
 ): boolean {
-  if (point.minute >= DAWN_MIN) return false;
   // The end decides the start in "tonight 5-7pm".
   const endMin = (end && resolveEnd(end, point, point.minute)) ?? point.minute;
   if (endMin - point.minute > HALF_DAY_MIN) return false;
-  return point.notation === 'padded' || (nowMin !== null && isNightTime(nowMin));
+
+  const isPadded = point.notation === 'padded';
+  if (point.minute < DAWN_MIN) return isPadded || (nowMin !== null && isNightTime(nowMin));
+
+  // 晚上07:30 and "07:30 de la noche" are 19:30 whenever they are typed.
+  const isTonight = dayOffset === 0 && !point.isDayPartTrailing;
+  return isPadded && isTonight && isNextInSmallHours(point, nowMin);
 }
 
 /** A night that is running lasts until dawn, so "tonight at 4" is then 04:00. */
 function resolveInDayPart(
   point: ITimePoint,
   dayPart: EDayPart,
-  end: ITimePoint | undefined,
+  fields: IPhraseFields,
   nowMin: number | null
 ): number | null {
-  if (!includesNight(dayPart) || !isBeforeDawn(point, end, nowMin))
+  if (!includesNight(dayPart) || !isInSmallHours(point, fields, nowMin))
     return findMinuteInDayPart(point, dayPart);
 
-  // After midnight, "tonight at 5" is as likely the coming 17:00 as 05:00.
-  const isAmbiguous =
-    dayPart === EDayPart.EVENING_OR_NIGHT &&
-    !isFixedNotation(point) &&
-    !isNightTime(point.minute) &&
-    nowMin !== null &&
-    nowMin < DAWN_MIN;
+  // After midnight, "tonight at 5" and "tonight at 07:30" can also mean the coming evening.
+  const canBeEvening =
+    point.minute >= DAWN_MIN ||
+    (dayPart === EDayPart.EVENING_OR_NIGHT &&
+      !isFixedNotation(point) &&
+      !isNightTime(point.minute));
+  const isAmbiguous = canBeEvening && nowMin !== null && nowMin < DAWN_MIN;
   return isAmbiguous ? null : point.minute + MINUTES_PER_DAY;
 }
 
@@ -102,11 +112,11 @@ function resolvePoint(
 ): number | null {
   const { end } = fields;
   const dayPart = point.dayPart ?? fields.dayPart;
-  if (dayPart) return resolveInDayPart(point, dayPart, end, context.nowMin);
+  if (dayPart) return resolveInDayPart(point, dayPart, fields, context.nowMin);
   if (isFixedNotation(point)) return point.minute;
 
   // The end decides the start in "11-1pm", "10-2am" and "10-midnight".
-  const isLiteral = point.notation === 'digital' && context.uses24HourClock;
+  const isLiteral = isLiteralTime(point, context);
   if (end && (end.dayPart || (end.minute === MINUTES_PER_DAY && !isLiteral))) {
     const endMin = findMinuteInDayPart(end, end.dayPart ?? EDayPart.NIGHT);
     if (endMin === null) return null;
@@ -121,12 +131,25 @@ function resolvePoint(
   return isLiteral ? point.minute : guessMinute(point, end, context);
 }
 
+/** An end with no start lies ahead, so at night "till 2" is 02:00. */
+function resolveLoneEnd(
+  end: ITimePoint,
+  { dayPart, weekdays }: IPhraseFields,
+  context: ITimeContext
+): number | null {
+  const impliedPart = dayPart ?? context.hints.dayPart;
+  const canBeMorning = impliedPart ? includesNight(impliedPart) : !isLiteralTime(end, context);
+  return canBeMorning && !end.dayPart && !weekdays && isNextInSmallHours(end, context.nowMin)
+    ? findMinuteInDayPart(end, EDayPart.SMALL_HOURS)
+    : resolvePoint(end, { dayPart }, context);
+}
+
 /** Returns null if the times contradict themselves, or a part of the day has no hour. */
 export function resolveTimes(fields: IPhraseFields, context: ITimeContext): IResolvedTimes | null {
   const { start, end, dayPart } = fields;
   if (!start) {
     if (!end) return dayPart ? null : {};
-    const endMin = resolvePoint(end, { dayPart }, context);
+    const endMin = resolveLoneEnd(end, fields, context);
     return endMin === null || endMin < 0 ? null : { endMin };
   }
 

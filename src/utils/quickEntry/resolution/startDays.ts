@@ -2,6 +2,7 @@ import {
   DAWN_MIN,
   DAYS_PER_WEEK,
   DUSK_MIN,
+  HALF_DAY_MIN,
   MINUTES_PER_DAY,
   MINUTES_PER_HOUR
 } from '@/lib/constants/time';
@@ -12,7 +13,7 @@ import { includesNight } from '@/utils/quickEntry/resolution/dayParts';
 /** Tells whether `startMin` is in the night that follows the line's day: "Friday night at 1am". */
 export function isAfterMidnight(startMin: number, { dayPart }: IPhraseFields): boolean {
   const isNight = dayPart === EDayPart.EVENING || includesNight(dayPart);
-  return startMin >= MINUTES_PER_DAY || (isNight && startMin < DAWN_MIN);
+  return startMin >= MINUTES_PER_DAY || (isNight && startMin < HALF_DAY_MIN);
 }
 
 /** Counts the days from the line's day to its start. `nowMin` is null unless that day is today. */
