@@ -77,3 +77,30 @@ describe('an end with no start', () => {
     expect(describeLine(line, { time })).toBe(expected);
   });
 });
+
+describe('a start that has passed in the night that is running', () => {
+  it.each([
+    ['en', 'Break tonight 4-4:30'],
+    ['de', 'Break heute Nacht 4-4:30'],
+    ['es', 'Break esta noche de 4 a 4:30'],
+    ['fr', 'Break cette nuit de 4h à 4h30'],
+    ['it', 'Break stanotte dalle 4 alle 4:30'],
+    ['pt-BR', 'Break hoje à noite das 4 às 4:30'],
+    ['ja', 'Break 今夜4時から4時半まで'],
+    ['ko', 'Break 오늘 밤 4시부터 4시 반까지'],
+    ['zh-Hans', 'Break 今晚4点到4点半']
+  ])('stays on today at 04:10, in %s: "%s"', (language, line) => {
+    expect(describeLine(line, { language, time: '04:10' })).toBe('Break | 01-11 | 04:00-04:30');
+  });
+
+  it.each([
+    ['Meds tonight at 4', 'Meds | 01-11 | 04:00'],
+    ['Break 4-4:30 at night', 'Break | 04:00-04:30'],
+    ['Sleep midnight-7am', 'Sleep | 00:00-07:00'],
+    ['Meds at 4 at night', 'Meds | 01-12 | 04:00'],
+    ['Bed tonight at midnight', 'Bed | 01-12 | 00:00'],
+    ['Break Monday night 4-4:30', 'Break | 01-12 | 04:00-04:30']
+  ])('resolves "%s" at 04:10 as %s', (line, expected) => {
+    expect(describeLine(line, { time: '04:10' })).toBe(expected);
+  });
+});

@@ -39,8 +39,9 @@ function resolveOneOff(
   if (!times) return null;
 
   const schedule = { ...day, ...wrapTimes(times) };
-  if (times.startMin === undefined || (isRoutine && !day.dayKey)) return schedule;
-  const dayCount = countDaysToStart(times.startMin, fields, nowMin, 'dayKey' in day);
+  const { startMin, endMin } = times;
+  if (startMin === undefined || (isRoutine && !day.dayKey)) return schedule;
+  const dayCount = countDaysToStart({ startMin, endMin }, fields, nowMin, 'dayKey' in day);
   return dayCount === 0 ? schedule : { ...schedule, dayKey: addDays(dayKey, dayCount) };
 }
 

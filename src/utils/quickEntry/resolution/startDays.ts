@@ -10,19 +10,41 @@ import { EDayPart } from '@/lib/enums/EDayPart';
 import type { IPhraseFields } from '@/utils/quickEntry/grammar/phrase';
 import { includesNight } from '@/utils/quickEntry/resolution/dayParts';
 
+interface IStartTimes {
+  startMin: number;
+  endMin?: number;
+}
+
 /** Tells whether `startMin` is in the night that follows the line's day: "Friday night at 1am". */
 export function isAfterMidnight(startMin: number, { dayPart }: IPhraseFields): boolean {
   const isNight = dayPart === EDayPart.EVENING || includesNight(dayPart);
   return startMin >= MINUTES_PER_DAY || (isNight && startMin < HALF_DAY_MIN);
 }
 
+/** Tells whether a start that has passed still belongs to the night that is running at `nowMin`. */
+function isInRunningNight(
+  { startMin, endMin = startMin }: IStartTimes,
+  { dayOffset }: IPhraseFields,
+  nowMin: number,
+  isDayStated: boolean
+): boolean {
+  const isTonight = dayOffset === 0;
+  if (nowMin >= DAWN_MIN || (isDayStated && !isTonight)) return false;
+
+  // "Tonight at midnight" is the coming midnight.
+  const minuteOfDay = startMin % MINUTES_PER_DAY;
+  const isRunning = nowMin - minuteOfDay < endMin - startMin;
+  return isRunning || (isTonight && minuteOfDay > 0);
+}
+
 /** Counts the days from the line's day to its start. `nowMin` is null unless that day is today. */
 export function countDaysToStart(
-  startMin: number,
+  times: IStartTimes,
   fields: IPhraseFields,
   nowMin: number | null,
   isDayStated: boolean
 ): number {
+  const { startMin } = times;
   const minuteOfDay = startMin % MINUTES_PER_DAY;
   if (nowMin === null) {
     // "Friday at 3 at night" is on Friday's date.
@@ -34,7 +56,7 @@ export function countDaysToStart(
     return isAfterMidnight(startMin, fields) && !isOnDate ? 1 : 0;
   }
 
-  if (minuteOfDay >= nowMin) return 0;
+  if (minuteOfDay >= nowMin || isInRunningNight(times, fields, nowMin, isDayStated)) return 0;
   if (isAfterMidnight(startMin, fields)) return 1;
   if (!isDayStated) {
     const isNightStated = startMin === 0 || fields.start?.dayPart === EDayPart.SMALL_HOURS;
