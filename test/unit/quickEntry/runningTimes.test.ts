@@ -104,3 +104,34 @@ describe('a start that has passed in the night that is running', () => {
     expect(describeLine(line, { time: '04:10' })).toBe(expected);
   });
 });
+
+describe('a range with no part of the day', () => {
+  it.each([
+    ['en', 'Focus from 9 to 11'],
+    ['de', 'Focus 9-11 Uhr'],
+    ['es', 'Focus de 9 a 11'],
+    ['fr', 'Focus de 9 heures à 11 heures'],
+    ['it', 'Focus dalle 9 alle 11'],
+    ['pt-BR', 'Focus das 9 às 11'],
+    ['ja', 'Focus 9時から11時まで'],
+    ['ko', 'Focus 9시부터 11시까지'],
+    ['zh-Hans', 'Focus 9点到11点']
+  ])('is the one that has just begun at 09:10, in %s: "%s"', (language, line) => {
+    expect(describeLine(line, { language, time: '09:10' })).toBe('Focus | 09:00-11:00');
+  });
+
+  it.each([
+    ['Focus from 9 to 12', '09:59', 'Focus | 09:00-12:00'],
+    ['Focus from 9 to 12', '10:00', 'Focus | 21:00-24:00'],
+    ['Yoga from 7 to 8', '07:30', 'Yoga | 19:00-20:00'],
+    ['Film from 8 to 10', '20:10', 'Film | 20:00-22:00'],
+    ['Break 4-4:30', '04:10', 'Break | 04:00-04:30'],
+    ['Break 1-1:30', '21:30', 'Break | 13:00-13:30'],
+    ['Dinner from 7 to 9', '07:10', 'Dinner | 19:00-21:00'],
+    ['Lunch from 12 to 1', '00:10', 'Lunch | 12:00-13:00'],
+    ['Gym from half past 5 to 7', '06:00', 'Gym | 17:30-19:00'],
+    ['Work 9-5', '21:10', 'Work | 09:00-17:00']
+  ])('resolves "%s" at %s as %s', (line, time, expected) => {
+    expect(describeLine(line, { time })).toBe(expected);
+  });
+});

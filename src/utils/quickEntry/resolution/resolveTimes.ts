@@ -26,6 +26,9 @@ export interface IResolvedTimes {
 // "Work 9-5" typed at 10:00 is not a night shift, while "Party 10 to 2" can be tonight.
 const LATEST_ASSUMED_END_MIN = 27 * MINUTES_PER_HOUR;
 
+// At 09:10, "Focus 9-11" has just begun, while "Cinema 8-11" is more likely in the evening.
+const MAX_ELAPSED_MIN = MINUTES_PER_HOUR;
+
 const EARLIEST_OVERNIGHT_START_MIN = 16 * MINUTES_PER_HOUR;
 const EARLIEST_HINTED_MIN = 4 * MINUTES_PER_HOUR;
 
@@ -46,6 +49,24 @@ function resolveEnd(end: ITimePoint, start: ITimePoint, startMin: number): numbe
   return getNextOccurrence(statedMin, isFixed ? MINUTES_PER_DAY : HALF_DAY_MIN, startMin + 1);
 }
 
+/** Returns the next occurrence of `point`, or the last one if its range has only just begun. */
+function findNearestStart(
+  point: ITimePoint,
+  end: ITimePoint | undefined,
+  nowMin: number,
+  { isEveningActivity }: ITitleHints
+): number {
+  const nextMin = getNextOccurrence(point.minute, HALF_DAY_MIN, nowMin);
+  const lastMin = nextMin - HALF_DAY_MIN;
+
+  // "Lunch 12-1" at 00:10, "Gym 5:30-7" at 06:00 and "Dinner 7-9" at 07:10 have not begun.
+  const earliestMin = nowMin < DAWN_MIN ? MINUTES_PER_HOUR : DAWN_MIN;
+  if (!end || lastMin < (isEveningActivity ? HALF_DAY_MIN : earliestMin)) return nextMin;
+
+  const durationMin = (resolveEnd(end, point, lastMin) ?? lastMin) - lastMin;
+  return nowMin - lastMin < Math.min(durationMin / 2, MAX_ELAPSED_MIN) ? lastMin : nextMin;
+}
+
 /** Chooses the half of the day for an hour from 1 to 12 that nothing in the line decides. */
 function guessMinute(
   point: ITimePoint,
@@ -58,9 +79,9 @@ function guessMinute(
     return daytimeMin < end.minute ? daytimeMin : point.minute;
 
   if (nowMin !== null) {
-    const nextMin = getNextOccurrence(point.minute, HALF_DAY_MIN, nowMin);
-    const endMin = (end && resolveEnd(end, point, nextMin)) ?? nextMin;
-    if (nextMin < MINUTES_PER_DAY && endMin <= LATEST_ASSUMED_END_MIN) return nextMin;
+    const startMin = findNearestStart(point, end, nowMin, hints);
+    const endMin = (end && resolveEnd(end, point, startMin)) ?? startMin;
+    if (startMin < MINUTES_PER_DAY && endMin <= LATEST_ASSUMED_END_MIN) return startMin;
   }
   const isEvening = hints.isEveningActivity && (nowMin !== null || daytimeMin < HALF_DAY_MIN);
   return isEvening ? findMinuteInDayPart(point, EDayPart.EVENING) : daytimeMin;
