@@ -1,5 +1,6 @@
+import { MINUTES_PER_DAY } from '@/lib/constants/time';
 import { type IPhrase, isRepeating, isTitleIndex } from '@/utils/quickEntry/grammar/phrase';
-import { areLinked, isLabelled } from '@/utils/quickEntry/selectPhrases';
+import { areLinked, isFollowedByStart, isLabelled } from '@/utils/quickEntry/selectPhrases';
 import { hasRole, isWordPrefix, type IToken } from '@/utils/quickEntry/tokens/token';
 
 /** A spelled-out "one" is excluded, because it is also an article in most languages. */
@@ -20,14 +21,25 @@ function isJoinedToValue(joiner: IToken | undefined, value: IToken | undefined):
   );
 }
 
+function isInteger(token: IToken | undefined): boolean {
+  return hasRole(token, 'count') && !hasRole(token, 'ordinal');
+}
+
+/** Tells whether the word at `index` joins the two numbers of an interval: "de 8 em 8 horas". */
+function isInterval(tokens: IToken[], index: number): boolean {
+  const [outer, left, right] = [tokens[index - 2], tokens[index - 1], tokens[index + 1]];
+  if (!hasRole(tokens[index], 'intervalJoiner') || !isNumber(left)) return false;
+  return hasRole(outer, 'of') || left.roles.amount === right.roles.amount;
+}
+
 function hasLeftoverBefore(tokens: IToken[], index: number): boolean {
   const [outer, neighbor, first] = [tokens[index - 2], tokens[index - 1], tokens[index]];
   if (hasRole(neighbor, 'unsupported', 'unsupportedPrefix', 'every', 'until', 'between'))
     return true;
-  if (isJoinedToValue(neighbor, outer)) return true;
+  if (isJoinedToValue(neighbor, outer) || isInterval(tokens, index)) return true;
   if (hasRole(neighbor, 'month') && hasRole(outer, 'in')) return true;
-  // "de 8 em 8 horas" is an interval.
-  if (isNumber(neighbor) && hasRole(first, 'in')) return true;
+  // The number in "Alarm for 7 in 3 days" is a time.
+  if (isNumber(neighbor) && hasRole(first, 'in') && hasRole(outer, 'owner')) return true;
   // An impossible time: "31時30分", "25 Uhr morgen".
   if (hasRole(neighbor, 'hourMark') && isNumber(outer)) return true;
   if (!isNumber(neighbor) || isLabelled(tokens, index - 1)) return false;
@@ -35,9 +47,42 @@ function hasLeftoverBefore(tokens: IToken[], index: number): boolean {
   if (isSerialNumber(neighbor) && hasRole(first, 'weekday', 'relativeDay')) return false;
 
   // A preposition separates a phrase from a title that ends in an integer: "Bus 42 at 3pm".
-  const isInteger = hasRole(neighbor, 'count') && !hasRole(neighbor, 'ordinal');
   const couldStartRange = hasRole(neighbor, 'hour') && hasRole(first, 'to');
-  return !isInteger || couldStartRange || !hasRole(first, 'at', 'from', 'for', 'on', 'every');
+  return (
+    !isInteger(neighbor) || couldStartRange || !hasRole(first, 'at', 'from', 'for', 'on', 'every')
+  );
+}
+
+/**
+ * Tells whether an integer before the phrase at `index` can only end the title, because the line
+ * states its start without it: "Bed 4 in 30 min", "Chem 2 tomorrow at 9".
+ */
+function followsTitleNumber(tokens: IToken[], phrases: IPhrase[], index: number): boolean {
+  const { startIndex, fields } = phrases[index];
+  const [outer, number, first] = [
+    tokens[startIndex - 2],
+    tokens[startIndex - 1],
+    tokens[startIndex]
+  ];
+  if (!isInteger(number) || !hasRole(number, 'digits')) return false;
+  // "by 4" and "next 3" give the number another meaning.
+  if (hasLeftoverBefore(tokens, startIndex - 1) || hasRole(outer, 'next', 'last', 'ordinal'))
+    return false;
+
+  // "Max 4 in 24 hours" is a rate.
+  if (fields.delayMin)
+    return (
+      hasRole(first, 'in') && !isInterval(tokens, startIndex) && fields.delayMin < MINUTES_PER_DAY
+    );
+  if (!isFollowedByStart(tokens, phrases, index)) return false;
+
+  // A small number is a date in "22 Friday", and a count in "6 Mondays" and "2 weekly".
+  const isWeekdayList =
+    !first.isAttached &&
+    hasRole(first, 'weekday', 'shortWeekday', 'weekdayInitial') &&
+    (fields.weekdays?.length ?? 0) > 1;
+  const isRelativeDay = hasRole(first, 'relativeDay', 'todayPart', 'tomorrowPart');
+  return isWeekdayList || isRelativeDay || !hasRole(number, 'minute', 'year');
 }
 
 function hasLeftoverAfter(tokens: IToken[], index: number): boolean {
@@ -93,6 +138,7 @@ export function hasLeftovers(tokens: IToken[], phrases: IPhrase[]): boolean {
   return phrases.some(
     (phrase, index) =>
       (!areLinked(tokens, phrases[index - 1], phrase) &&
+        !followsTitleNumber(tokens, phrases, index) &&
         hasLeftoverBefore(tokens, phrase.startIndex)) ||
       (!areLinked(tokens, phrase, phrases[index + 1]) &&
         hasLeftoverAfter(tokens, phrase.endIndex)) ||

@@ -33,6 +33,18 @@ function isBeforeBreak(tokens: IToken[], { endIndex, fields }: IPhrase): boolean
   return !token.isAttached && token.text >= FIRST_WIDE_CHARACTER;
 }
 
+/** Tells whether adjacent phrases lead from the one at `index` to a start: "[tomorrow] at 9". */
+export function isFollowedByStart(tokens: IToken[], phrases: IPhrase[], index: number): boolean {
+  const next: IPhrase | undefined = phrases[index + 1];
+  if (next?.startIndex !== phrases[index].endIndex) return false;
+  if (!next.fields.start) return isFollowedByStart(tokens, phrases, index + 1);
+  if (next.placement === EPlacement.ANYWHERE) return true;
+
+  // "12.50" can be a price, and "at Five Guys" is a place.
+  const isMarked = 'end' in next.fields || hasRole(tokens[next.startIndex], 'at');
+  return isMarked && isBeforeBreak(tokens, next);
+}
+
 function isWellPlaced(tokens: IToken[], phrases: IPhrase[], index: number): boolean {
   const { startIndex, endIndex, placement, fields } = phrases[index];
   const [previous, next] = [phrases[index - 1], phrases[index + 1]];
@@ -67,7 +79,9 @@ function isWellPlaced(tokens: IToken[], phrases: IPhrase[], index: number): bool
       return precedesPhrase || (followsPhrase && precedesBreak);
     default:
       return (
-        (precedesPhrase && 'dayPart' in next.fields) ||
+        (precedesPhrase &&
+          'dayPart' in next.fields &&
+          !isFollowedByStart(tokens, phrases, index + 1)) ||
         (followsPhrase &&
           precedesBreak &&
           ('dayPart' in previous.fields || 'dayOffset' in previous.fields))

@@ -62,6 +62,7 @@ export const ES: TVocabulary = {
   for: 'durante|por',
   lengthPrefix: 'de',
   in: 'en|dentro de',
+  intervalJoiner: 'en',
 
   relativeDay: { 0: 'hoy', 1: 'mañana|mñn', 2: 'pasado mañana|pasado mñn' },
   relativeWeek: { 0: 'esta semana', 1: 'la semana que viene|la próxima semana|la semana próxima' },

@@ -55,6 +55,7 @@ export const PT_BR: TVocabulary = {
   for: 'por|durante',
   lengthPrefix: 'de',
   in: 'em|daqui a|daqui|dentro de',
+  intervalJoiner: 'em',
 
   relativeDay: { 0: 'hoje|hj', 1: 'amanhã|amn|amnh', 2: 'depois de amanhã' },
   relativeWeek: {

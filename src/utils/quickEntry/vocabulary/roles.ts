@@ -48,6 +48,7 @@ type TLengthRole =
   | 'lengthPrefix' // réunion [de] 2h, which can also precede a time
   | 'lengthSuffix' // 1시간 [동안]
   | 'in' // [in] 20 minutes
+  | 'intervalJoiner' // de 8 [em] 8 horas
   | 'laterSuffix'; // 20分[後]
 
 type TDayRole =
