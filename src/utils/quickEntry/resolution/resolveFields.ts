@@ -8,7 +8,7 @@ import { resolveRepeat } from '@/utils/quickEntry/resolution/resolveRepeat';
 import { type IResolvedTimes, resolveTimes } from '@/utils/quickEntry/resolution/resolveTimes';
 import { countDaysToStart, isAfterMidnight } from '@/utils/quickEntry/resolution/startDays';
 import type { ITitleHints } from '@/utils/quickEntry/resolution/titleHints';
-import { getClockReading } from '@/utils/wallClock';
+import { getClockReading, getInstantMs } from '@/utils/wallClock';
 
 type TSchedule = Omit<IQuickEntry, 'title'>;
 
@@ -65,15 +65,21 @@ function resolveRepeating(
   return { ...schedule, ...wrapTimes(times) };
 }
 
+/** Returns null if the clocks go back and the floating time would first occur before the delay ends. */
+function resolveDelay(delayMin: number, { nowMs, zone }: IClockReading): TSchedule | null {
+  const startMs = nowMs + delayMin * MS_PER_MINUTE;
+  const { todayKey: dayKey, minuteOfDay: startMin } = getClockReading(startMs, zone);
+  const isEarly = startMs - getInstantMs(dayKey, startMin, zone, nowMs) >= MS_PER_MINUTE;
+  return isEarly ? null : { dayKey, startMin };
+}
+
 function resolveStart(fields: IPhraseFields, context: ILineContext): TSchedule | null {
   const { delayMin } = fields;
   if (delayMin === undefined)
     return isRepeating(fields) ? resolveRepeating(fields, context) : resolveOneOff(fields, context);
 
   // A delay sets both the day and the time, so nothing else may.
-  if (Object.keys(fields).length > 1) return null;
-  const start = getClockReading(context.clock.nowMs + delayMin * MS_PER_MINUTE, context.clock.zone);
-  return { dayKey: start.todayKey, startMin: start.minuteOfDay };
+  return Object.keys(fields).length > 1 ? null : resolveDelay(delayMin, context.clock);
 }
 
 /** Turns what a line states into a day, times and a repeat. Returns null if they do not agree. */
