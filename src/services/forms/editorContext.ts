@@ -10,7 +10,7 @@ import type { IRuntime } from '@/lib/types/IRuntime';
 import type { TEntryLinesResult } from '@/lib/types/quickEntry';
 import { createDayReader } from '@/services/days';
 import { readRecentTitles } from '@/services/forms/recentTitles';
-import { parseEntryLines } from '@/utils/quickEntry/parseEntryLines';
+import { createTypingParser } from '@/utils/quickEntry/createTypingParser';
 
 /** The recent titles are read on first use, so that opening an editor does not wait for them. */
 export function createEditorContext(runtime: IRuntime, source: IEditorSource): IEditorContext {
@@ -23,12 +23,13 @@ export function createEditorContext(runtime: IRuntime, source: IEditorSource): I
   };
 }
 
+/** An editor passes the same `parseText` on every keystroke. */
 export function parseEditorText(
   { store }: IRuntime,
   { defaults, isRoutine }: IEditorSource,
-  { text, manual }: Pick<IEditorInput, 'text' | 'manual'>
+  { text, manual }: Pick<IEditorInput, 'text' | 'manual'>,
+  parseText = createTypingParser()
 ): TEntryLinesResult {
-  const shownDayKey = manual.dayKey ?? defaults.dayKey;
-  const options = { ...store.get(localizerAtom), shownDayKey, isRoutine };
-  return parseEntryLines(text, options, store.get(clockAtom));
+  const options = { ...store.get(localizerAtom), shownDayKey: manual.dayKey, isRoutine };
+  return parseText(text, options, { clock: store.get(clockAtom), defaultDayKey: defaults.dayKey });
 }

@@ -13,6 +13,7 @@ import { buildEndRule, isRunningOvernight } from '@/utils/forms/draftTimes';
 import { itemFormSchema, routineFormSchema } from '@/utils/forms/editorSchemas';
 import { resolveEditorValues } from '@/utils/forms/resolveEditorValues';
 import { matchTitles } from '@/utils/items/titleSuggestions';
+import { createTypingParser } from '@/utils/quickEntry/createTypingParser';
 
 // The automatic color depends on the title, and would flicker if it followed each keystroke.
 const COLOR_DELAY_MS = 600;
@@ -29,6 +30,7 @@ export function createEditorForm(runtime: IRuntime, readSource: () => IEditorSou
     manual: {}
   };
   let isParsingEnabled = isNew;
+  const parseText = createTypingParser();
 
   const wasOpenedReadOnly = store.get(isAppReadOnlyAtom);
   const isReadOnlyAtom = atom((get) => wasOpenedReadOnly && get(isAppReadOnlyAtom));
@@ -51,7 +53,7 @@ export function createEditorForm(runtime: IRuntime, readSource: () => IEditorSou
   function setText(text: string): void {
     if (text === '') isParsingEnabled = isNew;
     const parsedText = isParsingEnabled
-      ? parseEditorText(runtime, context, { ...input, text })
+      ? parseEditorText(runtime, context, { ...input, text }, parseText)
       : null;
     input = { ...input, text, parsedText };
     setValues(resolveEditorValues(context, input, values.getValues().color));

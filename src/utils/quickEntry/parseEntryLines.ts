@@ -34,7 +34,8 @@ function getFollowingStart(entry: IQuickEntry, shownDayKey: TDayKey): Partial<IQ
 export function parseEntryLines(
   text: string,
   options: IQuickEntryOptions,
-  clock: IClockReading
+  clock: IClockReading,
+  parseLine = (line: string): IQuickEntry | null => parseQuickEntry(line, options, clock)
 ): TEntryLinesResult {
   const lines = text.split(LINE_BREAKS).filter((line) => line.trim() !== '');
   if (lines.length > MAX_ENTRY_LINES) return { status: 'tooManyLines', lineCount: lines.length };
@@ -45,7 +46,7 @@ export function parseEntryLines(
     const title = stripListMarkers(cleanText(line), options.language);
     if (title === '') continue;
 
-    const entry = parseQuickEntry(title, options, clock) ?? { title };
+    const entry = parseLine(title) ?? { title };
     const previous = entries.at(-1);
     const followsPrevious = previous && !previous.repeat && hasOnlyLength(entry);
     entries.push(
