@@ -95,6 +95,8 @@ describe('a start that has passed in the night that is running', () => {
 
   it.each([
     ['Meds tonight at 4', 'Meds | 01-11 | 04:00'],
+    ['Meds tonight at 2', 'Meds | 01-12 | 02:00'],
+    ['Audit tonight at 2 for 3 hours', 'Audit | 01-11 | 02:00 | 180 min'],
     ['Break 4-4:30 at night', 'Break | 04:00-04:30'],
     ['Sleep midnight-7am', 'Sleep | 00:00-07:00'],
     ['Meds at 4 at night', 'Meds | 01-12 | 04:00'],

@@ -79,14 +79,13 @@ function resolveStart(fields: IPhraseFields, context: ILineContext): TSchedule |
     return isRepeating(fields) ? resolveRepeating(fields, context) : resolveOneOff(fields, context);
 
   // A delay sets both the day and the time, so nothing else may.
-  return Object.keys(fields).length > 1 ? null : resolveDelay(delayMin, context.clock);
+  const isAlone = Object.keys(fields).every((name) => ['delayMin', 'durationMin'].includes(name));
+  return isAlone ? resolveDelay(delayMin, context.clock) : null;
 }
 
 /** Turns what a line states into a day, times and a repeat. Returns null if they do not agree. */
-export function resolveFields(
-  { durationMin, ...fields }: IPhraseFields,
-  context: ILineContext
-): TSchedule | null {
+export function resolveFields(fields: IPhraseFields, context: ILineContext): TSchedule | null {
+  const { durationMin } = fields;
   if (fields.isUnsupported || (durationMin && fields.start && fields.end)) return null;
   const schedule = resolveStart(fields, context);
   return schedule && durationMin ? { ...schedule, durationMin } : schedule;

@@ -23,18 +23,20 @@ export function isAfterMidnight(startMin: number, { dayPart }: IPhraseFields): b
 
 /** Tells whether a start that has passed still belongs to the night that is running at `nowMin`. */
 function isInRunningNight(
-  { startMin, endMin = startMin }: IStartTimes,
-  { dayOffset }: IPhraseFields,
+  { startMin, endMin }: IStartTimes,
+  { dayOffset, durationMin = 0 }: IPhraseFields,
   nowMin: number,
   isDayStated: boolean
 ): boolean {
   const isTonight = dayOffset === 0;
   if (nowMin >= DAWN_MIN || (isDayStated && !isTonight)) return false;
 
-  // "Tonight at midnight" is the coming midnight.
   const minuteOfDay = startMin % MINUTES_PER_DAY;
-  const isRunning = nowMin - minuteOfDay < endMin - startMin;
-  return isRunning || (isTonight && minuteOfDay > 0);
+  const elapsedMin = nowMin - minuteOfDay;
+  if (elapsedMin < (endMin === undefined ? durationMin : endMin - startMin)) return true;
+
+  // "Tonight at midnight" is always the coming midnight.
+  return isTonight && minuteOfDay > 0 && elapsedMin < MINUTES_PER_HOUR;
 }
 
 /** Counts the days from the line's day to its start. `nowMin` is null unless that day is today. */
