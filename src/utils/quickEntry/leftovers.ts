@@ -118,6 +118,19 @@ function hasLooseWeekday(tokens: IToken[], phrases: IPhrase[]): boolean {
   );
 }
 
+/** Tells whether the title names the month that a date lacks: "Dentist on the 4th in March". */
+function hasLooseMonth(tokens: IToken[], phrases: IPhrase[]): boolean {
+  return (
+    phrases.some(({ fields }) => fields.dayOfMonth && !fields.month) &&
+    tokens.some(
+      (token, index) =>
+        hasRole(token, 'month') &&
+        isTitleIndex(phrases, index) &&
+        hasRole(tokens[index - 1], 'in', 'at', 'of', 'connective')
+    )
+  );
+}
+
 /** Tells whether a repeat has a limit that was not read: "every day for 10 days". */
 function hasRepeatLimit(tokens: IToken[], phrases: IPhrase[]): boolean {
   return (
@@ -133,7 +146,8 @@ function hasRepeatLimit(tokens: IToken[], phrases: IPhrase[]): boolean {
 
 /** Tells whether a word that was not understood touches a phrase and could change its meaning. */
 export function hasLeftovers(tokens: IToken[], phrases: IPhrase[]): boolean {
-  if (hasLooseWeekday(tokens, phrases) || hasRepeatLimit(tokens, phrases)) return true;
+  if (hasLooseWeekday(tokens, phrases) || hasLooseMonth(tokens, phrases)) return true;
+  if (hasRepeatLimit(tokens, phrases)) return true;
   const hasTime = phrases.some(({ fields }) => fields.start ?? fields.end ?? fields.delayMin);
   return phrases.some(
     (phrase, index) =>

@@ -89,6 +89,7 @@ export const EN = [
   ['Shift 2-2-3 7am starting Friday', 'Shift | 01-15 | 07:00 | cycle/14 0,1,4,5,6,9,10 from 01-15'],
   ['Analysis 2 at 14:15', 'Analysis 2 | 14:15'],
   ['Analysis 2, 14:15', 'Analysis 2 | 14:15'],
+  ['Dentist on the 4th in March', null],
   ['Analysis 2 14:15', null],
   ['Analysis 2 - 14:15', null],
   ['Bakery 3 - 13:00', 'Bakery | 03:00-13:00'],
