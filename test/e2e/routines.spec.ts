@@ -199,6 +199,13 @@ test.describe('with Coffee at 08:00 on weekdays', () => {
     await expect(app.getText('Weekdays. Next: 8, 11–15 and 18–22 January.')).toBeVisible();
   });
 
+  test('gives a paused routine no next dates', async ({ app, page }) => {
+    for (const name of ['Routines', /^Coffee .* Weekdays$/]) await app.tapControl(name);
+    await expect(page.getByText(/^Weekdays\. Next:/)).toBeVisible();
+    await app.tapControl('Active', 'switch');
+    await expect(page.getByText(/^Weekdays\. Next:/)).toHaveCount(0);
+  });
+
   test('lists a paused routine as paused', async ({ app }) => {
     await app.tapControl('Routines');
     await app.tapControl(/^Coffee .* Weekdays$/);

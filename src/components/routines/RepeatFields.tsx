@@ -40,6 +40,8 @@ interface IRepeatFieldsProps {
   color?: TColorToken;
   /** Offers "Never". */
   isOptional?: boolean;
+  /** A paused routine has no next dates. */
+  isPaused?: boolean;
   onChange: (value: IRepeatValue) => void;
   /** Called after `onChange` for a preset that needs no further input. */
   onPresetPick?: (value: IRepeatValue) => void;
@@ -58,6 +60,7 @@ export function RepeatFields({
   startDayKey,
   color = 'accent',
   isOptional,
+  isPaused,
   onChange,
   onPresetPick
 }: IRepeatFieldsProps): ReactElement {
@@ -68,8 +71,8 @@ export function RepeatFields({
   const { getText, firstWeekday } = localizer;
   const { repeat, untilDayKey } = value;
   const selectedPreset = getRepeatPreset(repeat);
-  const isValid = repeat !== null && getRepeatError(value) === null;
-  const nextDates = isValid
+  const hasDates = repeat !== null && getRepeatError(value) === null && !isPaused;
+  const nextDates = hasDates
     ? describeNextDates(value, todayKey, localizer, getExceptions({ times, repeat, untilDayKey }))
     : null;
   useAnnouncement(nextDates);

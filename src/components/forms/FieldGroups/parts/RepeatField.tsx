@@ -17,9 +17,9 @@ interface IRepeatFieldProps {
 
 export function RepeatField({ form, recurrence, onPresetPick }: IRepeatFieldProps): ReactElement {
   const todayKey = useAtomValue(todayKeyAtom);
-  const [dayKey, color, kind, times] = useWatch({
+  const [dayKey, color, kind, times, active] = useWatch({
     control: form.control,
-    name: ['dayKey', 'color', 'kind', 'times']
+    name: ['dayKey', 'color', 'kind', 'times', 'active']
   });
   return (
     <RepeatFields
@@ -28,6 +28,7 @@ export function RepeatField({ form, recurrence, onPresetPick }: IRepeatFieldProp
       startDayKey={getLaterDayKey(dayKey, todayKey)}
       color={color}
       isOptional={!form.isRoutine}
+      isPaused={!active}
       onChange={(value) => form.setManualValues({ recurrence: value })}
       onPresetPick={onPresetPick}
     />
