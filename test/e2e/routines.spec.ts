@@ -32,10 +32,11 @@ test('lays an 8-day cycle out as two rows of four on a narrow phone', async ({ a
   await page.setViewportSize({ width: 360, height: 740 });
   for (const name of ['Routines', 'Create']) await app.tapControl(name);
   await app.tapControl('Shift cycle', 'radio');
-  const leftEdges = await page
-    .getByRole('checkbox', { name: /^Day \d$/ })
-    .evaluateAll((circles) => circles.map((circle) => circle.getBoundingClientRect().left));
-  expect(leftEdges).toHaveLength(8);
+  const dayCircles = page.getByRole('checkbox', { name: /^Day \d$/ });
+  await expect(dayCircles).toHaveCount(8);
+  const leftEdges = await dayCircles.evaluateAll((circles) =>
+    circles.map((circle) => circle.getBoundingClientRect().left)
+  );
   expect(leftEdges.slice(4)).toEqual(leftEdges.slice(0, 4));
 });
 

@@ -62,8 +62,16 @@ export class AppPage {
     return this.page.getByText(text, { exact: true }).last();
   }
 
+  /** Waits for the control's sheet to stop sliding, so that a tap starts and ends on the control. */
   async tapControl(name, role = 'button') {
-    await this.getControl(name, role).tap();
+    const control = this.getControl(name, role);
+    await control.evaluate(async (element) => {
+      const animations = document
+        .getAnimations()
+        .filter(({ effect }) => effect.target.contains(element));
+      await Promise.allSettled(animations.map(({ finished }) => finished));
+    });
+    await control.tap();
   }
 
   async fillFields(valuesByLabel) {
