@@ -11,6 +11,9 @@ const SWIPE_STEP_COUNT = 8;
 const DRAG_STEP_MIN = 15;
 const PAUSE_LEAD_MS = 5000;
 
+// Longer than the delay before an unfolded group scrolls into view.
+const SCROLL_SETTLE_MS = 300;
+
 /** Drives the app by touch. */
 export class AppPage {
   constructor(page) {
@@ -62,15 +65,27 @@ export class AppPage {
     return this.page.getByText(text, { exact: true }).last();
   }
 
-  /** Waits for the control's sheet to stop sliding, so that a tap starts and ends on the control. */
+  async waitForStablePosition(control) {
+    let previousY;
+    let { y } = await control.boundingBox();
+    while (y !== previousY) {
+      previousY = y;
+      await this.page.waitForTimeout(SCROLL_SETTLE_MS);
+      ({ y } = await control.boundingBox());
+    }
+  }
+
+  /** Waits for the control to stop moving, so that a tap starts and ends on it. */
   async tapControl(name, role = 'button') {
     const control = this.getControl(name, role);
-    await control.evaluate(async (element) => {
+    const isInFold = await control.evaluate(async (element) => {
       const animations = document
         .getAnimations()
         .filter(({ effect }) => effect.target.contains(element));
       await Promise.allSettled(animations.map(({ finished }) => finished));
+      return element.closest('[data-testid=fold]') !== null;
     });
+    if (isInFold) await this.waitForStablePosition(control);
     await control.tap();
   }
 
