@@ -12,6 +12,7 @@ import { setItemDone } from '@/services/items/itemEdits';
 import { showNotice } from '@/services/notices';
 import { extendTask } from '@/services/replanning/replanEdits';
 import { getActionItemId, getResponseKey, listAlertItemIds } from '@/utils/alerts/payloads';
+import { countMinutesUntil } from '@/utils/items/dayFocus';
 import { getEndMin, isTimed } from '@/utils/items/itemTimes';
 import { getClockReading, getInstantMs, readClock } from '@/utils/wallClock';
 
@@ -42,7 +43,18 @@ function countMinutesSinceEnd({ platform }: IRuntime, when: TWhen): number {
   return Math.floor((nowMs - getInstantMs(when.dayKey, when.endMin, zone, nowMs)) / MS_PER_MINUTE);
 }
 
+/** Tells whether the clocks go back before the wall clock has advanced by `ALERT_EXTENSION_MIN`. */
+function isBeforeRepeatedHour({ platform }: IRuntime): boolean {
+  const clock = readClock(platform.clock);
+  const time = { dayKey: clock.todayKey, minuteOfDay: clock.minuteOfDay + ALERT_EXTENSION_MIN };
+  return countMinutesUntil(time, clock) > ALERT_EXTENSION_MIN;
+}
+
 async function extendItem(runtime: IRuntime, item: Item): Promise<void> {
+  // A floating end would lie after the whole repeated hour.
+  if (isTimed(item.when) && isBeforeRepeatedHour(runtime))
+    return snoozeAlert(runtime, item.id, item.when);
+
   // An alert that is answered hours later would stretch its task over all that came after it.
   if (countMinutesSinceEnd(runtime, item.when) <= MAX_OVERRUN_MIN) {
     // The action may have started the process, and tasks must move around events.

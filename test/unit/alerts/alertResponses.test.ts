@@ -54,6 +54,15 @@ it('ticks an item from an alert that version 1 scheduled', async () => {
   expect(getItem(device, 'Run').done).toBe(true);
 });
 
+it('gives 10 more minutes, not 70, when the clocks are about to go back', async () => {
+  device = createDeviceWithoutSummary({ now: '2027-10-30T23:30:00Z', zone: 'Europe/London' });
+  addItem(device, 'Break', '01:25', '01:55', { dayKey: '2027-10-31' });
+  const pressAction = await deliverAlert('Break ended');
+  await pressAction('extend');
+  const fireTimes = (await getAlerts(device)).map(({ fireAt }) => fireAt.toISOString());
+  expect(fireTimes).toEqual(['2027-10-31T01:05:00.000Z']);
+});
+
 describe("a task's end alert", () => {
   beforeEach(() => void addItem(device, 'Run', '10:00', '11:00'));
 
