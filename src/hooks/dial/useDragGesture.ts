@@ -52,12 +52,13 @@ function createPan(
       const point = convertToDialPoint(touch.x, touch.y, scale);
       const targetSize = TOUCH_TARGET_SIZE / scale;
       const { itemsJson, handleOwners } = sharedTargets.get();
-      const targets: IDragTargets = { items: JSON.parse(itemsJson), handleOwners };
-      const drag = findDrag(targets, point, targetSize);
+      // Only a long press can start on an item.
+      const items: IDragTargets['items'] = isLongPress ? JSON.parse(itemsJson) : [];
+      const drag = findDrag({ items, handleOwners }, point, targetSize);
       sharedDrag.set(numberOfTouches === 1 ? drag : null);
 
       // A held calendar event stays where it is, and the finger's movement must not change the day.
-      const isOnItem = isLongPress && findTarget(targets.items, point, targetSize);
+      const isOnItem = findTarget(items, point, targetSize);
       if (!sharedDrag.get() && (numberOfTouches > 1 || !isOnItem)) stateManager.fail();
     })
     .onStart(() => {
