@@ -7,7 +7,7 @@ import { daysOffAtom, horizonDayKeyAtom } from '@/atoms/routines';
 import { EDatabaseKey } from '@/lib/enums/EDatabaseKey';
 import type { TDayKey } from '@/lib/types/calendar';
 import type { Routine } from '@/lib/types/Routine';
-import { findRecord } from '@/storage/buckets';
+import { findRecord, listStoredDayKeys } from '@/storage/buckets';
 import { addDays } from '@/utils/dayKeys';
 import { findNextItem } from '@/utils/items/dayFocus';
 import { buildInstanceId } from '@/utils/items/itemIds';
@@ -38,7 +38,7 @@ export const isDaySkippedAtom = atom((get) => {
 
 const storedDayKeysAtom = createQueryAtom((database) => {
   const dayKeys = [EDatabaseKey.DAY_PREFIX, EDatabaseKey.MOVED_PREFIX].flatMap((prefix) =>
-    database.listKeys(prefix).map((key) => key.slice(prefix.length))
+    listStoredDayKeys(database, prefix)
   );
   return [...new Set(dayKeys)];
 });

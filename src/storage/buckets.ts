@@ -56,10 +56,13 @@ export function listPartitionBucketKeys(partitionKey: string): string[] {
 }
 
 /** Scans every stored key, so the cost grows with history. */
-export function listStoredDayKeys(database: IDatabase): TDayKey[] {
+export function listStoredDayKeys(
+  database: IDatabase,
+  prefix: EDatabaseKey = EDatabaseKey.DAY_PREFIX
+): TDayKey[] {
   return database
-    .listKeys(EDatabaseKey.DAY_PREFIX)
-    .map((key) => key.slice(EDatabaseKey.DAY_PREFIX.length))
+    .listKeys(prefix)
+    .map((key) => key.slice(prefix.length))
     .sort();
 }
 

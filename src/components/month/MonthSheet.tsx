@@ -7,13 +7,12 @@ import { MonthSwitcher } from '@/components/month/MonthSwitcher';
 import { SwipeArea } from '@/components/views/SwipeArea';
 import { useKeyCommands } from '@/hooks/useKeyCommands';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
-import { TOUCH_TARGET_SIZE } from '@/lib/constants/layout';
+import { SHEET_PADDING, TOUCH_TARGET_SIZE } from '@/lib/constants/layout';
 import { DAYS_PER_WEEK } from '@/lib/constants/time';
 import type { TDayKey } from '@/lib/types/calendar';
 import { addMonths } from '@/utils/month/months';
 import { clampNumber } from '@/utils/numbers';
 
-const SHEET_PADDING = 16;
 const MAX_COLUMN_WIDTH = 54;
 
 interface IMonthSheetProps extends Pick<

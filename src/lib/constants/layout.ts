@@ -11,3 +11,6 @@ export const FADE_DURATION_MS = 160;
 export const SETTLE_DURATION_MS = 200;
 
 export const MAX_FONT_SCALE = 2;
+
+/** The space between a sheet's edge and its content, in points. */
+export const SHEET_PADDING = 16;

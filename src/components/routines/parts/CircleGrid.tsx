@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Touchable } from '@/components/buttons/Touchable';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
-import { TOUCH_TARGET_SIZE } from '@/lib/constants/layout';
+import { SHEET_PADDING, TOUCH_TARGET_SIZE } from '@/lib/constants/layout';
 import type { TColorToken } from '@/lib/constants/palettes';
 import { splitIntoChunks } from '@/utils/collections';
 import { countCircleColumns } from '@/utils/routines/circleColumns';
@@ -11,7 +11,6 @@ import { countCircleColumns } from '@/utils/routines/circleColumns';
 import { CircleBadge } from './CircleBadge';
 
 const CIRCLE_SIZE = 35;
-const SHEET_PADDING = 16;
 const CARD_PADDING = 16;
 
 // Aligns the outer circles with the card's text. It shrinks where the touch targets need the width.

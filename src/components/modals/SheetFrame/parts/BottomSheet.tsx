@@ -9,7 +9,7 @@ import { ToastSlot } from '@/components/Toasts/ToastSlot';
 import type { IDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useTheme } from '@/hooks/useTheme';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
-import { FADE_DURATION_MS } from '@/lib/constants/layout';
+import { FADE_DURATION_MS, SHEET_PADDING } from '@/lib/constants/layout';
 
 import { KeyboardSpacer } from './KeyboardSpacer';
 import { SheetScrollView } from './SheetScrollView';
@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
   },
   // The overlap closes the seams that fractional pixel densities leave between the three.
   body: { marginVertical: -1 },
-  content: { paddingHorizontal: MARGIN, paddingBottom: MARGIN }
+  content: { paddingHorizontal: SHEET_PADDING, paddingBottom: SHEET_PADDING }
 });
 
 export function BottomSheet({
